@@ -1,0 +1,215 @@
+CREATE TABLE "audit_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"building_id" uuid NOT NULL,
+	"entity" text NOT NULL,
+	"entity_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"by_user" uuid,
+	"at" timestamp with time zone NOT NULL,
+	"before" jsonb,
+	"after" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"building_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"sort_key" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "blocks_building_key" UNIQUE("building_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "buildings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"due_amount" bigint NOT NULL,
+	"due_day" integer DEFAULT 10 NOT NULL,
+	"corpus_opening" bigint NOT NULL,
+	"start_month" text NOT NULL,
+	"last_billed_month" text NOT NULL,
+	"last_receipt_number" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "flats" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"building_id" uuid NOT NULL,
+	"block_id" uuid,
+	"number" text NOT NULL,
+	"sort_key" text NOT NULL,
+	"owner_name" text,
+	"owner_phone" text,
+	"start_month" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "flats_building_key" UNIQUE("building_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "allocations" (
+	"building_id" uuid NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"due_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	CONSTRAINT "allocations_payment_id_due_id_pk" PRIMARY KEY("payment_id","due_id"),
+	CONSTRAINT "allocations_amount_check" CHECK ("allocations"."amount" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "dues" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"building_id" uuid NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"kind" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"paid_amount" bigint DEFAULT 0 NOT NULL,
+	"waived" boolean DEFAULT false NOT NULL,
+	"remaining_amount" bigint GENERATED ALWAYS AS (case when waived then 0 else amount - paid_amount end) STORED NOT NULL,
+	"due_date" date NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "dues_building_key" UNIQUE("building_id","id"),
+	CONSTRAINT "dues_paid_amount_check" CHECK ("dues"."paid_amount" between 0 and "dues"."amount"),
+	CONSTRAINT "dues_waived_check" CHECK (not "dues"."waived" or "dues"."paid_amount" = 0)
+);
+--> statement-breakpoint
+CREATE TABLE "monthly_totals" (
+	"building_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"income_amount" bigint NOT NULL,
+	"expense_amount" bigint NOT NULL,
+	CONSTRAINT "monthly_totals_building_id_month_pk" PRIMARY KEY("building_id","month")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"building_id" uuid NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"allocated_amount" bigint DEFAULT 0 NOT NULL,
+	"advance_amount" bigint GENERATED ALWAYS AS (case when deleted then 0 else amount - allocated_amount end) STORED NOT NULL,
+	"method" text NOT NULL,
+	"ref" text,
+	"paid_on" date NOT NULL,
+	"receipt_number" integer NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"deletion_reason" text,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "payments_building_key" UNIQUE("building_id","id"),
+	CONSTRAINT "payments_receipt_key" UNIQUE("receipt_number","building_id"),
+	CONSTRAINT "payments_allocated_amount_check" CHECK ("payments"."allocated_amount" between 0 and "payments"."amount")
+);
+--> statement-breakpoint
+CREATE TABLE "join_codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"building_id" uuid NOT NULL,
+	"flat_id" uuid,
+	"role" text NOT NULL,
+	"code" text NOT NULL,
+	"phone" text,
+	"issued_by" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"used_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"building_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"flat_id" uuid,
+	"role" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"joined_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"route" text NOT NULL,
+	"key_hash" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"result" json,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_route_key_hash_pk" PRIMARY KEY("user_id","route","key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limit_counters" (
+	"subject" text NOT NULL,
+	"limit_name" text NOT NULL,
+	"request_count" integer NOT NULL,
+	"window_ends_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "rate_limit_counters_subject_limit_name_pk" PRIMARY KEY("subject","limit_name")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"family_id" uuid NOT NULL,
+	"generation" integer NOT NULL,
+	"session_token_hash" text NOT NULL,
+	"session_expires_at" timestamp with time zone NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"refresh_expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sessions_session_token_hash_unique" UNIQUE("session_token_hash"),
+	CONSTRAINT "sessions_refresh_token_hash_unique" UNIQUE("refresh_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sms_challenges" (
+	"phone" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"failed_attempt_count" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"phone" text,
+	"name" text,
+	"email" text,
+	"show_phone" boolean DEFAULT false NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_by_user_users_id_fk" FOREIGN KEY ("by_user") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flats" ADD CONSTRAINT "flats_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flats" ADD CONSTRAINT "flats_block_fk" FOREIGN KEY ("building_id","block_id") REFERENCES "public"."blocks"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allocations" ADD CONSTRAINT "allocations_payment_fk" FOREIGN KEY ("building_id","payment_id") REFERENCES "public"."payments"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allocations" ADD CONSTRAINT "allocations_due_fk" FOREIGN KEY ("building_id","due_id") REFERENCES "public"."dues"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dues" ADD CONSTRAINT "dues_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "monthly_totals" ADD CONSTRAINT "monthly_totals_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_issued_by_users_id_fk" FOREIGN KEY ("issued_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_entries_building_index" ON "audit_entries" USING btree ("building_id","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_entity_index" ON "audit_entries" USING btree ("entity_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "blocks_name_index" ON "blocks" USING btree ("building_id",lower("name"));--> statement-breakpoint
+CREATE UNIQUE INDEX "flats_number_index" ON "flats" USING btree (coalesce("block_id", "building_id"),lower("number"));--> statement-breakpoint
+CREATE INDEX "allocations_due_index" ON "allocations" USING btree ("due_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "dues_maintenance_index" ON "dues" USING btree ("flat_id","month") WHERE "dues"."kind" = 'maintenance';--> statement-breakpoint
+CREATE INDEX "dues_month_index" ON "dues" USING btree ("month","building_id");--> statement-breakpoint
+CREATE INDEX "dues_flat_index" ON "dues" USING btree ("flat_id","month");--> statement-breakpoint
+CREATE INDEX "dues_unpaid_index" ON "dues" USING btree ("building_id","flat_id") WHERE "dues"."remaining_amount" > 0;--> statement-breakpoint
+CREATE INDEX "payments_sequence_index" ON "payments" USING btree ("building_id","sequence");--> statement-breakpoint
+CREATE INDEX "payments_flat_index" ON "payments" USING btree ("flat_id","sequence");--> statement-breakpoint
+CREATE INDEX "payments_ref_index" ON "payments" USING btree ("building_id",lower("ref")) WHERE "payments"."ref" is not null;--> statement-breakpoint
+CREATE INDEX "payments_unallocated_index" ON "payments" USING btree ("building_id","flat_id") WHERE "payments"."advance_amount" > 0;--> statement-breakpoint
+CREATE INDEX "join_codes_phone_index" ON "join_codes" USING btree ("phone","code");--> statement-breakpoint
+CREATE INDEX "join_codes_flat_index" ON "join_codes" USING btree ("building_id","flat_id");--> statement-breakpoint
+CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_flat_index" ON "memberships" USING btree ("building_id","flat_id");--> statement-breakpoint
+CREATE INDEX "sessions_family_index" ON "sessions" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");

@@ -1,0 +1,47 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { LIMITS } from './common/limits.ts';
+import { serializeError } from './common/logging.ts';
+import type { Dependencies } from './dependencies.ts';
+import { registerAuthentication } from './plugins/authentication.ts';
+import { registerAuthorization } from './plugins/authorization.ts';
+import { registerErrorHandler } from './plugins/error-handler.ts';
+import { registerOpenApi } from './plugins/openapi.ts';
+import { registerRouteContract } from './plugins/route-contract.ts';
+import { ROUTE_PLUGINS } from './routes.ts';
+
+const COMPRESSION_THRESHOLD_BYTES = 16 * 1024;
+
+export async function buildApp(dependencies: Dependencies): Promise<FastifyInstance> {
+  const app = fastify({
+    logger: { level: dependencies.config.logLevel, serializers: { err: serializeError } },
+    trustProxy: dependencies.config.trustedProxies,
+    bodyLimit: LIMITS.maxJsonBodyBytes,
+    exposeHeadRoutes: false,
+  });
+
+  app.decorate('dependencies', dependencies);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+
+  await app.register(helmet);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: COMPRESSION_THRESHOLD_BYTES,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
+
+  registerErrorHandler(app);
+  registerRouteContract(app);
+  registerAuthentication(app);
+  registerAuthorization(app);
+  await registerOpenApi(app);
+
+  for (const routePlugin of ROUTE_PLUGINS) {
+    await app.register(routePlugin);
+  }
+  return app;
+}

@@ -1,0 +1,38 @@
+/** Every `code` of an error response. The app has translated text for each. */
+export const ERROR_CODES = [
+  // Any route
+  'validation_failed',
+  'payload_too_large',
+  'unauthenticated',
+  'forbidden',
+  'not_found',
+  'rate_limited',
+  'version_conflict',
+  'idempotency_key_reused',
+  'internal_error',
+
+  // Sign-in and joining
+  'sms_code_invalid',
+  'sms_resend_too_soon',
+  'sms_delivery_failed',
+  'phone_locked',
+  'join_code_invalid',
+
+  // Buildings and flats
+  'start_month_out_of_range',
+  'flat_limit_exceeded',
+  'flat_number_duplicate',
+  'flat_archived',
+  'block_limit_exceeded',
+  'block_name_duplicate',
+
+  // Payments
+  'month_out_of_range',
+  'date_in_future',
+  'date_before_start_month',
+  'reference_duplicate',
+  'balance_changed',
+  'payment_deleted',
+] as const;
+
+export type ErrorCode = (typeof ERROR_CODES)[number];

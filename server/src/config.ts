@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import type { HttpSmsSenderOptions } from './gateways/http-sms-sender.ts';
+
+export interface AppConfig {
+  logLevel: string;
+  /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
+  trustedProxies: string;
+  smsCodeSecret: string;
+  foreignSmsDailyLimit: number;
+}
+
+export interface ServerConfig extends AppConfig {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  smsGateway: HttpSmsSenderOptions;
+}
+
+function createParsedStringSchema<Value>(
+  parseText: (text: string) => Value,
+  message: string,
+): z.ZodType<Value, string> {
+  return z.string().transform((text, context) => {
+    try {
+      return parseText(text);
+    } catch {
+      context.addIssue(message);
+      return z.NEVER;
+    }
+  });
+}
+
+const jsonSchema = createParsedStringSchema<unknown>(JSON.parse, 'Expected JSON');
+const patternSchema = createParsedStringSchema(RegExp, 'Expected a regular expression');
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  TRUSTED_PROXIES: z.string().default('loopback'),
+  SMS_CODE_SECRET: z.string().min(32),
+  SMS_GATEWAY_URL: z.string().regex(/^https?:\/\//),
+  SMS_GATEWAY_METHOD: z.enum(['GET', 'POST']).default('POST'),
+  SMS_GATEWAY_HEADERS: jsonSchema.pipe(z.record(z.string(), z.string())).default({}),
+  SMS_GATEWAY_BODY_FORMAT: z.enum(['json', 'form']).default('json'),
+  SMS_GATEWAY_BODY_TEMPLATE: z.string().optional(),
+  SMS_GATEWAY_SUCCESS_PATTERN: patternSchema.optional(),
+  SMS_GATEWAY_TIMEOUT_MS: z.coerce.number().int().positive().default(8_000),
+  SMS_MESSAGE_TEMPLATE: z.string().includes('{{code}}'),
+  FOREIGN_SMS_DAILY_LIMIT: z.coerce.number().int().min(0).default(100),
+});
+
+/** Throws an error that names every missing or invalid variable. */
+export function parseConfig(environment: NodeJS.ProcessEnv): ServerConfig {
+  const { data: variables, error } = environmentSchema.safeParse(environment);
+  if (error) {
+    throw new Error(`Invalid environment variables:\n${z.prettifyError(error)}`);
+  }
+
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    host: variables.HOST,
+    port: variables.PORT,
+    logLevel: variables.LOG_LEVEL,
+    trustedProxies: variables.TRUSTED_PROXIES,
+    smsCodeSecret: variables.SMS_CODE_SECRET,
+    foreignSmsDailyLimit: variables.FOREIGN_SMS_DAILY_LIMIT,
+    smsGateway: {
+      urlTemplate: variables.SMS_GATEWAY_URL,
+      method: variables.SMS_GATEWAY_METHOD,
+      headers: variables.SMS_GATEWAY_HEADERS,
+      bodyFormat: variables.SMS_GATEWAY_BODY_FORMAT,
+      bodyTemplate: variables.SMS_GATEWAY_BODY_TEMPLATE,
+      successPattern: variables.SMS_GATEWAY_SUCCESS_PATTERN,
+      timeoutMs: variables.SMS_GATEWAY_TIMEOUT_MS,
+      messageTemplate: variables.SMS_MESSAGE_TEMPLATE,
+    },
+  };
+}

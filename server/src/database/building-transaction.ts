@@ -1,0 +1,33 @@
+import { eq } from 'drizzle-orm';
+import type { Instant } from '../common/calendar.ts';
+import type { Clock } from '../common/clock.ts';
+import type { Database, Transaction } from './connection.ts';
+import { buildings, type BuildingRow } from './schema/buildings.ts';
+import { getOnlyRow } from './sql.ts';
+
+/** A transaction that holds the row lock of `building`. `actorId` is null in a scheduled job. */
+export interface WriteContext<ActorId extends string | null = string | null> {
+  transaction: Transaction;
+  building: BuildingRow;
+  actorId: ActorId;
+  now: Instant;
+}
+
+export type UserWriteContext = WriteContext<string>;
+
+/** Serializes a building's writes, which orders its receipt numbers, allocations and roles. */
+export function runBuildingTransaction<ActorId extends string | null, Result>(
+  { database, clock }: { database: Database; clock: Clock },
+  { buildingId, actorId }: { buildingId: string; actorId: ActorId },
+  write: (context: WriteContext<ActorId>) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction(async transaction => {
+    const rows = await transaction
+      .select()
+      .from(buildings)
+      .where(eq(buildings.id, buildingId))
+      .for('no key update');
+
+    return write({ transaction, building: getOnlyRow(rows), actorId, now: clock.getNow() });
+  });
+}

@@ -1,0 +1,39 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { QueryExecutor } from '../../database/connection.ts';
+import { blocks, buildings, flats } from '../../database/schema/buildings.ts';
+import { memberships, type MembershipRole } from '../../database/schema/members.ts';
+import { flatLabel, flatOrder } from '../flats/queries.ts';
+import { getBuildingRole } from '../members/access.ts';
+import type { Building } from './schemas.ts';
+
+export async function listUserBuildings(
+  executor: QueryExecutor,
+  userId: string,
+): Promise<Building[]> {
+  const rows = await executor
+    .select({
+      id: buildings.id,
+      name: buildings.name,
+      startMonth: buildings.startMonth,
+      roles: sql<MembershipRole[]>`array_agg(${memberships.role})`,
+      flats: sql<Building['flats']>`coalesce(
+        json_agg(
+          json_build_object('id', ${flats.id}, 'label', ${flatLabel}, 'role', ${memberships.role})
+          order by ${flatOrder}
+        ) filter (where ${flats.id} is not null),
+        '[]'
+      )`,
+    })
+    .from(memberships)
+    .innerJoin(buildings, eq(buildings.id, memberships.buildingId))
+    .leftJoin(flats, eq(flats.id, memberships.flatId))
+    .leftJoin(blocks, eq(blocks.id, flats.blockId))
+    .where(and(eq(memberships.userId, userId), memberships.active))
+    .groupBy(buildings.id)
+    .orderBy(buildings.name);
+
+  return rows.map(({ roles, ...building }) => ({
+    ...building,
+    role: getBuildingRole(roles),
+  }));
+}

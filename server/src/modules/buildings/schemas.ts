@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { LIMITS } from '../../common/limits.ts';
+import {
+  idSchema,
+  monthSchema,
+  nameSchema,
+  nonNegativeAmountSchema,
+  positiveAmountSchema,
+} from '../../common/schemas.ts';
+import { newFlatSchema } from '../flats/schemas.ts';
+import { BUILDING_ROLES } from '../members/access.ts';
+
+export const newBuildingSchema = z.object({
+  name: nameSchema,
+  dueAmount: positiveAmountSchema,
+  corpusOpening: nonNegativeAmountSchema,
+  startMonth: monthSchema.optional(),
+  flats: z.array(newFlatSchema).max(LIMITS.maxFlatsPerBuilding),
+});
+
+const memberFlatSchema = z
+  .object({ id: idSchema, label: z.string(), role: z.enum(['owner', 'tenant']) })
+  .meta({ id: 'MemberFlat' });
+
+/** Has no amounts, because caretakers receive it too. */
+export const buildingSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    startMonth: monthSchema,
+    role: z.enum(BUILDING_ROLES).meta({ id: 'BuildingRole' }),
+    flats: z.array(memberFlatSchema).describe('The flats that the user owns or rents'),
+  })
+  .meta({ id: 'Building' });
+
+export type NewBuilding = z.infer<typeof newBuildingSchema>;
+export type Building = z.infer<typeof buildingSchema>;

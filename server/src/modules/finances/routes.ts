@@ -1,0 +1,23 @@
+import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import { getCalendarMonth } from '../../common/calendar.ts';
+import { getFinances } from './queries.ts';
+import { financesQuerySchema, financesSchema } from './schemas.ts';
+
+export const financeRoutes: FastifyPluginCallbackZod = app => {
+  const { database, clock } = app.dependencies;
+
+  app.get(
+    '/finances',
+    {
+      config: { access: ['admin', 'resident'] },
+      schema: {
+        operationId: 'getFinances',
+        tags: ['finances'],
+        querystring: financesQuerySchema,
+        response: { 200: financesSchema },
+      },
+    },
+    ({ query }) =>
+      getFinances(database, query.buildingId, query.month ?? getCalendarMonth(clock.getNow())),
+  );
+};

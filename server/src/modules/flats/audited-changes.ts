@@ -1,0 +1,22 @@
+import type { AuditedChange } from '../audit/record-audit-entries.ts';
+import type { Flat } from './schemas.ts';
+
+export function describeArchiveChange(flat: Flat, archived: boolean): AuditedChange {
+  return {
+    entity: 'flat',
+    entityId: flat.id,
+    action: 'update',
+    before: { flatLabel: flat.label, archived: flat.archived },
+    after: { flatLabel: flat.label, archived },
+  };
+}
+
+export function describeFlatDeletion(flat: Flat): AuditedChange {
+  return {
+    entity: 'flat',
+    entityId: flat.id,
+    action: 'delete',
+    before: { flatLabel: flat.label, startMonth: flat.startMonth },
+    after: null,
+  };
+}

@@ -1,0 +1,24 @@
+import { getMonthOfDate, type CalendarDate } from '../../common/calendar.ts';
+import type { Database } from '../../database/connection.ts';
+import { getCollectionSummary, getOverdueSummary } from '../collections/summaries.ts';
+import { getFinances } from '../finances/queries.ts';
+import { listPayments } from '../payments/queries.ts';
+import type { AdminHome } from './schemas.ts';
+
+const RECENT_PAYMENT_COUNT = 3;
+
+export async function getAdminHome(
+  database: Database,
+  buildingId: string,
+  today: CalendarDate,
+): Promise<AdminHome> {
+  const month = getMonthOfDate(today);
+  const [collection, overdue, finances, payments] = await Promise.all([
+    getCollectionSummary(database, buildingId, month),
+    getOverdueSummary(database, buildingId, today),
+    getFinances(database, buildingId, month),
+    listPayments(database, { buildingId, limit: RECENT_PAYMENT_COUNT }),
+  ]);
+
+  return { month, collection, overdue, finances, recentPayments: payments.items };
+}

@@ -1,0 +1,56 @@
+import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import { buildingQuerySchema, idempotencyHeadersSchema } from '../../common/schemas.ts';
+import { runBuildingTransaction } from '../../database/building-transaction.ts';
+import { runBuildingWrite } from '../../plugins/building-write.ts';
+import { runIdempotentWrite } from '../../plugins/idempotency.ts';
+import { createJoinCode } from './create-join-code.ts';
+import { lookUpJoinCode, redeemJoinCode } from './redeem-join-code.ts';
+import { joinBodySchema, joinCodeSchema, joinResultSchema, newJoinCodeSchema } from './schemas.ts';
+
+const tags = ['join-codes'];
+
+export const joinCodeRoutes: FastifyPluginCallbackZod = app => {
+  app.post(
+    '/join',
+    {
+      config: { access: 'user' },
+      schema: {
+        operationId: 'joinBuilding',
+        tags,
+        headers: idempotencyHeadersSchema,
+        body: joinBodySchema,
+        response: { 200: joinResultSchema },
+      },
+    },
+    async request => {
+      const actorId = request.user.id;
+      const { id, buildingId } = await lookUpJoinCode(app.dependencies, actorId, request.body.code);
+
+      await runBuildingTransaction(app.dependencies, { buildingId, actorId }, context =>
+        runIdempotentWrite(request, context.transaction, () => redeemJoinCode(context, id)),
+      );
+      return { buildingId };
+    },
+  );
+
+  app.post(
+    '/join-codes',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        operationId: 'createJoinCode',
+        tags,
+        querystring: buildingQuerySchema,
+        headers: idempotencyHeadersSchema,
+        body: newJoinCodeSchema,
+        response: { 201: joinCodeSchema },
+      },
+    },
+    async (request, reply) => {
+      const joinCode = await runBuildingWrite(request, context =>
+        createJoinCode(context, request.body),
+      );
+      return reply.code(201).send(joinCode);
+    },
+  );
+};

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq } from 'drizzle-orm';
+import type { Month } from '../../common/calendar.ts';
+import type { UserWriteContext } from '../../database/building-transaction.ts';
+import { flats } from '../../database/schema/buildings.ts';
+import { dues } from '../../database/schema/ledger.ts';
+import { equalsAny, sumPaise } from '../../database/sql.ts';
+import { insertPayments, type ValidatedPayment } from './insert-payments.ts';
+import { assertPaymentPeriod } from './rules.ts';
+import type { BulkPayment, BulkPaymentResult } from './schemas.ts';
+
+async function getMonthBalances(
+  { transaction, building }: UserWriteContext,
+  month: Month,
+  flatIds: string[],
+): Promise<Map<string, number>> {
+  const rows = await transaction
+    .select({ flatId: flats.id, balance: sumPaise(dues.remainingAmount) })
+    .from(flats)
+    .leftJoin(
+      dues,
+      and(eq(dues.buildingId, building.id), eq(dues.flatId, flats.id), eq(dues.month, month)),
+    )
+    .where(and(eq(flats.buildingId, building.id), equalsAny(flats.id, flatIds)))
+    .groupBy(flats.id);
+  return new Map(rows.map(row => [row.flatId, row.balance]));
+}
+
+/** Quick collect. An item fails unless its amount equals the flat's balance for the month. */
+export async function collectPayments(
+  context: UserWriteContext,
+  { items, ...sharedFields }: BulkPayment,
+): Promise<BulkPaymentResult[]> {
+  assertPaymentPeriod(context, sharedFields);
+  const flatIds = items.map(item => item.flatId);
+  const balances = await getMonthBalances(context, sharedFields.month, flatIds);
+
+  const newPayments: ValidatedPayment[] = [];
+  const results: BulkPaymentResult[] = [];
+  for (const { flatId, amount } of items) {
+    if (balances.get(flatId) === amount) {
+      const id = randomUUID();
+      newPayments.push({ ...sharedFields, id, flatId, amount, ref: null });
+      results.push({ flatId, status: 'recorded', paymentId: id });
+      balances.set(flatId, 0);
+    } else {
+      const errorCode = balances.has(flatId) ? 'balance_changed' : 'not_found';
+      results.push({ flatId, status: 'failed', errorCode });
+    }
+  }
+
+  await insertPayments(context, newPayments);
+  return results;
+}

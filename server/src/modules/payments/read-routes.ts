@@ -1,0 +1,76 @@
+import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import { ForbiddenError, NotFoundError } from '../../common/errors.ts';
+import { createPageSchema } from '../../common/pagination.ts';
+import { buildingQuerySchema, idParamsSchema } from '../../common/schemas.ts';
+import { assertCanReadFlat, canReadFlat } from '../members/access.ts';
+import { previewPayment } from './preview-payment.ts';
+import { getPayment, listCoveredDues, listPayments } from './queries.ts';
+import {
+  paymentDetailSchema,
+  paymentPreviewSchema,
+  paymentSchema,
+  paymentsQuerySchema,
+  previewQuerySchema,
+} from './schemas.ts';
+
+const tags = ['payments'];
+
+export const paymentReadRoutes: FastifyPluginCallbackZod = app => {
+  const { database } = app.dependencies;
+
+  app.get(
+    '/payments',
+    {
+      config: { access: ['admin', 'resident'] },
+      schema: {
+        operationId: 'listPayments',
+        tags,
+        querystring: paymentsQuerySchema,
+        response: { 200: createPageSchema(paymentSchema) },
+      },
+    },
+    ({ member, query }) => {
+      if (query.flatId) {
+        assertCanReadFlat(member, query.flatId);
+      } else if (member.role !== 'admin') {
+        throw new ForbiddenError('Listing payments without flatId requires role admin');
+      }
+      return listPayments(database, query);
+    },
+  );
+
+  app.get(
+    '/payments/preview',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        operationId: 'previewPayment',
+        tags,
+        querystring: previewQuerySchema,
+        response: { 200: paymentPreviewSchema },
+      },
+    },
+    request => previewPayment(database, request.query),
+  );
+
+  app.get(
+    '/payments/:id',
+    {
+      config: { access: ['admin', 'resident'] },
+      schema: {
+        operationId: 'getPayment',
+        tags,
+        params: idParamsSchema,
+        querystring: buildingQuerySchema,
+        response: { 200: paymentDetailSchema },
+      },
+    },
+    async ({ member, params }) => {
+      const payment = await getPayment(database, member.buildingId, params.id);
+      if (!canReadFlat(member, payment.flatId)) {
+        throw new NotFoundError('Payment', params.id);
+      }
+      return { ...payment, coveredDues: await listCoveredDues(database, payment.id) };
+    },
+  );
+};

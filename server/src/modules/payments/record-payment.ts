@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto';
+import type { UserWriteContext } from '../../database/building-transaction.ts';
+import { getFlat } from '../flats/queries.ts';
+import { insertPayments } from './insert-payments.ts';
+import { getPayment } from './queries.ts';
+import { assertPaymentPeriod, assertUnusedRef } from './rules.ts';
+import type { NewPayment, Payment } from './schemas.ts';
+
+export async function recordPayment(
+  context: UserWriteContext,
+  { allowDuplicateRef, ref = null, ...fields }: NewPayment,
+): Promise<Payment> {
+  const { transaction, building } = context;
+
+  await getFlat(transaction, building.id, fields.flatId);
+  assertPaymentPeriod(context, fields);
+  if (ref && !allowDuplicateRef) {
+    await assertUnusedRef(context, ref);
+  }
+
+  const id = randomUUID();
+  await insertPayments(context, [{ ...fields, id, ref }]);
+  return getPayment(transaction, building.id, id);
+}

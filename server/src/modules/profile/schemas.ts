@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { LIMITS } from '../../common/limits.ts';
+import { idSchema, nameSchema } from '../../common/schemas.ts';
+import { LANGUAGES } from '../../database/schema/users.ts';
+
+export const languageSchema = z.enum(LANGUAGES).meta({ id: 'Language' });
+
+/** Has no phone number, because caretakers receive it too. */
+export const profileSchema = z
+  .object({
+    id: idSchema,
+    name: z.string().nullable(),
+    email: z.string().nullable(),
+    showPhone: z.boolean(),
+    language: languageSchema,
+  })
+  .meta({ id: 'Profile' });
+
+export const profileChangesSchema = z
+  .object({
+    name: nameSchema,
+    email: z.email().max(LIMITS.maxEmailLength).nullable(),
+    showPhone: z.boolean(),
+    language: languageSchema,
+  })
+  .partial()
+  .refine(changes => Object.keys(changes).length > 0, 'Expected at least one field');
+
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;

@@ -1,0 +1,30 @@
+import type { FastifyError, FastifyInstance } from 'fastify';
+import { ApiError, NotFoundError } from '../common/errors.ts';
+import { LIMITS } from '../common/limits.ts';
+
+export function registerErrorHandler(app: FastifyInstance): void {
+  app.setNotFoundHandler(request => {
+    throw new NotFoundError('Route', `${request.method} ${request.url}`);
+  });
+
+  app.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
+    if (error instanceof ApiError) {
+      const { code, message, details } = error;
+      return reply.code(error.statusCode).send({ code, message, details });
+    }
+
+    if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+      const message = `Request body exceeds the limit of ${LIMITS.maxJsonBodyBytes} bytes`;
+      return reply.code(413).send({ code: 'payload_too_large', message });
+    }
+
+    if (error.statusCode !== undefined && error.statusCode < 500) {
+      return reply
+        .code(error.statusCode)
+        .send({ code: 'validation_failed', message: error.message });
+    }
+
+    request.log.error({ err: error }, 'Request failed');
+    return reply.code(500).send({ code: 'internal_error', message: 'Internal server error' });
+  });
+}
