@@ -6,12 +6,13 @@ import { getOnlyRow } from '../../database/sql.ts';
 import { addFlats } from '../flats/add-flats.ts';
 import { assertStartMonth } from '../flats/rules.ts';
 import { addMembership } from '../members/add-membership.ts';
-import type { NewBuilding } from './schemas.ts';
+import { getUserBuilding } from './queries.ts';
+import type { Building, NewBuilding } from './schemas.ts';
 
 export async function createBuilding(
   { transaction, actorId, now }: Omit<UserWriteContext, 'building'>,
   { flats, ...fields }: NewBuilding,
-): Promise<{ id: string }> {
+): Promise<Building> {
   const currentMonth = getCalendarMonth(now);
   const startMonth = fields.startMonth ?? currentMonth;
   assertStartMonth(startMonth, addMonths(currentMonth, -LIMITS.maxStartMonthsBack), currentMonth);
@@ -27,5 +28,5 @@ export async function createBuilding(
   await addMembership(context, { userId: actorId, role: 'admin', flatId: null });
   await addFlats(context, { flats, startMonth });
 
-  return { id: building.id };
+  return getUserBuilding(transaction, actorId, building.id);
 }

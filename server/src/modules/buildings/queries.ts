@@ -1,4 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { NotFoundError } from '../../common/errors.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { blocks, buildings, flats } from '../../database/schema/buildings.ts';
 import { memberships, type MembershipRole } from '../../database/schema/members.ts';
@@ -36,4 +37,16 @@ export async function listUserBuildings(
     ...building,
     role: getBuildingRole(roles),
   }));
+}
+
+export async function getUserBuilding(
+  executor: QueryExecutor,
+  userId: string,
+  buildingId: string,
+): Promise<Building> {
+  const building = (await listUserBuildings(executor, userId)).find(({ id }) => id === buildingId);
+  if (!building) {
+    throw new NotFoundError('Building', buildingId);
+  }
+  return building;
 }

@@ -1,9 +1,5 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
-import {
-  createdRecordSchema,
-  createListSchema,
-  idempotencyHeadersSchema,
-} from '../../common/schemas.ts';
+import { createListSchema, idempotencyHeadersSchema } from '../../common/schemas.ts';
 import { runIdempotentWrite } from '../../plugins/idempotency.ts';
 import { createBuilding } from './create-building.ts';
 import { listUserBuildings } from './queries.ts';
@@ -36,7 +32,7 @@ export const buildingRoutes: FastifyPluginCallbackZod = app => {
         tags,
         headers: idempotencyHeadersSchema,
         body: newBuildingSchema,
-        response: { 201: createdRecordSchema },
+        response: { 201: buildingSchema },
       },
     },
     async (request, reply) => {

@@ -3,9 +3,11 @@ import { buildingQuerySchema, idempotencyHeadersSchema } from '../../common/sche
 import { runBuildingTransaction } from '../../database/building-transaction.ts';
 import { runBuildingWrite } from '../../plugins/building-write.ts';
 import { runIdempotentWrite } from '../../plugins/idempotency.ts';
+import { getUserBuilding } from '../buildings/queries.ts';
+import { buildingSchema } from '../buildings/schemas.ts';
 import { createJoinCode } from './create-join-code.ts';
 import { lookUpJoinCode, redeemJoinCode } from './redeem-join-code.ts';
-import { joinBodySchema, joinCodeSchema, joinResultSchema, newJoinCodeSchema } from './schemas.ts';
+import { joinBodySchema, joinCodeSchema, newJoinCodeSchema } from './schemas.ts';
 
 const tags = ['join-codes'];
 
@@ -19,7 +21,7 @@ export const joinCodeRoutes: FastifyPluginCallbackZod = app => {
         tags,
         headers: idempotencyHeadersSchema,
         body: joinBodySchema,
-        response: { 200: joinResultSchema },
+        response: { 200: buildingSchema },
       },
     },
     async request => {
@@ -29,7 +31,7 @@ export const joinCodeRoutes: FastifyPluginCallbackZod = app => {
       await runBuildingTransaction(app.dependencies, { buildingId, actorId }, context =>
         runIdempotentWrite(request, context.transaction, () => redeemJoinCode(context, id)),
       );
-      return { buildingId };
+      return getUserBuilding(app.dependencies.database, actorId, buildingId);
     },
   );
 

@@ -4,8 +4,6 @@ import { idSchema, instantSchema, phoneSchema } from '../../common/schemas.ts';
 
 export const joinBodySchema = z.object({ code: z.string().max(LIMITS.maxNameLength) });
 
-export const joinResultSchema = z.object({ buildingId: idSchema });
-
 export const newJoinCodeSchema = z.object({
   role: z.literal('owner'),
   phone: phoneSchema,
