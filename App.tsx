@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { RootNavigator } from './src/app/navigation/RootNavigator';
+import { AppProviders } from './src/app/providers/AppProviders';
+import type { AppDependencies } from './src/shared/application/AppDependencies';
+
+export function App({ dependencies }: { dependencies: AppDependencies }): ReactElement {
+  return (
+    <AppProviders dependencies={dependencies}>
+      <RootNavigator />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,6 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  plugins: [
+    ['module:react-native-dotenv', { allowlist: ['API_URL'], allowUndefined: false, quiet: true }],
+  ],
+};

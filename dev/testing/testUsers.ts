@@ -1,0 +1,86 @@
+import { createServices } from '../../src/app/bootstrap/createServices';
+import type {
+  CreateBuildingData,
+  RecordPaymentData,
+} from '../../src/shared/infrastructure/api/generated';
+import { FakeNetwork } from '../fakes/FakeNetwork';
+import { createTestDevice } from './createTestDevice';
+import type { TestServer } from './startTestServer';
+import { readSmsCode } from './testServer';
+
+export type TestUser = Awaited<ReturnType<typeof createSignedInUser>>;
+export type TestAdmin = Awaited<ReturnType<typeof createAdmin>>;
+
+let phoneCount = 0;
+
+export function generatePhone() {
+  phoneCount += 1;
+  return `+91${9_800_000_000 + phoneCount}`;
+}
+
+/** `device` holds the user's session. `api` shares it, but is not affected by network faults. */
+export async function createSignedInUser(server: TestServer, name: string | null = 'Anita Rao') {
+  const phone = generatePhone();
+  const device = createTestDevice(server);
+  const network = new FakeNetwork();
+  const { api, sessionStore } = await createServices({
+    ...device,
+    networkMonitor: network,
+    httpAdapter: network.sendRequest,
+  });
+
+  await api.requestSmsCode({ body: { phone } });
+  const { data } = await api.verifySmsCode({
+    body: { phone, code: await readSmsCode(server, phone) },
+  });
+  await sessionStore.startSession(data.user.id, data);
+  if (name) {
+    await api.updateProfile({ body: { name } });
+  }
+  return { userId: data.user.id, phone, device, api, sessionStore };
+}
+
+/** By default the building has flats A-101, A-102 and B-101 at ₹2,000 a month. */
+export async function createAdmin(
+  server: TestServer,
+  overrides: Partial<CreateBuildingData['body']> = {},
+) {
+  const user = await createSignedInUser(server);
+  const { data: building } = await user.api.createBuilding({
+    body: {
+      name: 'Green Meadows',
+      dueAmount: 200_000,
+      corpusOpening: 0,
+      flats: [
+        { blockName: 'A', number: '101', ownerName: 'Meera Nair' },
+        { blockName: 'A', number: '102', ownerName: 'Imran Ali' },
+        { blockName: 'B', number: '101' },
+      ],
+      ...overrides,
+    },
+  });
+  await user.sessionStore.selectBuilding(building.id);
+
+  const query = { buildingId: building.id };
+  const flats = (await user.api.listFlats({ query })).data.items;
+  return { ...user, query, flats };
+}
+
+/** By default ₹2,000 in cash for the first flat's current month. */
+export async function recordPayment(
+  { api, query, flats }: TestAdmin,
+  overrides: Partial<RecordPaymentData['body']> = {},
+) {
+  const { data } = await api.recordPayment({
+    query,
+    body: {
+      flatId: flats[0]!.id,
+      month: '2027-01',
+      amount: 200_000,
+      method: 'cash',
+      paidOn: '2027-01-12',
+      ...overrides,
+    },
+  });
+  return data;
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useSession } from '../../shared/application/sessionContext';
+import { AuthNavigation } from './navigationRoots';
+import { SignedInNavigator } from './SignedInNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+
+export function RootNavigator(): ReactElement {
+  const session = useSession();
+  const theme = useNavigationTheme();
+
+  return session ? (
+    <SignedInNavigator buildingId={session.buildingId} />
+  ) : (
+    <AuthNavigation theme={theme} />
+  );
+}

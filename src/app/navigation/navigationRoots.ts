@@ -1,0 +1,45 @@
+import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AUTH_SCREENS } from '../../features/auth';
+import { BUILDING_SCREENS } from '../../features/buildings';
+import { WelcomeScreen } from '../../features/profile';
+import { adminNavigator } from './adminNavigator';
+import { residentNavigator } from './residentNavigator';
+
+const screenOptions = { headerShown: false };
+const authNavigator = createNativeStackNavigator({ screenOptions, screens: AUTH_SCREENS });
+
+type AppParamList = StaticParamList<typeof authNavigator> &
+  StaticParamList<typeof adminNavigator> &
+  StaticParamList<typeof residentNavigator>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AppParamList {}
+  }
+}
+
+export const AuthNavigation = createStaticNavigation(authNavigator);
+
+export const JoinNavigation = createStaticNavigation(
+  createNativeStackNavigator({
+    screenOptions,
+    initialRouteName: 'Join',
+    screens: BUILDING_SCREENS,
+  }),
+);
+
+export const WelcomeNavigation = createStaticNavigation(
+  createNativeStackNavigator({ screenOptions, screens: { Welcome: WelcomeScreen } }),
+);
+
+export const BuildingPickerNavigation = createStaticNavigation(
+  createNativeStackNavigator({
+    screenOptions,
+    initialRouteName: 'BuildingPicker',
+    screens: BUILDING_SCREENS,
+  }),
+);
+
+export const AdminNavigation = createStaticNavigation(adminNavigator);
+export const ResidentNavigation = createStaticNavigation(residentNavigator);

@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ResidentHomeScreen } from '../../features/home';
+import { ResidentMoreScreen } from '../screens/ResidentMoreScreen';
+import { MEMBER_SCREENS } from './memberScreens';
+import { renderTabBar } from './TabBar';
+
+const residentTabs = createBottomTabNavigator({
+  tabBar: renderTabBar,
+  screenOptions: { headerShown: false },
+  screens: {
+    Home: ResidentHomeScreen,
+    More: ResidentMoreScreen,
+  },
+});
+
+export const residentNavigator = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screens: { ResidentTabs: residentTabs, ...MEMBER_SCREENS },
+});

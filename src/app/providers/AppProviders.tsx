@@ -1,0 +1,62 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, useColorScheme, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  DependenciesProvider,
+  type AppDependencies,
+} from '../../shared/application/AppDependencies';
+import { SessionStoreProvider } from '../../shared/application/sessionContext';
+import { ApiProvider } from '../../shared/infrastructure/api/apiContext';
+import { ConfirmationProvider } from '../../shared/ui/overlays/ConfirmationProvider';
+import { ToastProvider } from '../../shared/ui/overlays/ToastProvider';
+import { createServices, type Services } from '../bootstrap/createServices';
+import { AccountCacheProvider } from './AccountCacheProvider';
+
+function ServiceProviders({
+  services,
+  children,
+}: {
+  services: Services;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <I18nextProvider i18n={services.i18n}>
+      <SessionStoreProvider value={services.sessionStore}>
+        <ApiProvider value={services.api}>
+          <ToastProvider>
+            <AccountCacheProvider accountCache={services.accountCache}>
+              <ConfirmationProvider>{children}</ConfirmationProvider>
+            </AccountCacheProvider>
+          </ToastProvider>
+        </ApiProvider>
+      </SessionStoreProvider>
+    </I18nextProvider>
+  );
+}
+
+export function AppProviders({
+  dependencies,
+  children,
+}: {
+  dependencies: AppDependencies;
+  children: ReactNode;
+}): ReactElement {
+  const [services, setServices] = useState<Services | null>(null);
+  const isDark = useColorScheme() === 'dark';
+
+  useEffect(() => {
+    createServices(dependencies).then(setServices);
+  }, [dependencies]);
+
+  return (
+    <DependenciesProvider value={dependencies}>
+      <SafeAreaProvider initialMetrics={dependencies.initialSafeAreaMetrics}>
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        <View className="flex-1 bg-background">
+          {services && <ServiceProviders services={services}>{children}</ServiceProviders>}
+        </View>
+      </SafeAreaProvider>
+    </DependenciesProvider>
+  );
+}

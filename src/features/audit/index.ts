@@ -1,0 +1,1 @@
+export { RecordHistory, type AuditedField } from './components/RecordHistory';

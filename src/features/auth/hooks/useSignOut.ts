@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useSessionStore } from '../../../shared/application/sessionContext';
+import { useApi } from '../../../shared/infrastructure/api/apiContext';
+import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
+
+/** Returns a function that asks for confirmation and then signs out. */
+export function useSignOut(): () => void {
+  const { t } = useTranslation('auth');
+  const api = useApi();
+  const sessionStore = useSessionStore();
+  const requestConfirmation = useConfirmation();
+
+  async function signOut(): Promise<void> {
+    const refreshToken = await sessionStore.getRefreshToken();
+    await sessionStore.endSession();
+
+    // Sign-out also works offline: the device has erased its tokens, and the server expires them.
+    if (refreshToken) {
+      await api.revokeSession({ body: { refreshToken }, throwOnError: false });
+    }
+  }
+
+  return () =>
+    requestConfirmation({
+      title: t('signOut.title'),
+      message: t('signOut.message'),
+      confirmLabel: t('signOut.action'),
+      isDestructive: true,
+      onConfirm: signOut,
+    });
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Clock from 'lucide-react-native/icons/clock';
+import Minus from 'lucide-react-native/icons/minus';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type { Month } from '../../../shared/domain/calendar';
+import { formatAmount } from '../../../shared/domain/money';
+import { joinDetails } from '../../../shared/domain/text';
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import type { FlatCollection } from '../../../shared/infrastructure/api/generated';
+import { Checkbox } from '../../../shared/ui/components/Checkbox';
+import { StatusChip } from '../../../shared/ui/components/StatusChip';
+import { Text } from '../../../shared/ui/components/Text';
+import { isCollectable } from '../domain/statusFilter';
+
+const STATUS_STYLES = {
+  paid: { tone: 'success', icon: Check },
+  partial: { tone: 'warning', icon: CircleDashed },
+  pending: { tone: 'destructive', icon: Clock },
+  notBilled: { tone: 'neutral', icon: Minus },
+} as const;
+
+interface CollectionRowProps {
+  flat: FlatCollection;
+  month: Month;
+  isSelected: boolean;
+  onToggle: (flatId: string) => void;
+}
+
+function useRowSubtitle(flat: FlatCollection): string {
+  const { t } = useTranslation(['collections', 'payments']);
+  const { formatDate } = useFormatters();
+  const { lastPaymentMethod, lastPaidOn } = flat;
+
+  if (flat.status === 'partial') {
+    return t('partlyPaid', {
+      paid: formatAmount(flat.paidAmount),
+      total: formatAmount(flat.totalDueAmount),
+    });
+  }
+  return joinDetails(
+    flat.ownerName,
+    lastPaymentMethod &&
+      lastPaidOn &&
+      `${t(`payments:methods.${lastPaymentMethod}`)}, ${formatDate(lastPaidOn, 'dayMonth')}`,
+  );
+}
+
+export const CollectionRow = memo(
+  ({ flat, month, isSelected, onToggle }: CollectionRowProps): ReactElement => {
+    const { t } = useTranslation('collections');
+    const navigation = useNavigation();
+    const subtitle = useRowSubtitle(flat);
+    const { flatId, flatLabel } = flat;
+    const status = flat.totalDueAmount === 0 ? 'notBilled' : flat.status;
+
+    return (
+      <View className={`flex-row ${isSelected ? 'bg-selection' : 'bg-card'}`}>
+        {isCollectable(flat) && (
+          <Checkbox
+            label={t('selectFlat', { flatLabel })}
+            isChecked={isSelected}
+            onToggle={() => onToggle(flatId)}
+          />
+        )}
+        <Pressable
+          role="button"
+          onPress={() => navigation.navigate('RecordPayment', { flatId, month })}
+          className={`min-h-[68px] flex-1 flex-row items-center gap-2 py-2.5 pr-4 active:opacity-60 ${isCollectable(flat) ? '' : 'pl-[52px]'}`}
+        >
+          <View className="flex-1">
+            <Text size="row" weight="bold" numberOfLines={1}>
+              {flatLabel}
+            </Text>
+            {subtitle ? (
+              <Text
+                size="detail"
+                color="muted-foreground"
+                numberOfLines={status === 'partial' ? undefined : 1}
+              >
+                {subtitle}
+              </Text>
+            ) : null}
+            {flat.arrearsAmount > 0 && (
+              <Text size="detail" color="destructive">
+                {t('olderDues', { amount: formatAmount(flat.arrearsAmount) })}
+              </Text>
+            )}
+          </View>
+          <View className="items-end gap-0.5">
+            <Text size="row" weight="bold">
+              {formatAmount(isCollectable(flat) ? flat.remainingAmount : flat.paidAmount)}
+            </Text>
+            <StatusChip {...STATUS_STYLES[status]} label={t(`statuses.${status}`)} />
+          </View>
+        </Pressable>
+      </View>
+    );
+  },
+);

@@ -1,0 +1,6 @@
+import { QuickCollectScreen } from './screens/QuickCollectScreen';
+
+export type { StatusFilter } from './domain/statusFilter';
+export { CollectionsScreen } from './screens/CollectionsScreen';
+
+export const COLLECTION_SCREENS = { QuickCollect: QuickCollectScreen };

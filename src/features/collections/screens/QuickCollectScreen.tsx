@@ -1,0 +1,72 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatAmount } from '../../../shared/domain/money';
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import type { FlatCollection } from '../../../shared/infrastructure/api/generated';
+import { AmountBanner } from '../../../shared/ui/components/AmountBanner';
+import { ListRow } from '../../../shared/ui/components/ListRow';
+import { SectionHeader } from '../../../shared/ui/components/Section';
+import { Text } from '../../../shared/ui/components/Text';
+import { BookDateField } from '../../../shared/ui/forms/DateField';
+import { FormScreen } from '../../../shared/ui/forms/FormScreen';
+import { CardList } from '../../../shared/ui/layout/CardList';
+import { PaymentMethodField } from '../../payments';
+import { QuickCollectResults } from '../components/QuickCollectResults';
+import { useQuickCollectForm, type QuickCollectParams } from '../hooks/useQuickCollectForm';
+
+function renderFlatRow(flat: FlatCollection): ReactElement {
+  return (
+    <ListRow
+      title={flat.flatLabel}
+      subtitle={flat.ownerName}
+      trailing={
+        <Text size="row" weight="bold">
+          {formatAmount(flat.remainingAmount)}
+        </Text>
+      }
+    />
+  );
+}
+
+export function QuickCollectScreen({ route }: StaticScreenProps<QuickCollectParams>): ReactElement {
+  const { t } = useTranslation(['collections', 'payments']);
+  const { formatDate } = useFormatters();
+  const form = useQuickCollectForm(route.params);
+  const { month, flats } = route.params;
+
+  if (form.partialResults) {
+    return <QuickCollectResults flats={flats} results={form.partialResults} />;
+  }
+
+  const fields = (
+    <View className="gap-3">
+      <AmountBanner
+        label={t('quickCollect.total', { count: flats.length })}
+        amount={form.totalAmount}
+      />
+      <PaymentMethodField control={form.control} name="method" />
+      <BookDateField control={form.control} name="paidOn" label={t('payments:date')} />
+      <SectionHeader title={t('quickCollect.receipts')} />
+    </View>
+  );
+
+  return (
+    <FormScreen
+      hasOwnScrolling
+      title={t('quickCollect.title')}
+      subtitle={formatDate(month, 'monthYear')}
+      form={form}
+      submitLabel={t('payments:record.action', { amount: formatAmount(form.totalAmount) })}
+      offlineMessage={t('payments:offline')}
+    >
+      <CardList
+        header={fields}
+        items={flats}
+        getKey={flat => flat.flatId}
+        renderRow={renderFlatRow}
+      />
+    </FormScreen>
+  );
+}

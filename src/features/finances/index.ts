@@ -1,0 +1,2 @@
+export { CorpusCard } from './components/CorpusCard';
+export { useFinancesQuery } from './hooks/useFinancesQuery';

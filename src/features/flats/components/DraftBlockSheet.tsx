@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/ui/components/Button';
+import { Sheet } from '../../../shared/ui/overlays/Sheet';
+import type { DraftBlock } from '../domain/draftBlocks';
+import { parseFlatList } from '../domain/parseFlatList';
+import type { FlatDraft } from '../hooks/useFlatDraft';
+import { FlatListField } from './FlatListField';
+
+interface DraftBlockSheetProps {
+  title: string;
+  draft: FlatDraft;
+  block: DraftBlock;
+  onClose: () => void;
+}
+
+export function DraftBlockSheet({
+  title,
+  draft,
+  block,
+  onClose,
+}: DraftBlockSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({
+    defaultValues: { flatList: block.flats.map(flat => flat.number).join(', ') },
+  });
+
+  const saveNumbers = form.handleSubmit(({ flatList }) => {
+    draft.setBlockNumbers(block.name, parseFlatList(flatList).values);
+    onClose();
+  });
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <FlatListField control={form.control} name="flatList" />
+      <Button label={t('done')} onPress={saveNumbers} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import Building from 'lucide-react-native/icons/building';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../shared/ui/states/EmptyState';
+
+export function NoFlatsState(): ReactElement {
+  const { t } = useTranslation('flats');
+  const navigation = useNavigation();
+
+  return (
+    <EmptyState
+      icon={Building}
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={{ label: t('add.title'), icon: Plus, onPress: () => navigation.navigate('AddFlats') }}
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, openTab, pressControl, renderApp } from '../../../../dev/testing/appDriver';
+import { setUpTestServer } from '../../../../dev/testing/testServer';
+import { createAdmin, recordPayment, type TestAdmin } from '../../../../dev/testing/testUsers';
+
+const server = setUpTestServer();
+
+async function openFlats(admin: TestAdmin) {
+  await renderApp(admin.device);
+  await openTab('More');
+  await pressControl('Flats');
+}
+
+describe('Flats', () => {
+  it('lists the flats that are added from the empty state', async () => {
+    await openFlats(await createAdmin(server, { flats: [] }));
+
+    await pressControl('Add flats');
+    await fillField('Blocks or towers', 'C');
+    await fillField('Floors', '1');
+    await fillField('Flats per floor', '2');
+    await pressControl('Continue');
+    await pressControl('Add 2 flats');
+
+    expect(await screen.findAllByText(/^C-10[12]$/)).toHaveLength(2);
+  });
+
+  it('shows a message under a number that another flat has', async () => {
+    await openFlats(await createAdmin(server));
+    await pressControl('A-101');
+    await pressControl('Edit flat');
+
+    await fillField('Flat number', '102');
+    await pressControl('Save');
+
+    expect(await screen.findByText(/Flat A-102 already exists/)).toBeOnTheScreen();
+  });
+
+  it("shares an owner code once the owner's number is added", async () => {
+    const admin = await createAdmin(server);
+    await openFlats(admin);
+    await pressControl('A-101');
+
+    await pressControl("Add the owner's mobile");
+    await fillField("Owner's mobile", '91234 56789');
+    await pressControl('Save');
+    await pressControl('Share invite');
+
+    expect(admin.device.shareSheet.shareText).toHaveBeenCalledWith(
+      expect.stringMatching(/\+91 91234 56789 and enter the code \w{8} by 19 Jan 2027/),
+    );
+  });
+
+  it('deletes a flat without history after a confirmation', async () => {
+    await openFlats(await createAdmin(server));
+    await pressControl('A-101');
+
+    await pressControl('Delete flat');
+    await pressControl('Delete');
+
+    expect(await screen.findByText('2 flats')).toBeOnTheScreen();
+  });
+
+  it('archives a flat with a payment after a confirmation', async () => {
+    const admin = await createAdmin(server);
+    await recordPayment(admin);
+    await openFlats(admin);
+    await pressControl('A-101');
+
+    await pressControl('Archive flat');
+    await pressControl('Archive');
+
+    expect(await screen.findByRole('radio', { name: 'Archived 1' })).toBeOnTheScreen();
+  });
+
+  it('restores an archived flat', async () => {
+    const admin = await createAdmin(server);
+    const { flatId } = await recordPayment(admin);
+    await admin.api.removeFlat({ query: admin.query, path: { id: flatId } });
+    await openFlats(admin);
+
+    await pressControl('Archived 1', 'radio');
+    await pressControl('A-101');
+    await pressControl('Restore flat');
+
+    expect(await screen.findByText('A-101 restored')).toBeOnTheScreen();
+  });
+});
+
+describe('Blocks', () => {
+  it('relabels the flats of a renamed block', async () => {
+    await openFlats(await createAdmin(server));
+    await pressControl('Blocks');
+
+    await pressControl('Rename Block B');
+    await fillField('Block name', 'West');
+    await pressControl('Save');
+    await screen.findByText('West saved');
+    await pressControl('Back');
+
+    expect(await screen.findByText('West-101')).toBeOnTheScreen();
+  });
+
+  it('removes a block after a confirmation', async () => {
+    await openFlats(await createAdmin(server));
+    await pressControl('Blocks');
+
+    await pressControl('Remove Block B');
+    await pressControl('Remove block');
+
+    expect(await screen.findByText('Block B deleted')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,43 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatAmount } from '../../../shared/domain/money';
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import type { AdminHome } from '../../../shared/infrastructure/api/generated';
+import { RowGroup } from '../../../shared/ui/components/Card';
+import { IconTile } from '../../../shared/ui/components/IconTile';
+import { ListRow } from '../../../shared/ui/components/ListRow';
+import { Section } from '../../../shared/ui/components/Section';
+import { useOpenCollections } from '../hooks/useOpenCollections';
+
+export function AttentionSection({ home }: { home: AdminHome }): ReactElement {
+  const { t } = useTranslation('home');
+  const { formatDate } = useFormatters();
+  const openCollections = useOpenCollections();
+  const { flatCount, amount, oldestMonth } = home.overdue;
+
+  return (
+    <Section title={t('attention')}>
+      <RowGroup>
+        {oldestMonth ? (
+          <ListRow
+            title={t('overdue', { count: flatCount })}
+            subtitle={t('overdueSince', {
+              amount: formatAmount(amount),
+              month: formatDate(oldestMonth, 'shortMonthYear'),
+            })}
+            leading={<IconTile icon={ClockAlert} tone="destructive" />}
+            onPress={() => openCollections('overdue')}
+          />
+        ) : (
+          <ListRow
+            title={t('nothingOverdue')}
+            subtitle={t('nothingOverdueHint')}
+            leading={<IconTile icon={CircleCheck} tone="success" />}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,2 @@
+export { AdminHomeScreen } from './screens/AdminHomeScreen';
+export { ResidentHomeScreen } from './screens/ResidentHomeScreen';

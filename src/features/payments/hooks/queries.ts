@@ -1,0 +1,54 @@
+import { useBuilding } from '../../../shared/application/buildingContext';
+import type { Month } from '../../../shared/domain/calendar';
+import { useApi } from '../../../shared/infrastructure/api/apiContext';
+import type {
+  FlatBalance,
+  Payment,
+  PaymentDetail,
+  PaymentPreview,
+} from '../../../shared/infrastructure/api/generated';
+import { LIMITS } from '../../../shared/infrastructure/api/generated/constants.gen';
+import {
+  useApiQuery,
+  usePagedApiQuery,
+  type ApiQuery,
+  type PagedApiQuery,
+} from '../../../shared/infrastructure/query/useApiQuery';
+
+export function useFlatBalanceQuery(id: string): ApiQuery<FlatBalance> {
+  const api = useApi();
+  const query = { buildingId: useBuilding().id };
+  return useApiQuery(
+    ['flatBalance', { ...query, id }],
+    () => api.getFlatBalance({ query, path: { id } }),
+    { staleTime: 0 },
+  );
+}
+
+export function usePaymentQuery(id: string): ApiQuery<PaymentDetail> {
+  const api = useApi();
+  const query = { buildingId: useBuilding().id };
+  return useApiQuery(['payment', { ...query, id }], () => api.getPayment({ query, path: { id } }));
+}
+
+/** Without `flatId`, lists the payments of every flat. */
+export function usePaymentHistoryQuery(flatId: string | undefined): PagedApiQuery<Payment> {
+  const api = useApi();
+  const query = { buildingId: useBuilding().id, flatId };
+  return usePagedApiQuery(['payments', query], cursor =>
+    api.listPayments({ query: { ...query, cursor } }),
+  );
+}
+
+export function usePaymentPreviewQuery(payment: {
+  flatId: string;
+  month: Month;
+  amount: number;
+}): ApiQuery<PaymentPreview> {
+  const api = useApi();
+  const query = { buildingId: useBuilding().id, ...payment };
+  return useApiQuery(['paymentPreview', query], () => api.previewPayment({ query }), {
+    enabled: payment.amount > 0 && payment.amount <= LIMITS.maxAmount,
+    staleTime: 0,
+  });
+}

@@ -1,0 +1,22 @@
+import { DeletePaymentScreen } from './screens/DeletePaymentScreen';
+import { EditPaymentScreen } from './screens/EditPaymentScreen';
+import { PaymentHistoryScreen } from './screens/PaymentHistoryScreen';
+import { PaymentScreen } from './screens/PaymentScreen';
+import { RecordPaymentScreen } from './screens/RecordPaymentScreen';
+
+export { PaymentMethodField } from './components/PaymentMethodField';
+export { PaymentRow } from './components/PaymentRow';
+export { RecentFlatPayments } from './components/RecentFlatPayments';
+export { useFlatBalanceQuery } from './hooks/queries';
+export { useDueLines } from './hooks/useDueLines';
+
+export const PAYMENT_READ_SCREENS = {
+  Payment: PaymentScreen,
+  PaymentHistory: PaymentHistoryScreen,
+};
+
+export const PAYMENT_WRITE_SCREENS = {
+  RecordPayment: RecordPaymentScreen,
+  EditPayment: EditPaymentScreen,
+  DeletePayment: DeletePaymentScreen,
+};

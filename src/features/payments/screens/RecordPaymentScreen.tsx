@@ -1,0 +1,72 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Month } from '../../../shared/domain/calendar';
+import { formatAmount } from '../../../shared/domain/money';
+import { joinDetails } from '../../../shared/domain/text';
+import type { FlatBalance } from '../../../shared/infrastructure/api/generated';
+import { FormLoader } from '../../../shared/ui/forms/FormLoader';
+import { FormScreen } from '../../../shared/ui/forms/FormScreen';
+import { PaymentEffect } from '../components/PaymentEffect';
+import { PaymentFields } from '../components/PaymentFields';
+import { RecentFlatPayments } from '../components/RecentFlatPayments';
+import { UnpaidDuesCard } from '../components/UnpaidDuesCard';
+import { useFlatBalanceQuery } from '../hooks/queries';
+import { useRecordPaymentForm } from '../hooks/useRecordPaymentForm';
+
+function RecordPaymentForm({
+  balance,
+  month,
+}: {
+  balance: FlatBalance;
+  month: Month;
+}): ReactElement {
+  const { t } = useTranslation('payments');
+  const form = useRecordPaymentForm(balance, month);
+  const hasUnpaidDues = balance.unpaidAmount > 0;
+  const latestPayment = (
+    <RecentFlatPayments
+      title={t('record.latestPayment')}
+      flat={{ id: balance.flatId, label: balance.flatLabel }}
+      maxCount={1}
+    />
+  );
+
+  return (
+    <FormScreen
+      title={t('record.title')}
+      subtitle={joinDetails(balance.flatLabel, balance.ownerName)}
+      form={form}
+      submitLabel={
+        form.amount > 0
+          ? t('record.action', { amount: formatAmount(form.amount) })
+          : t('record.title')
+      }
+      offlineMessage={t('offline')}
+    >
+      <UnpaidDuesCard balance={balance} month={month} />
+      {!hasUnpaidDues && latestPayment}
+      <PaymentFields control={form.control}>
+        <PaymentEffect flatId={balance.flatId} month={month} amount={form.amount} />
+      </PaymentFields>
+      {hasUnpaidDues && latestPayment}
+    </FormScreen>
+  );
+}
+
+export function RecordPaymentScreen({
+  route,
+}: StaticScreenProps<{ flatId: string; month: Month }>): ReactElement {
+  const { t } = useTranslation('payments');
+  const { flatId, month } = route.params;
+
+  return (
+    <FormLoader
+      title={t('record.title')}
+      query={useFlatBalanceQuery(flatId)}
+      offlineMessage={t('offline')}
+    >
+      {balance => <RecordPaymentForm balance={balance} month={month} />}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,47 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillField, openTab, pressControl, renderApp } from '../../../../dev/testing/appDriver';
+import { setUpTestServer } from '../../../../dev/testing/testServer';
+import { createAdmin } from '../../../../dev/testing/testUsers';
+
+const server = setUpTestServer();
+
+async function openProfile() {
+  const admin = await createAdmin(server);
+  await renderApp(admin.device);
+  await openTab('More');
+  await pressControl('Anita Rao');
+  return admin;
+}
+
+describe('Profile', () => {
+  it('saves the email and the choice to show the number', async () => {
+    const { api } = await openProfile();
+
+    await fillField('Email', ' anita@example.com ');
+    await pressControl('Show my number to neighbours', 'switch');
+    await pressControl('Save');
+    await screen.findByText('Profile saved');
+
+    expect((await api.getProfile()).data).toMatchObject({
+      email: 'anita@example.com',
+      showPhone: true,
+    });
+  });
+
+  it('shows a message under an invalid email', async () => {
+    await openProfile();
+
+    await fillField('Email', 'anita@example');
+    await pressControl('Save');
+
+    expect(screen.getByText('Enter an email like name@example.com.')).toBeOnTheScreen();
+  });
+
+  it('stores a changed language on the server', async () => {
+    const { api } = await openProfile();
+
+    await pressControl('हिन्दी', 'radio');
+
+    await waitFor(async () => expect((await api.getProfile()).data.language).toBe('hi'));
+  });
+});

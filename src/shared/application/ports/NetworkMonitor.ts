@@ -1,0 +1,5 @@
+export interface NetworkMonitor {
+  isOnline: () => boolean;
+  /** Returns the function that unsubscribes `listener`. */
+  subscribe: (listener: () => void) => () => void;
+}

@@ -1,0 +1,5 @@
+export const finances = {
+  corpusBalance: 'Corpus balance',
+  income: 'Income',
+  expenses: 'Expenses',
+};

@@ -1,0 +1,23 @@
+export const auth = {
+  appName: 'निलयम',
+  headline: 'बिल्डिंग का हिसाब, हर पड़ोसी के सामने',
+  phoneLabel: 'मोबाइल नंबर',
+  phoneHint: 'हम SMS से 6 अंकों का कोड भेजेंगे।',
+  sendCode: 'कोड भेजें',
+  retry: 'फिर कोशिश करें',
+  verifyTitle: 'कोड डालें',
+  codeSent: 'इस नंबर पर SMS भेजा है',
+  changeNumber: 'बदलें',
+  codeLabel: '6 अंकों का कोड',
+  codeHint: 'कोड 5 मिनट तक चलेगा।',
+  codeIncomplete: 'पूरे 6 अंक डालें।',
+  verify: 'आगे बढ़ें',
+  resend: 'नया कोड भेजें',
+  resendIn: 'नया कोड {{seconds}} सेकंड बाद',
+  codeResent: 'नया कोड भेज दिया',
+  signOut: {
+    action: 'साइन आउट',
+    title: 'साइन आउट करें?',
+    message: 'इस फ़ोन से आपकी बिल्डिंग की जानकारी हट जाएगी। दोबारा आने के लिए SMS कोड लगेगा।',
+  },
+};

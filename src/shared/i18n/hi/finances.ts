@@ -1,0 +1,5 @@
+export const finances = {
+  corpusBalance: 'कॉर्पस बैलेंस',
+  income: 'आय',
+  expenses: 'खर्च',
+};

@@ -1,0 +1,12 @@
+export { audit } from './audit';
+export { auth } from './auth';
+export { buildings } from './buildings';
+export { collections } from './collections';
+export { common } from './common';
+export { errors } from './errors';
+export { finances } from './finances';
+export { flats } from './flats';
+export { home } from './home';
+export { navigation } from './navigation';
+export { payments } from './payments';
+export { profile } from './profile';

@@ -1,0 +1,4 @@
+import { createRequiredContext } from '../../application/createRequiredContext';
+import type { NilayamApi } from './generated';
+
+export const [ApiProvider, useApi] = createRequiredContext<NilayamApi>('ApiProvider');

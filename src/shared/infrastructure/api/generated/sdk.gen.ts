@@ -1,0 +1,394 @@
+// @ts-nocheck
+// Generated from server/openapi.json by `npm run generate:api`.
+
+import type { Client, Options as Options2, TDataShape } from './client';
+import { client } from './client.gen';
+import type { AddFlatsData, AddFlatsErrors, AddFlatsResponses, CollectPaymentsData, CollectPaymentsErrors, CollectPaymentsResponses, CreateBlockData, CreateBlockErrors, CreateBlockResponses, CreateBuildingData, CreateBuildingErrors, CreateBuildingResponses, CreateJoinCodeData, CreateJoinCodeErrors, CreateJoinCodeResponses, DeletePaymentData, DeletePaymentErrors, DeletePaymentResponses, GetAdminHomeData, GetAdminHomeErrors, GetAdminHomeResponses, GetFinancesData, GetFinancesErrors, GetFinancesResponses, GetFlatBalanceData, GetFlatBalanceErrors, GetFlatBalanceResponses, GetFlatData, GetFlatErrors, GetFlatResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, JoinBuildingData, JoinBuildingErrors, JoinBuildingResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlocksData, ListBlocksErrors, ListBlocksResponses, ListBuildingsData, ListBuildingsErrors, ListBuildingsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListFlatsData, ListFlatsErrors, ListFlatsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, PreviewPaymentData, PreviewPaymentErrors, PreviewPaymentResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RemoveBlockData, RemoveBlockErrors, RemoveBlockResponses, RemoveFlatData, RemoveFlatErrors, RemoveFlatResponses, RenameBlockData, RenameBlockErrors, RenameBlockResponses, RequestSmsCodeData, RequestSmsCodeErrors, RequestSmsCodeResponses, RestoreFlatData, RestoreFlatErrors, RestoreFlatResponses, RevokeSessionData, RevokeSessionErrors, RevokeSessionResponses, UpdateFlatData, UpdateFlatErrors, UpdateFlatResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, VerifySmsCodeData, VerifySmsCodeErrors, VerifySmsCodeResponses } from './types.gen';
+
+export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
+    /**
+     * You can provide a client instance returned by `createClient()` instead of
+     * individual options. This might be also useful if you want to implement a
+     * custom client.
+     */
+    client?: Client;
+    /**
+     * You can pass arbitrary values through the `meta` object. This can be
+     * used to access values that aren't defined as part of the SDK function.
+     */
+    meta?: Record<string, unknown>;
+};
+
+class HeyApiClient {
+    protected client: Client;
+    
+    constructor(args?: {
+        client?: Client;
+    }) {
+        this.client = args?.client ?? client;
+    }
+}
+
+class HeyApiRegistry<T> {
+    private readonly defaultKey = 'default';
+    
+    private readonly instances: Map<string, T> = new Map();
+    
+    get(key?: string): T {
+        const instance = this.instances.get(key ?? this.defaultKey);
+        if (!instance) {
+            throw new Error(`No SDK client found. Create one with "new NilayamApi()" to fix this error.`);
+        }
+        return instance;
+    }
+    
+    set(value: T, key?: string): void {
+        this.instances.set(key ?? this.defaultKey, value);
+    }
+}
+
+export class NilayamApi extends HeyApiClient {
+    public static readonly __registry = new HeyApiRegistry<NilayamApi>();
+    
+    constructor(args?: {
+        client?: Client;
+        key?: string;
+    }) {
+        super(args);
+        NilayamApi.__registry.set(this, args?.key);
+    }
+    
+    public listAuditEntries<ThrowOnError extends boolean = true>(options: Options<ListAuditEntriesData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListAuditEntriesResponses, ListAuditEntriesErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/audit',
+            ...options
+        });
+    }
+    
+    public requestSmsCode<ThrowOnError extends boolean = true>(options: Options<RequestSmsCodeData, ThrowOnError>) {
+        return (options.client ?? this.client).post<RequestSmsCodeResponses, RequestSmsCodeErrors, ThrowOnError>({
+            url: '/auth/sms/request',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public verifySmsCode<ThrowOnError extends boolean = true>(options: Options<VerifySmsCodeData, ThrowOnError>) {
+        return (options.client ?? this.client).post<VerifySmsCodeResponses, VerifySmsCodeErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/auth/sms/verify',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public refreshSession<ThrowOnError extends boolean = true>(options: Options<RefreshSessionData, ThrowOnError>) {
+        return (options.client ?? this.client).post<RefreshSessionResponses, RefreshSessionErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/auth/refresh',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public revokeSession<ThrowOnError extends boolean = true>(options: Options<RevokeSessionData, ThrowOnError>) {
+        return (options.client ?? this.client).post<RevokeSessionResponses, RevokeSessionErrors, ThrowOnError>({
+            url: '/auth/sign-out',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public listBlocks<ThrowOnError extends boolean = true>(options: Options<ListBlocksData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListBlocksResponses, ListBlocksErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/blocks',
+            ...options
+        });
+    }
+    
+    public createBlock<ThrowOnError extends boolean = true>(options: Options<CreateBlockData, ThrowOnError>) {
+        return (options.client ?? this.client).post<CreateBlockResponses, CreateBlockErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/blocks',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public removeBlock<ThrowOnError extends boolean = true>(options: Options<RemoveBlockData, ThrowOnError>) {
+        return (options.client ?? this.client).delete<RemoveBlockResponses, RemoveBlockErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/blocks/{id}',
+            ...options
+        });
+    }
+    
+    public renameBlock<ThrowOnError extends boolean = true>(options: Options<RenameBlockData, ThrowOnError>) {
+        return (options.client ?? this.client).patch<RenameBlockResponses, RenameBlockErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/blocks/{id}',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public listBuildings<ThrowOnError extends boolean = true>(options?: Options<ListBuildingsData, ThrowOnError>) {
+        return (options?.client ?? this.client).get<ListBuildingsResponses, ListBuildingsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/buildings',
+            ...options
+        });
+    }
+    
+    public createBuilding<ThrowOnError extends boolean = true>(options: Options<CreateBuildingData, ThrowOnError>) {
+        return (options.client ?? this.client).post<CreateBuildingResponses, CreateBuildingErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/buildings',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public listCollections<ThrowOnError extends boolean = true>(options: Options<ListCollectionsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListCollectionsResponses, ListCollectionsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/collections',
+            ...options
+        });
+    }
+    
+    public listDues<ThrowOnError extends boolean = true>(options: Options<ListDuesData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListDuesResponses, ListDuesErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/dues',
+            ...options
+        });
+    }
+    
+    public getFlatBalance<ThrowOnError extends boolean = true>(options: Options<GetFlatBalanceData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetFlatBalanceResponses, GetFlatBalanceErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/flats/{id}/balance',
+            ...options
+        });
+    }
+    
+    public getFinances<ThrowOnError extends boolean = true>(options: Options<GetFinancesData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetFinancesResponses, GetFinancesErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/finances',
+            ...options
+        });
+    }
+    
+    public listFlats<ThrowOnError extends boolean = true>(options: Options<ListFlatsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListFlatsResponses, ListFlatsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/flats',
+            ...options
+        });
+    }
+    
+    public addFlats<ThrowOnError extends boolean = true>(options: Options<AddFlatsData, ThrowOnError>) {
+        return (options.client ?? this.client).post<AddFlatsResponses, AddFlatsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/flats',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public removeFlat<ThrowOnError extends boolean = true>(options: Options<RemoveFlatData, ThrowOnError>) {
+        return (options.client ?? this.client).delete<RemoveFlatResponses, RemoveFlatErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/flats/{id}',
+            ...options
+        });
+    }
+    
+    public getFlat<ThrowOnError extends boolean = true>(options: Options<GetFlatData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetFlatResponses, GetFlatErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/flats/{id}',
+            ...options
+        });
+    }
+    
+    public updateFlat<ThrowOnError extends boolean = true>(options: Options<UpdateFlatData, ThrowOnError>) {
+        return (options.client ?? this.client).patch<UpdateFlatResponses, UpdateFlatErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/flats/{id}',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public restoreFlat<ThrowOnError extends boolean = true>(options: Options<RestoreFlatData, ThrowOnError>) {
+        return (options.client ?? this.client).post<RestoreFlatResponses, RestoreFlatErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/flats/{id}/restore',
+            ...options
+        });
+    }
+    
+    public getHealth<ThrowOnError extends boolean = true>(options?: Options<GetHealthData, ThrowOnError>) {
+        return (options?.client ?? this.client).get<GetHealthResponses, GetHealthErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/health',
+            ...options
+        });
+    }
+    
+    public getAdminHome<ThrowOnError extends boolean = true>(options: Options<GetAdminHomeData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetAdminHomeResponses, GetAdminHomeErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/home/admin',
+            ...options
+        });
+    }
+    
+    public joinBuilding<ThrowOnError extends boolean = true>(options: Options<JoinBuildingData, ThrowOnError>) {
+        return (options.client ?? this.client).post<JoinBuildingResponses, JoinBuildingErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/join',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public createJoinCode<ThrowOnError extends boolean = true>(options: Options<CreateJoinCodeData, ThrowOnError>) {
+        return (options.client ?? this.client).post<CreateJoinCodeResponses, CreateJoinCodeErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/join-codes',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public listPayments<ThrowOnError extends boolean = true>(options: Options<ListPaymentsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListPaymentsResponses, ListPaymentsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/payments',
+            ...options
+        });
+    }
+    
+    public recordPayment<ThrowOnError extends boolean = true>(options: Options<RecordPaymentData, ThrowOnError>) {
+        return (options.client ?? this.client).post<RecordPaymentResponses, RecordPaymentErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/payments',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public previewPayment<ThrowOnError extends boolean = true>(options: Options<PreviewPaymentData, ThrowOnError>) {
+        return (options.client ?? this.client).get<PreviewPaymentResponses, PreviewPaymentErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/payments/preview',
+            ...options
+        });
+    }
+    
+    public deletePayment<ThrowOnError extends boolean = true>(options: Options<DeletePaymentData, ThrowOnError>) {
+        return (options.client ?? this.client).delete<DeletePaymentResponses, DeletePaymentErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/payments/{id}',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public getPayment<ThrowOnError extends boolean = true>(options: Options<GetPaymentData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetPaymentResponses, GetPaymentErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/payments/{id}',
+            ...options
+        });
+    }
+    
+    public updatePayment<ThrowOnError extends boolean = true>(options: Options<UpdatePaymentData, ThrowOnError>) {
+        return (options.client ?? this.client).patch<UpdatePaymentResponses, UpdatePaymentErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/payments/{id}',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public collectPayments<ThrowOnError extends boolean = true>(options: Options<CollectPaymentsData, ThrowOnError>) {
+        return (options.client ?? this.client).post<CollectPaymentsResponses, CollectPaymentsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/payments/bulk',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public getProfile<ThrowOnError extends boolean = true>(options?: Options<GetProfileData, ThrowOnError>) {
+        return (options?.client ?? this.client).get<GetProfileResponses, GetProfileErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/me',
+            ...options
+        });
+    }
+    
+    public updateProfile<ThrowOnError extends boolean = true>(options: Options<UpdateProfileData, ThrowOnError>) {
+        return (options.client ?? this.client).patch<UpdateProfileResponses, UpdateProfileErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/me',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+}

@@ -1,0 +1,1605 @@
+// @ts-nocheck
+// Generated from server/openapi.json by `npm run generate:api`.
+
+export type ClientOptions = {
+    baseURL: `${string}://${string}` | (string & {});
+};
+
+export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted';
+
+export type ErrorResponseInput = {
+    code: ErrorCodeInput;
+    message: string;
+    details?: {
+        [key: string]: string | number;
+    };
+};
+
+export type AuditEntityInput = 'payment' | 'flat' | 'membership';
+
+export type AuditSnapshotInput = {
+    [key: string]: string | number | boolean | null;
+};
+
+export type AuditEntryInput = {
+    id: number;
+    entity: AuditEntityInput;
+    entityId: string;
+    action: 'create' | 'update' | 'delete';
+    byUser: string | null;
+    byUserName: string | null;
+    at: string;
+    before: AuditSnapshotInput | null;
+    after: AuditSnapshotInput | null;
+};
+
+export type LanguageInput = 'te' | 'hi' | 'en';
+
+export type ProfileInput = {
+    id: string;
+    name: string | null;
+    email: string | null;
+    showPhone: boolean;
+    language: LanguageInput;
+};
+
+export type TokenPairInput = {
+    sessionToken: string;
+    refreshToken: string;
+};
+
+export type JoinCodeInput = {
+    code: string;
+    expiresAt: string;
+};
+
+export type FlatInput = {
+    id: string;
+    blockId: string | null;
+    blockName: string | null;
+    number: string;
+    label: string;
+    ownerName: string | null;
+    ownerPhone: string | null;
+    startMonth: string;
+    archived: boolean;
+};
+
+export type FlatDetailInput = {
+    id: string;
+    blockId: string | null;
+    blockName: string | null;
+    number: string;
+    label: string;
+    ownerName: string | null;
+    ownerPhone: string | null;
+    startMonth: string;
+    archived: boolean;
+    /**
+     * Removal archives the flat instead of deleting it
+     */
+    hasHistory: boolean;
+    /**
+     * The listed number belongs to an active owner
+     */
+    hasOwnerJoined: boolean;
+    /**
+     * Null when no code can be redeemed
+     */
+    ownerCode: JoinCodeInput | null;
+};
+
+export type BlockInput = {
+    id: string;
+    name: string;
+    archived: boolean;
+    /**
+     * Excludes archived flats
+     */
+    flatCount: number;
+};
+
+export type MemberFlatInput = {
+    id: string;
+    label: string;
+    role: 'owner' | 'tenant';
+};
+
+export type BuildingRoleInput = 'admin' | 'resident' | 'caretaker';
+
+export type BuildingInput = {
+    id: string;
+    name: string;
+    startMonth: string;
+    role: BuildingRoleInput;
+    /**
+     * The flats that the user owns or rents
+     */
+    flats: Array<MemberFlatInput>;
+};
+
+export type DueKindInput = 'maintenance' | 'water' | 'late_fee' | 'opening_balance' | 'levy';
+
+export type DueInput = {
+    id: string;
+    flatId: string;
+    month: string;
+    kind: DueKindInput;
+    amount: number;
+    paidAmount: number;
+    remainingAmount: number;
+    waived: boolean;
+    dueDate: string;
+    version: number;
+};
+
+export type FlatBalanceInput = {
+    flatId: string;
+    flatLabel: string;
+    ownerName: string | null;
+    unpaidDues: Array<DueInput>;
+    unpaidAmount: number;
+    advanceAmount: number;
+};
+
+export type PaymentMethodInput = 'upi' | 'cash' | 'bank' | 'cheque';
+
+export type BulkPaymentResultInput = {
+    flatId: string;
+    status: 'recorded' | 'failed';
+    paymentId?: string;
+    errorCode?: ErrorCodeInput;
+};
+
+export type PaymentInput = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    month: string;
+    amount: number;
+    advanceAmount: number;
+    method: PaymentMethodInput;
+    ref: string | null;
+    paidOn: string;
+    receiptNumber: number;
+    deleted: boolean;
+    deletionReason: string | null;
+    version: number;
+};
+
+export type CoveredDueInput = {
+    dueId: string;
+    month: string;
+    kind: DueKindInput;
+    amount: number;
+};
+
+export type PaymentDetailInput = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    month: string;
+    amount: number;
+    advanceAmount: number;
+    method: PaymentMethodInput;
+    ref: string | null;
+    paidOn: string;
+    receiptNumber: number;
+    deleted: boolean;
+    deletionReason: string | null;
+    version: number;
+    coveredDues: Array<CoveredDueInput>;
+};
+
+export type PaymentPreviewInput = {
+    clearedMonths: Array<string>;
+    unpaidAmount: number;
+    advanceAmount: number;
+};
+
+export type PaymentStatusInput = 'paid' | 'partial' | 'pending';
+
+export type FlatCollectionInput = {
+    flatId: string;
+    flatLabel: string;
+    blockName: string | null;
+    ownerName: string | null;
+    status: PaymentStatusInput;
+    totalDueAmount: number;
+    paidAmount: number;
+    remainingAmount: number;
+    /**
+     * Unpaid dues of earlier months
+     */
+    arrearsAmount: number;
+    isOverdue: boolean;
+    lastPaymentMethod: PaymentMethodInput | null;
+    lastPaidOn: string | null;
+};
+
+export type CollectionSummaryInput = {
+    collectedAmount: number;
+    pendingAmount: number;
+    flatCount: number;
+    paidFlatCount: number;
+};
+
+export type OverdueSummaryInput = {
+    flatCount: number;
+    amount: number;
+    oldestMonth: string | null;
+};
+
+export type MonthTotalsInput = {
+    month: string;
+    incomeAmount: number;
+    expenseAmount: number;
+};
+
+export type FinancesInput = {
+    month: string;
+    incomeAmount: number;
+    expenseAmount: number;
+    /**
+     * The current balance, whichever month is requested
+     */
+    corpusBalance: number;
+    /**
+     * The balance at the end of the requested month
+     */
+    closingBalance: number;
+    /**
+     * Six months, ending with the requested one
+     */
+    recentMonths: Array<MonthTotalsInput>;
+};
+
+export type AdminHomeInput = {
+    month: string;
+    collection: CollectionSummaryInput;
+    overdue: OverdueSummaryInput;
+    finances: FinancesInput;
+    recentPayments: Array<PaymentInput>;
+};
+
+export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted';
+
+export type ErrorResponse = {
+    code: ErrorCode;
+    message: string;
+    details?: {
+        [key: string]: string | number;
+    };
+};
+
+export type AuditEntity = 'payment' | 'flat' | 'membership';
+
+export type AuditSnapshot = {
+    [key: string]: string | number | boolean | null;
+};
+
+export type AuditEntry = {
+    id: number;
+    entity: AuditEntity;
+    entityId: string;
+    action: 'create' | 'update' | 'delete';
+    byUser: string | null;
+    byUserName: string | null;
+    at: string;
+    before: AuditSnapshot | null;
+    after: AuditSnapshot | null;
+};
+
+export type Language = 'te' | 'hi' | 'en';
+
+export type Profile = {
+    id: string;
+    name: string | null;
+    email: string | null;
+    showPhone: boolean;
+    language: Language;
+};
+
+export type TokenPair = {
+    sessionToken: string;
+    refreshToken: string;
+};
+
+export type JoinCode = {
+    code: string;
+    expiresAt: string;
+};
+
+export type Flat = {
+    id: string;
+    blockId: string | null;
+    blockName: string | null;
+    number: string;
+    label: string;
+    ownerName: string | null;
+    ownerPhone: string | null;
+    startMonth: string;
+    archived: boolean;
+};
+
+export type FlatDetail = {
+    id: string;
+    blockId: string | null;
+    blockName: string | null;
+    number: string;
+    label: string;
+    ownerName: string | null;
+    ownerPhone: string | null;
+    startMonth: string;
+    archived: boolean;
+    /**
+     * Removal archives the flat instead of deleting it
+     */
+    hasHistory: boolean;
+    /**
+     * The listed number belongs to an active owner
+     */
+    hasOwnerJoined: boolean;
+    /**
+     * Null when no code can be redeemed
+     */
+    ownerCode: JoinCode | null;
+};
+
+export type Block = {
+    id: string;
+    name: string;
+    archived: boolean;
+    /**
+     * Excludes archived flats
+     */
+    flatCount: number;
+};
+
+export type MemberFlat = {
+    id: string;
+    label: string;
+    role: 'owner' | 'tenant';
+};
+
+export type BuildingRole = 'admin' | 'resident' | 'caretaker';
+
+export type Building = {
+    id: string;
+    name: string;
+    startMonth: string;
+    role: BuildingRole;
+    /**
+     * The flats that the user owns or rents
+     */
+    flats: Array<MemberFlat>;
+};
+
+export type DueKind = 'maintenance' | 'water' | 'late_fee' | 'opening_balance' | 'levy';
+
+export type Due = {
+    id: string;
+    flatId: string;
+    month: string;
+    kind: DueKind;
+    amount: number;
+    paidAmount: number;
+    remainingAmount: number;
+    waived: boolean;
+    dueDate: string;
+    version: number;
+};
+
+export type FlatBalance = {
+    flatId: string;
+    flatLabel: string;
+    ownerName: string | null;
+    unpaidDues: Array<Due>;
+    unpaidAmount: number;
+    advanceAmount: number;
+};
+
+export type PaymentMethod = 'upi' | 'cash' | 'bank' | 'cheque';
+
+export type BulkPaymentResult = {
+    flatId: string;
+    status: 'recorded' | 'failed';
+    paymentId?: string;
+    errorCode?: ErrorCode;
+};
+
+export type Payment = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    month: string;
+    amount: number;
+    advanceAmount: number;
+    method: PaymentMethod;
+    ref: string | null;
+    paidOn: string;
+    receiptNumber: number;
+    deleted: boolean;
+    deletionReason: string | null;
+    version: number;
+};
+
+export type CoveredDue = {
+    dueId: string;
+    month: string;
+    kind: DueKind;
+    amount: number;
+};
+
+export type PaymentDetail = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    month: string;
+    amount: number;
+    advanceAmount: number;
+    method: PaymentMethod;
+    ref: string | null;
+    paidOn: string;
+    receiptNumber: number;
+    deleted: boolean;
+    deletionReason: string | null;
+    version: number;
+    coveredDues: Array<CoveredDue>;
+};
+
+export type PaymentPreview = {
+    clearedMonths: Array<string>;
+    unpaidAmount: number;
+    advanceAmount: number;
+};
+
+export type PaymentStatus = 'paid' | 'partial' | 'pending';
+
+export type FlatCollection = {
+    flatId: string;
+    flatLabel: string;
+    blockName: string | null;
+    ownerName: string | null;
+    status: PaymentStatus;
+    totalDueAmount: number;
+    paidAmount: number;
+    remainingAmount: number;
+    /**
+     * Unpaid dues of earlier months
+     */
+    arrearsAmount: number;
+    isOverdue: boolean;
+    lastPaymentMethod: PaymentMethod | null;
+    lastPaidOn: string | null;
+};
+
+export type CollectionSummary = {
+    collectedAmount: number;
+    pendingAmount: number;
+    flatCount: number;
+    paidFlatCount: number;
+};
+
+export type OverdueSummary = {
+    flatCount: number;
+    amount: number;
+    oldestMonth: string | null;
+};
+
+export type MonthTotals = {
+    month: string;
+    incomeAmount: number;
+    expenseAmount: number;
+};
+
+export type Finances = {
+    month: string;
+    incomeAmount: number;
+    expenseAmount: number;
+    /**
+     * The current balance, whichever month is requested
+     */
+    corpusBalance: number;
+    /**
+     * The balance at the end of the requested month
+     */
+    closingBalance: number;
+    /**
+     * Six months, ending with the requested one
+     */
+    recentMonths: Array<MonthTotals>;
+};
+
+export type AdminHome = {
+    month: string;
+    collection: CollectionSummary;
+    overdue: OverdueSummary;
+    finances: Finances;
+    recentPayments: Array<Payment>;
+};
+
+export type ListAuditEntriesData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        entity?: AuditEntityInput;
+        entityId?: string;
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/audit';
+};
+
+export type ListAuditEntriesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListAuditEntriesError = ListAuditEntriesErrors[keyof ListAuditEntriesErrors];
+
+export type ListAuditEntriesResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<AuditEntry>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListAuditEntriesResponse = ListAuditEntriesResponses[keyof ListAuditEntriesResponses];
+
+export type RequestSmsCodeData = {
+    body: {
+        phone: string;
+    };
+    path?: never;
+    query?: never;
+    url: '/auth/sms/request';
+};
+
+export type RequestSmsCodeErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type RequestSmsCodeError = RequestSmsCodeErrors[keyof RequestSmsCodeErrors];
+
+export type RequestSmsCodeResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type RequestSmsCodeResponse = RequestSmsCodeResponses[keyof RequestSmsCodeResponses];
+
+export type VerifySmsCodeData = {
+    body: {
+        phone: string;
+        code: string;
+        language?: LanguageInput;
+    };
+    path?: never;
+    query?: never;
+    url: '/auth/sms/verify';
+};
+
+export type VerifySmsCodeErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type VerifySmsCodeError = VerifySmsCodeErrors[keyof VerifySmsCodeErrors];
+
+export type VerifySmsCodeResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        sessionToken: string;
+        refreshToken: string;
+        user: Profile;
+    };
+};
+
+export type VerifySmsCodeResponse = VerifySmsCodeResponses[keyof VerifySmsCodeResponses];
+
+export type RefreshSessionData = {
+    body: {
+        refreshToken: string;
+    };
+    path?: never;
+    query?: never;
+    url: '/auth/refresh';
+};
+
+export type RefreshSessionErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type RefreshSessionError = RefreshSessionErrors[keyof RefreshSessionErrors];
+
+export type RefreshSessionResponses = {
+    /**
+     * Default Response
+     */
+    200: TokenPair;
+};
+
+export type RefreshSessionResponse = RefreshSessionResponses[keyof RefreshSessionResponses];
+
+export type RevokeSessionData = {
+    body: {
+        refreshToken: string;
+    };
+    path?: never;
+    query?: never;
+    url: '/auth/sign-out';
+};
+
+export type RevokeSessionErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type RevokeSessionError = RevokeSessionErrors[keyof RevokeSessionErrors];
+
+export type RevokeSessionResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type RevokeSessionResponse = RevokeSessionResponses[keyof RevokeSessionResponses];
+
+export type ListBlocksData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/blocks';
+};
+
+export type ListBlocksErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListBlocksError = ListBlocksErrors[keyof ListBlocksErrors];
+
+export type ListBlocksResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Block>;
+    };
+};
+
+export type ListBlocksResponse = ListBlocksResponses[keyof ListBlocksResponses];
+
+export type CreateBlockData = {
+    body: {
+        name: string;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/blocks';
+};
+
+export type CreateBlockErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CreateBlockError = CreateBlockErrors[keyof CreateBlockErrors];
+
+export type CreateBlockResponses = {
+    /**
+     * Default Response
+     */
+    201: Block;
+};
+
+export type CreateBlockResponse = CreateBlockResponses[keyof CreateBlockResponses];
+
+export type RemoveBlockData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/blocks/{id}';
+};
+
+export type RemoveBlockErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type RemoveBlockError = RemoveBlockErrors[keyof RemoveBlockErrors];
+
+export type RemoveBlockResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        outcome: 'archived' | 'deleted';
+    };
+};
+
+export type RemoveBlockResponse = RemoveBlockResponses[keyof RemoveBlockResponses];
+
+export type RenameBlockData = {
+    body: {
+        name: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/blocks/{id}';
+};
+
+export type RenameBlockErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type RenameBlockError = RenameBlockErrors[keyof RenameBlockErrors];
+
+export type RenameBlockResponses = {
+    /**
+     * Default Response
+     */
+    200: Block;
+};
+
+export type RenameBlockResponse = RenameBlockResponses[keyof RenameBlockResponses];
+
+export type ListBuildingsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/buildings';
+};
+
+export type ListBuildingsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListBuildingsError = ListBuildingsErrors[keyof ListBuildingsErrors];
+
+export type ListBuildingsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Building>;
+    };
+};
+
+export type ListBuildingsResponse = ListBuildingsResponses[keyof ListBuildingsResponses];
+
+export type CreateBuildingData = {
+    body: {
+        name: string;
+        dueAmount: number;
+        corpusOpening: number;
+        startMonth?: string;
+        flats: Array<{
+            blockName?: string | null;
+            number: string;
+            ownerName?: string | null;
+            ownerPhone?: string | null;
+            /**
+             * Makes the calling admin an owner of the flat
+             */
+            isOwnFlat?: boolean;
+        }>;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query?: never;
+    url: '/buildings';
+};
+
+export type CreateBuildingErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CreateBuildingError = CreateBuildingErrors[keyof CreateBuildingErrors];
+
+export type CreateBuildingResponses = {
+    /**
+     * Default Response
+     */
+    201: Building;
+};
+
+export type CreateBuildingResponse = CreateBuildingResponses[keyof CreateBuildingResponses];
+
+export type ListCollectionsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        month: string;
+        blockId?: string;
+    };
+    url: '/collections';
+};
+
+export type ListCollectionsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListCollectionsError = ListCollectionsErrors[keyof ListCollectionsErrors];
+
+export type ListCollectionsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<FlatCollection>;
+    };
+};
+
+export type ListCollectionsResponse = ListCollectionsResponses[keyof ListCollectionsResponses];
+
+export type ListDuesData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        flatId: string;
+        month?: string;
+    };
+    url: '/dues';
+};
+
+export type ListDuesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListDuesError = ListDuesErrors[keyof ListDuesErrors];
+
+export type ListDuesResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Due>;
+    };
+};
+
+export type ListDuesResponse = ListDuesResponses[keyof ListDuesResponses];
+
+export type GetFlatBalanceData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/flats/{id}/balance';
+};
+
+export type GetFlatBalanceErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetFlatBalanceError = GetFlatBalanceErrors[keyof GetFlatBalanceErrors];
+
+export type GetFlatBalanceResponses = {
+    /**
+     * Default Response
+     */
+    200: FlatBalance;
+};
+
+export type GetFlatBalanceResponse = GetFlatBalanceResponses[keyof GetFlatBalanceResponses];
+
+export type GetFinancesData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        month?: string;
+    };
+    url: '/finances';
+};
+
+export type GetFinancesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetFinancesError = GetFinancesErrors[keyof GetFinancesErrors];
+
+export type GetFinancesResponses = {
+    /**
+     * Default Response
+     */
+    200: Finances;
+};
+
+export type GetFinancesResponse = GetFinancesResponses[keyof GetFinancesResponses];
+
+export type ListFlatsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/flats';
+};
+
+export type ListFlatsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListFlatsError = ListFlatsErrors[keyof ListFlatsErrors];
+
+export type ListFlatsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Flat>;
+    };
+};
+
+export type ListFlatsResponse = ListFlatsResponses[keyof ListFlatsResponses];
+
+export type AddFlatsData = {
+    body: {
+        flats: Array<{
+            blockName?: string | null;
+            number: string;
+            ownerName?: string | null;
+            ownerPhone?: string | null;
+            /**
+             * Makes the calling admin an owner of the flat
+             */
+            isOwnFlat?: boolean;
+        }>;
+        startMonth?: string;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/flats';
+};
+
+export type AddFlatsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type AddFlatsError = AddFlatsErrors[keyof AddFlatsErrors];
+
+export type AddFlatsResponses = {
+    /**
+     * Default Response
+     */
+    201: {
+        items: Array<{
+            id: string;
+        }>;
+    };
+};
+
+export type AddFlatsResponse = AddFlatsResponses[keyof AddFlatsResponses];
+
+export type RemoveFlatData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/flats/{id}';
+};
+
+export type RemoveFlatErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type RemoveFlatError = RemoveFlatErrors[keyof RemoveFlatErrors];
+
+export type RemoveFlatResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        outcome: 'archived' | 'deleted';
+    };
+};
+
+export type RemoveFlatResponse = RemoveFlatResponses[keyof RemoveFlatResponses];
+
+export type GetFlatData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/flats/{id}';
+};
+
+export type GetFlatErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetFlatError = GetFlatErrors[keyof GetFlatErrors];
+
+export type GetFlatResponses = {
+    /**
+     * Default Response
+     */
+    200: FlatDetail;
+};
+
+export type GetFlatResponse = GetFlatResponses[keyof GetFlatResponses];
+
+export type UpdateFlatData = {
+    body: {
+        blockId?: string | null;
+        number?: string;
+        ownerName?: string | null;
+        ownerPhone?: string | null;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/flats/{id}';
+};
+
+export type UpdateFlatErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type UpdateFlatError = UpdateFlatErrors[keyof UpdateFlatErrors];
+
+export type UpdateFlatResponses = {
+    /**
+     * Default Response
+     */
+    200: Flat;
+};
+
+export type UpdateFlatResponse = UpdateFlatResponses[keyof UpdateFlatResponses];
+
+export type RestoreFlatData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/flats/{id}/restore';
+};
+
+export type RestoreFlatErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type RestoreFlatError = RestoreFlatErrors[keyof RestoreFlatErrors];
+
+export type RestoreFlatResponses = {
+    /**
+     * Default Response
+     */
+    200: Flat;
+};
+
+export type RestoreFlatResponse = RestoreFlatResponses[keyof RestoreFlatResponses];
+
+export type GetHealthData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/health';
+};
+
+export type GetHealthErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetHealthError = GetHealthErrors[keyof GetHealthErrors];
+
+export type GetHealthResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        status: 'ok';
+    };
+};
+
+export type GetHealthResponse = GetHealthResponses[keyof GetHealthResponses];
+
+export type GetAdminHomeData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/home/admin';
+};
+
+export type GetAdminHomeErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetAdminHomeError = GetAdminHomeErrors[keyof GetAdminHomeErrors];
+
+export type GetAdminHomeResponses = {
+    /**
+     * Default Response
+     */
+    200: AdminHome;
+};
+
+export type GetAdminHomeResponse = GetAdminHomeResponses[keyof GetAdminHomeResponses];
+
+export type JoinBuildingData = {
+    body: {
+        code: string;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query?: never;
+    url: '/join';
+};
+
+export type JoinBuildingErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type JoinBuildingError = JoinBuildingErrors[keyof JoinBuildingErrors];
+
+export type JoinBuildingResponses = {
+    /**
+     * Default Response
+     */
+    200: Building;
+};
+
+export type JoinBuildingResponse = JoinBuildingResponses[keyof JoinBuildingResponses];
+
+export type CreateJoinCodeData = {
+    body: {
+        role: 'owner';
+        phone: string;
+        flatId: string;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/join-codes';
+};
+
+export type CreateJoinCodeErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CreateJoinCodeError = CreateJoinCodeErrors[keyof CreateJoinCodeErrors];
+
+export type CreateJoinCodeResponses = {
+    /**
+     * Default Response
+     */
+    201: JoinCode;
+};
+
+export type CreateJoinCodeResponse = CreateJoinCodeResponses[keyof CreateJoinCodeResponses];
+
+export type ListPaymentsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        /**
+         * Required for a resident
+         */
+        flatId?: string;
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/payments';
+};
+
+export type ListPaymentsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListPaymentsError = ListPaymentsErrors[keyof ListPaymentsErrors];
+
+export type ListPaymentsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Payment>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListPaymentsResponse = ListPaymentsResponses[keyof ListPaymentsResponses];
+
+export type RecordPaymentData = {
+    body: {
+        month: string;
+        amount: number;
+        method: PaymentMethodInput;
+        paidOn: string;
+        ref?: string | null;
+        /**
+         * Confirms a ref that is already recorded
+         */
+        allowDuplicateRef?: boolean;
+        flatId: string;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/payments';
+};
+
+export type RecordPaymentErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type RecordPaymentError = RecordPaymentErrors[keyof RecordPaymentErrors];
+
+export type RecordPaymentResponses = {
+    /**
+     * Default Response
+     */
+    201: Payment;
+};
+
+export type RecordPaymentResponse = RecordPaymentResponses[keyof RecordPaymentResponses];
+
+export type PreviewPaymentData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        flatId: string;
+        month: string;
+        amount: number;
+    };
+    url: '/payments/preview';
+};
+
+export type PreviewPaymentErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type PreviewPaymentError = PreviewPaymentErrors[keyof PreviewPaymentErrors];
+
+export type PreviewPaymentResponses = {
+    /**
+     * Default Response
+     */
+    200: PaymentPreview;
+};
+
+export type PreviewPaymentResponse = PreviewPaymentResponses[keyof PreviewPaymentResponses];
+
+export type DeletePaymentData = {
+    body: {
+        version: number;
+        reason: string;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/payments/{id}';
+};
+
+export type DeletePaymentErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type DeletePaymentError = DeletePaymentErrors[keyof DeletePaymentErrors];
+
+export type DeletePaymentResponses = {
+    /**
+     * Default Response
+     */
+    200: Payment;
+};
+
+export type DeletePaymentResponse = DeletePaymentResponses[keyof DeletePaymentResponses];
+
+export type GetPaymentData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/payments/{id}';
+};
+
+export type GetPaymentErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetPaymentError = GetPaymentErrors[keyof GetPaymentErrors];
+
+export type GetPaymentResponses = {
+    /**
+     * Default Response
+     */
+    200: PaymentDetail;
+};
+
+export type GetPaymentResponse = GetPaymentResponses[keyof GetPaymentResponses];
+
+export type UpdatePaymentData = {
+    body: {
+        month?: string;
+        amount?: number;
+        method?: PaymentMethodInput;
+        paidOn?: string;
+        ref?: string | null;
+        /**
+         * Confirms a ref that is already recorded
+         */
+        allowDuplicateRef?: boolean;
+        version: number;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/payments/{id}';
+};
+
+export type UpdatePaymentErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type UpdatePaymentError = UpdatePaymentErrors[keyof UpdatePaymentErrors];
+
+export type UpdatePaymentResponses = {
+    /**
+     * Default Response
+     */
+    200: Payment;
+};
+
+export type UpdatePaymentResponse = UpdatePaymentResponses[keyof UpdatePaymentResponses];
+
+export type CollectPaymentsData = {
+    body: {
+        month: string;
+        method: PaymentMethodInput;
+        paidOn: string;
+        items: Array<{
+            flatId: string;
+            amount: number;
+        }>;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/payments/bulk';
+};
+
+export type CollectPaymentsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CollectPaymentsError = CollectPaymentsErrors[keyof CollectPaymentsErrors];
+
+export type CollectPaymentsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        results: Array<BulkPaymentResult>;
+    };
+};
+
+export type CollectPaymentsResponse = CollectPaymentsResponses[keyof CollectPaymentsResponses];
+
+export type GetProfileData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me';
+};
+
+export type GetProfileErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetProfileError = GetProfileErrors[keyof GetProfileErrors];
+
+export type GetProfileResponses = {
+    /**
+     * Default Response
+     */
+    200: Profile;
+};
+
+export type GetProfileResponse = GetProfileResponses[keyof GetProfileResponses];
+
+export type UpdateProfileData = {
+    body: {
+        name?: string;
+        email?: string | null;
+        showPhone?: boolean;
+        language?: LanguageInput;
+    };
+    path?: never;
+    query?: never;
+    url: '/me';
+};
+
+export type UpdateProfileErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type UpdateProfileError = UpdateProfileErrors[keyof UpdateProfileErrors];
+
+export type UpdateProfileResponses = {
+    /**
+     * Default Response
+     */
+    200: Profile;
+};
+
+export type UpdateProfileResponse = UpdateProfileResponses[keyof UpdateProfileResponses];

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Chip } from './Chip';
+import type { ChoiceProps } from './options';
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row gap-2">
+      {options.map(option => (
+        <Chip
+          key={option.label}
+          isLarge
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}

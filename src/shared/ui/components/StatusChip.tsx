@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { TONES, type Tone } from '../theme/tokens';
+import { Icon, type IconSource } from './Icon';
+import { Text } from './Text';
+import { ToneSurface } from './ToneSurface';
+
+interface StatusChipProps {
+  tone: Tone;
+  icon: IconSource;
+  label: string;
+}
+
+export function StatusChip({ tone, icon, label }: StatusChipProps): ReactElement {
+  const color = TONES[tone].content;
+  return (
+    <ToneSurface tone={tone} className="flex-row items-center gap-1 rounded-full px-2 py-0.5">
+      <Icon source={icon} size={13} color={color} />
+      <Text size="caption" weight="medium" color={color}>
+        {label}
+      </Text>
+    </ToneSurface>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { MutationStatus } from '../../infrastructure/query/useApiMutation';
+import { useConfirmation } from '../overlays/ConfirmationProvider';
+
+export interface LeaveGuardOptions {
+  isDirty: boolean;
+  mutation: MutationStatus;
+  /** Set on the later steps of a multi-step form, where going back stays on the screen. */
+  onStepBack?: () => void;
+}
+
+/** Handles the back button, Android back and the iOS swipe while a form has unsaved input. */
+export function useLeaveGuard({ isDirty, mutation, onStepBack }: LeaveGuardOptions): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+
+  usePreventRemove(isDirty || mutation.isPending || onStepBack !== undefined, ({ data }) => {
+    const leaveScreen = (): void => navigation.dispatch(data.action);
+
+    if (mutation.hasSucceeded()) {
+      leaveScreen();
+      return;
+    }
+    if (mutation.isPending) {
+      return;
+    }
+    if (onStepBack) {
+      onStepBack();
+      return;
+    }
+    requestConfirmation({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      isDestructive: true,
+      onConfirm: leaveScreen,
+    });
+  });
+}

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+
+interface ScrollContentProps {
+  children: ReactNode;
+  canRefresh?: boolean;
+  /** Adds bottom padding, so that the last card scrolls clear of the button. */
+  hasFloatingButton?: boolean;
+}
+
+export function ScrollContent({
+  children,
+  canRefresh,
+  hasFloatingButton,
+}: ScrollContentProps): ReactElement {
+  const refreshControl = usePullToRefresh();
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={canRefresh ? refreshControl : undefined}
+      contentContainerClassName={`grow gap-3 px-5 ${hasFloatingButton ? 'pb-24' : 'pb-5'}`}
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,87 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import {
+  formatFinancialYear,
+  getFinancialYear,
+  listFinancialYearMonths,
+  type Month,
+} from '../../domain/calendar';
+import { useFormatters } from '../../i18n/useFormatters';
+import { IconButton } from '../components/IconButton';
+import { Text } from '../components/Text';
+import { Sheet } from './Sheet';
+
+interface MonthSheetProps {
+  title: string;
+  value: Month;
+  minMonth: Month;
+  maxMonth: Month;
+  onChange: (month: Month) => void;
+  onClose: () => void;
+}
+
+export function MonthSheet({
+  title,
+  value,
+  minMonth,
+  maxMonth,
+  onChange,
+  onClose,
+}: MonthSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const [year, setYear] = useState(getFinancialYear(value));
+
+  function renderMonth(month: Month): ReactElement {
+    const isSelected = month === value;
+    const isDisabled = month < minMonth || month > maxMonth;
+    return (
+      <Pressable
+        key={month}
+        role="radio"
+        aria-label={formatDate(month, 'monthYear')}
+        aria-checked={isSelected}
+        disabled={isDisabled}
+        onPress={() => {
+          onClose();
+          onChange(month);
+        }}
+        className={`min-h-12 grow basis-[30%] items-center justify-center rounded-xl active:opacity-60 ${isSelected ? 'bg-primary' : 'bg-muted'} ${isDisabled ? 'opacity-30' : 'opacity-100'}`}
+      >
+        <Text size="row" weight="medium" color={isSelected ? 'primary-foreground' : 'foreground'}>
+          {formatDate(month, 'shortMonth')}
+        </Text>
+      </Pressable>
+    );
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View className="flex-row items-center justify-between">
+        <IconButton
+          hasOutline
+          icon={ChevronLeft}
+          label={t('previousYear')}
+          isDisabled={year <= getFinancialYear(minMonth)}
+          onPress={() => setYear(year - 1)}
+        />
+        <Text size="large" weight="bold">
+          {formatFinancialYear(year)}
+        </Text>
+        <IconButton
+          hasOutline
+          icon={ChevronRight}
+          label={t('nextYear')}
+          isDisabled={year >= getFinancialYear(maxMonth)}
+          onPress={() => setYear(year + 1)}
+        />
+      </View>
+      <View role="radiogroup" aria-label={title} className="flex-row flex-wrap gap-2">
+        {listFinancialYearMonths(year).map(renderMonth)}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../components/Icon';
+import type { ChoiceProps } from '../components/options';
+import { Text } from '../components/Text';
+import { Sheet } from './Sheet';
+
+interface OptionSheetProps<Value> extends ChoiceProps<Value> {
+  onClose: () => void;
+  footer?: ReactNode;
+}
+
+export function OptionSheet<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  onClose,
+  footer,
+}: OptionSheetProps<Value>): ReactElement {
+  return (
+    <Sheet title={label} onClose={onClose}>
+      <View role="radiogroup" aria-label={label}>
+        {options.map(option => {
+          const isSelected = option.value === value;
+          return (
+            <Pressable
+              key={String(option.value)}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => {
+                onClose();
+                onChange(option.value);
+              }}
+              className={`min-h-[52px] flex-row items-center gap-3 rounded-xl px-3.5 py-2 active:opacity-60 ${isSelected ? 'bg-selection' : 'bg-card'}`}
+            >
+              {option.icon && <Icon source={option.icon} color="muted-foreground" />}
+              <Text size="row" weight={isSelected ? 'medium' : 'regular'} className="flex-1">
+                {option.label}
+              </Text>
+              <Text color="muted-foreground">{option.description}</Text>
+              <View className="w-5">{isSelected && <Icon source={Check} color="primary" />}</View>
+            </Pressable>
+          );
+        })}
+      </View>
+      {footer}
+    </Sheet>
+  );
+}
