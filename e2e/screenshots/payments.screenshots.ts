@@ -1,0 +1,39 @@
+import { test } from '../support/fixtures';
+
+test('payments', async ({ app }) => {
+  const { audit, common, payments } = app.text;
+  await app.openDemoBuilding('admin');
+  await app.openTab('Collections');
+  await app.pressControl('A-104');
+  await app.captureScreen('record-payment', payments.effect.clears);
+
+  await app.fillField(payments.reference, '700912340087');
+  await app.pressControl(payments.record.action);
+  await app.captureScreen('record-payment-duplicate', payments.duplicate.title);
+  await app.pressControl(common.cancel);
+  await app.goBack();
+  await app.captureScreen('record-payment-discard', common.discard.title);
+  await app.pressControl(common.discard.confirm);
+
+  await app.pressControl('A-101');
+  await app.captureScreen('record-payment-nothing-due', payments.record.latestPayment);
+  await app.goBack();
+
+  await app.pressControl('A-103');
+  await app.pressControl(common.seeAll);
+  await app.captureScreen('payments', '₹1,000.00');
+
+  await app.page.getByRole('button', { name: '₹1,000.00' }).click();
+  await app.captureScreen('payment', audit.history);
+
+  await app.pressControl(payments.edit.title);
+  await app.captureScreen('payment-edit', common.save);
+  await app.goBack();
+
+  await app.pressControl(payments.delete.title);
+  await app.pressControl(payments.delete.reasons.duplicate);
+  await app.captureScreen('payment-delete', payments.delete.reason);
+
+  await app.pressControl(payments.delete.title);
+  await app.captureScreen('payment-void', audit.actions.delete);
+});

@@ -1,0 +1,56 @@
+import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
+import { startTestServer, TEST_NOW, type TestServer } from '../../dev/testing/startTestServer';
+import type { Language } from '../../src/shared/infrastructure/api/generated';
+import { PreviewPage } from './PreviewPage';
+
+export interface PreviewOptions {
+  language: Language;
+  hasDemoData: boolean;
+}
+
+interface PreviewFixtures {
+  server: TestServer;
+  app: PreviewPage;
+  /** Opens the app with separate storage on the same server, as another user's phone. */
+  openSecondApp: () => Promise<PreviewPage>;
+}
+
+async function openPreview(context: BrowserContext, server: TestServer, language: Language) {
+  const previewUrl = process.env.PREVIEW_URL!;
+  const apiUrl = `${previewUrl}api`;
+  await context.route(`${apiUrl}/**`, route =>
+    route.continue({ url: route.request().url().replace(apiUrl, server.url) }),
+  );
+  await context.clock.setSystemTime(TEST_NOW);
+  await context.addInitScript(value => localStorage.setItem('storage:language', value), language);
+
+  const page = await context.newPage();
+  await page.goto(previewUrl);
+  return new PreviewPage(page, server, language);
+}
+
+/** Gives each test its own server and database. An uncaught error in the page fails the test. */
+export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
+  language: ['en', { option: true }],
+  hasDemoData: [true, { option: true }],
+
+  server: async ({ hasDemoData }, runTest) => {
+    const server = await startTestServer({ hasDemoData });
+    await runTest(server);
+    await server.stopServer();
+  },
+
+  app: async ({ context, server, language }, runTest) => {
+    const app = await openPreview(context, server, language);
+    await runTest(app);
+    expect(await app.page.pageErrors()).toEqual([]);
+  },
+
+  openSecondApp: async ({ browser, server, language }, runTest) => {
+    const context = await browser.newContext();
+    await runTest(() => openPreview(context, server, language));
+    await context.close();
+  },
+});
+
+export { expect };
