@@ -44,6 +44,16 @@ export class ApiClient {
     return this.sendRequest({ method: 'POST', url, body, headers });
   }
 
+  uploadFile(url: string, bytes: Buffer, fileName = 'upload'): Response {
+    const body = new FormData();
+    body.append('file', new Blob([bytes]), fileName);
+    return this.sendRequest({ method: 'POST', url, body });
+  }
+
+  put(url: string, body: object): Response {
+    return this.sendRequest({ method: 'PUT', url, body });
+  }
+
   patch(url: string, body: object): Response {
     return this.sendRequest({ method: 'PATCH', url, body });
   }

@@ -1,7 +1,8 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { NotFoundError } from '../src/common/errors.ts';
-import { noContentSchema, phoneSchema } from '../src/common/schemas.ts';
+import { createListSchema, idSchema, noContentSchema, phoneSchema } from '../src/common/schemas.ts';
+import { deliverNotifications } from '../src/jobs/deliver-notifications.ts';
 import { runScheduledJobs } from '../src/jobs/scheduled-jobs.ts';
 import type { DevDependencies } from './dependencies.ts';
 import { DEMO_LOGINS } from './seed/logins.ts';
@@ -39,6 +40,19 @@ export const devRoutes: FastifyPluginCallbackZod<{ dependencies: DevDependencies
     () => Object.values(DEMO_LOGINS),
   );
 
+  app.get(
+    '/dev/pushes',
+    {
+      config,
+      schema: {
+        hide: true,
+        querystring: z.object({ userId: idSchema }),
+        response: { 200: createListSchema(z.object({ title: z.string(), body: z.string() })) },
+      },
+    },
+    ({ query }) => ({ items: dependencies.pushGateway.listPushes(query.userId) }),
+  );
+
   app.post(
     '/dev/clock',
     {
@@ -51,7 +65,9 @@ export const devRoutes: FastifyPluginCallbackZod<{ dependencies: DevDependencies
     },
     async (request, reply) => {
       dependencies.clock.setNow(request.body.now);
-      await runScheduledJobs({ ...dependencies, logger: request.log });
+      const jobContext = { ...dependencies, logger: request.log };
+      await runScheduledJobs(jobContext);
+      await deliverNotifications(jobContext);
       return reply.code(204).send();
     },
   );

@@ -1,6 +1,8 @@
+import path from 'node:path';
 import { connectDatabase } from '../src/database/connection.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
 import { users } from '../src/database/schema/users.ts';
+import { createDiskFileStorage } from '../src/gateways/disk-file-storage.ts';
 import { serveUntilSignal } from '../src/lifecycle.ts';
 import { buildDevApp } from './app.ts';
 import { createDatabaseIfMissing, DATABASE_URL } from './database.ts';
@@ -16,7 +18,8 @@ await createDatabaseIfMissing().catch((error: NodeJS.ErrnoException) => {
 const database = connectDatabase(DATABASE_URL);
 await migrateDatabase(database);
 
-const devApp = await buildDevApp(database);
+const filesDirectory = path.join(import.meta.dirname, '../.files');
+const devApp = await buildDevApp(database, createDiskFileStorage(filesDirectory));
 if ((await database.$count(users)) === 0) {
   console.log('Seeding the demo buildings');
   await seedDemoData(devApp);

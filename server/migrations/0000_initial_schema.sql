@@ -22,6 +22,7 @@ CREATE TABLE "blocks" (
 CREATE TABLE "buildings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
+	"upi_id" text,
 	"due_amount" bigint NOT NULL,
 	"due_day" integer DEFAULT 10 NOT NULL,
 	"corpus_opening" bigint NOT NULL,
@@ -43,6 +44,18 @@ CREATE TABLE "flats" (
 	"archived" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "flats_building_key" UNIQUE("building_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"building_id" uuid NOT NULL,
+	"content_type" text NOT NULL,
+	"byte_count" integer NOT NULL,
+	"uploaded_by" uuid NOT NULL,
+	"owner_type" text,
+	"owner_id" uuid,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "files_building_key" UNIQUE("building_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "allocations" (
@@ -125,6 +138,24 @@ CREATE TABLE "memberships" (
 	"joined_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "notifications_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"building_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"target" text NOT NULL,
+	"target_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	"delivered_at" timestamp with time zone,
+	"read_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "push_devices" (
+	"token" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"route" text NOT NULL,
@@ -180,6 +211,8 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_by_user_users_id_fk" F
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flats" ADD CONSTRAINT "flats_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flats" ADD CONSTRAINT "flats_block_fk" FOREIGN KEY ("building_id","block_id") REFERENCES "public"."blocks"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_payment_fk" FOREIGN KEY ("building_id","payment_id") REFERENCES "public"."payments"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_due_fk" FOREIGN KEY ("building_id","due_id") REFERENCES "public"."dues"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dues" ADD CONSTRAINT "dues_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -192,12 +225,17 @@ ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_flat_fk" FOREIGN KEY ("build
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_building_index" ON "audit_entries" USING btree ("building_id","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_entity_index" ON "audit_entries" USING btree ("entity_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "blocks_name_index" ON "blocks" USING btree ("building_id",lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "flats_number_index" ON "flats" USING btree (coalesce("block_id", "building_id"),lower("number"));--> statement-breakpoint
+CREATE INDEX "files_owner_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "files_unattached_index" ON "files" USING btree ("updated_at") WHERE "files"."owner_id" is null;--> statement-breakpoint
 CREATE INDEX "allocations_due_index" ON "allocations" USING btree ("due_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "dues_maintenance_index" ON "dues" USING btree ("flat_id","month") WHERE "dues"."kind" = 'maintenance';--> statement-breakpoint
 CREATE INDEX "dues_month_index" ON "dues" USING btree ("month","building_id");--> statement-breakpoint
@@ -211,5 +249,8 @@ CREATE INDEX "join_codes_phone_index" ON "join_codes" USING btree ("phone","code
 CREATE INDEX "join_codes_flat_index" ON "join_codes" USING btree ("building_id","flat_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_flat_index" ON "memberships" USING btree ("building_id","flat_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "notifications_undelivered_index" ON "notifications" USING btree ("id") WHERE "notifications"."delivered_at" is null;--> statement-breakpoint
+CREATE INDEX "push_devices_user_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_family_index" ON "sessions" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");

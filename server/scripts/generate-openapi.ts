@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
-import { createDevDependencies } from '../dev/dependencies.ts';
 import { DATABASE_URL } from '../dev/database.ts';
+import { createDevDependencies } from '../dev/dependencies.ts';
 import { buildApp } from '../src/app.ts';
 import { connectDatabase } from '../src/database/connection.ts';
 

@@ -34,6 +34,12 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
     globalDecompression: false,
   });
 
+  // Keeps responses out of the operating system's HTTP cache, which sign-out cannot erase.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
   registerErrorHandler(app);
   registerRouteContract(app);
   registerAuthentication(app);

@@ -11,6 +11,7 @@ export interface AppConfig {
 
 export interface ServerConfig extends AppConfig {
   databaseUrl: string;
+  filesDirectory: string;
   host: string;
   port: number;
   smsGateway: HttpSmsSenderOptions;
@@ -35,6 +36,7 @@ const patternSchema = createParsedStringSchema(RegExp, 'Expected a regular expre
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  FILES_DIRECTORY: z.string().min(1),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
@@ -60,6 +62,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv): ServerConfig {
 
   return {
     databaseUrl: variables.DATABASE_URL,
+    filesDirectory: variables.FILES_DIRECTORY,
     host: variables.HOST,
     port: variables.PORT,
     logLevel: variables.LOG_LEVEL,

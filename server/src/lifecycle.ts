@@ -1,5 +1,5 @@
-import { once } from 'node:events';
 import type { FastifyInstance } from 'fastify';
+import { once } from 'node:events';
 import { startWorker } from './jobs/worker.ts';
 
 /** Serves requests and runs jobs. On SIGINT or SIGTERM, finishes those in progress and returns. */

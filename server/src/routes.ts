@@ -4,14 +4,18 @@ import { blockRoutes } from './modules/blocks/routes.ts';
 import { buildingRoutes } from './modules/buildings/routes.ts';
 import { collectionRoutes } from './modules/collections/routes.ts';
 import { dueRoutes } from './modules/dues/routes.ts';
+import { fileRoutes } from './modules/files/routes.ts';
 import { financeRoutes } from './modules/finances/routes.ts';
 import { flatRoutes } from './modules/flats/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
 import { joinCodeRoutes } from './modules/join-codes/routes.ts';
+import { deviceRoutes } from './modules/notifications/device-routes.ts';
+import { inboxRoutes } from './modules/notifications/inbox-routes.ts';
 import { paymentReadRoutes } from './modules/payments/read-routes.ts';
 import { paymentWriteRoutes } from './modules/payments/write-routes.ts';
 import { profileRoutes } from './modules/profile/routes.ts';
+import { settingsRoutes } from './modules/settings/routes.ts';
 
 export const ROUTE_PLUGINS = [
   auditRoutes,
@@ -19,13 +23,17 @@ export const ROUTE_PLUGINS = [
   blockRoutes,
   buildingRoutes,
   collectionRoutes,
+  deviceRoutes,
   dueRoutes,
+  fileRoutes,
   financeRoutes,
   flatRoutes,
   healthRoutes,
   homeRoutes,
+  inboxRoutes,
   joinCodeRoutes,
   paymentReadRoutes,
   paymentWriteRoutes,
   profileRoutes,
+  settingsRoutes,
 ];

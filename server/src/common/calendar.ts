@@ -52,3 +52,20 @@ export function addSeconds(instant: Instant, seconds: number): Instant {
 export function countSecondsBetween(start: Instant, end: Instant): number {
   return Math.ceil(dayjs.utc(end).diff(start, 'second', true));
 }
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return dayjs.utc(date).add(dayCount, 'day').format('YYYY-MM-DD');
+}
+
+export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
+  return dayjs.utc(end).diff(dayjs.utc(start), 'day');
+}
+
+export function getLastDateOfMonth(month: Month): CalendarDate {
+  return addDays(getDateInMonth(addMonths(month, 1), 1), -1);
+}
+
+/** The instant at which `hour` starts on `date` in Asia/Kolkata. */
+export function getInstantOnDate(date: CalendarDate, hour = 0): Instant {
+  return dayjs.utc(date).hour(hour).subtract(INDIA_UTC_OFFSET_MINUTES, 'minute').toISOString();
+}

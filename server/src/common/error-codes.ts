@@ -1,3 +1,9 @@
+import { CLAIM_ERROR_CODES } from './error-codes/claim.ts';
+import { COMMUNITY_ERROR_CODES } from './error-codes/community.ts';
+import { DUE_ERROR_CODES } from './error-codes/due.ts';
+import { EXPENSE_ERROR_CODES } from './error-codes/expense.ts';
+import { MEMBER_ERROR_CODES } from './error-codes/member.ts';
+
 /** Every `code` of an error response. The app has translated text for each. */
 export const ERROR_CODES = [
   // Any route
@@ -33,6 +39,19 @@ export const ERROR_CODES = [
   'reference_duplicate',
   'balance_changed',
   'payment_deleted',
+
+  // Files
+  'file_type_unsupported',
+  'file_damaged',
+  'file_too_large',
+  'image_too_large',
+  'file_storage_failed',
+
+  ...MEMBER_ERROR_CODES,
+  ...CLAIM_ERROR_CODES,
+  ...DUE_ERROR_CODES,
+  ...EXPENSE_ERROR_CODES,
+  ...COMMUNITY_ERROR_CODES,
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

@@ -51,6 +51,18 @@ export class BadGatewayError extends ApiError {
   readonly statusCode = 502;
 }
 
+export class ServiceUnavailableError extends ApiError {
+  readonly statusCode = 503;
+
+  constructor(
+    code: ErrorCode,
+    message: string,
+    override readonly cause: unknown,
+  ) {
+    super(code, message);
+  }
+}
+
 export function assertVersion(
   resourceName: string,
   record: { id: string; version: number },

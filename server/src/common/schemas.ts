@@ -45,6 +45,9 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const buildingQuerySchema = z.object({ buildingId: idSchema });
 export const createdRecordSchema = z.object({ id: idSchema });
 export const noContentSchema = z.undefined();
+export const binarySchema = z
+  .custom<Buffer>(value => Buffer.isBuffer(value), 'Expected a file')
+  .meta({ type: 'string', format: 'binary' });
 
 export const idempotencyHeadersSchema = z.looseObject({
   'idempotency-key': nameSchema.optional(),

@@ -1,6 +1,8 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type Runner, type Task } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.ts';
+import { DELIVERY_TASK_NAME } from '../modules/notifications/notify.ts';
+import { deliverNotifications } from './deliver-notifications.ts';
 import type { JobContext } from './job.ts';
 import { runScheduledJobs } from './scheduled-jobs.ts';
 
@@ -31,7 +33,10 @@ export async function startWorker(
     concurrency: WORKER_CONCURRENCY,
     noHandleSignals: true,
     crontab: CRONTAB,
-    taskList: { run_scheduled_jobs: createTask(context, runScheduledJobs) },
+    taskList: {
+      run_scheduled_jobs: createTask(context, runScheduledJobs),
+      [DELIVERY_TASK_NAME]: createTask(context, deliverNotifications),
+    },
     logger: new Logger(() => (level, message) => {
       logger[String(level) === 'error' ? 'error' : 'debug'](message);
     }),

@@ -9,13 +9,21 @@ export function registerErrorHandler(app: FastifyInstance): void {
 
   app.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
     if (error instanceof ApiError) {
-      const { code, message, details } = error;
+      const { code, message, details, cause } = error;
+      if (cause) {
+        request.log.error({ err: cause }, message);
+      }
       return reply.code(error.statusCode).send({ code, message, details });
     }
 
     if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
       const message = `Request body exceeds the limit of ${LIMITS.maxJsonBodyBytes} bytes`;
       return reply.code(413).send({ code: 'payload_too_large', message });
+    }
+
+    if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
+      const message = `File exceeds the limit of ${LIMITS.maxUploadBytes} bytes`;
+      return reply.code(413).send({ code: 'file_too_large', message });
     }
 
     if (error.statusCode !== undefined && error.statusCode < 500) {

@@ -3,7 +3,17 @@ import { instant } from '../columns.ts';
 import { buildings } from './buildings.ts';
 import { users } from './users.ts';
 
-export const AUDIT_ENTITIES = ['payment', 'flat', 'membership'] as const;
+export const AUDIT_ENTITIES = [
+  'payment',
+  'expense',
+  'income',
+  'due',
+  'rate',
+  'levy',
+  'settings',
+  'flat',
+  'membership',
+] as const;
 export const AUDIT_ACTIONS = ['create', 'update', 'delete'] as const;
 
 /** Never holds a phone number: an entry cannot be changed when an account is erased. */

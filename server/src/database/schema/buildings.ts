@@ -6,6 +6,7 @@ import { referenceInBuilding } from '../references.ts';
 export const buildings = pgTable('buildings', {
   id: uuid('id').primaryKey().defaultRandom(),
   name: text('name').notNull(),
+  upiId: text('upi_id'),
   dueAmount: paise('due_amount').notNull(),
   dueDay: integer('due_day').notNull().default(10),
   corpusOpening: paise('corpus_opening').notNull(),

@@ -1,7 +1,6 @@
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { LANGUAGES } from '../../common/formatting.ts';
 import { instant } from '../columns.ts';
-
-export const LANGUAGES = ['te', 'hi', 'en'] as const;
 
 export const users = pgTable('users', {
   id: uuid('id').primaryKey().defaultRandom(),

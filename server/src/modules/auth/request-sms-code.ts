@@ -1,5 +1,5 @@
-import { randomInt } from 'node:crypto';
 import type { FastifyBaseLogger } from 'fastify';
+import { randomInt } from 'node:crypto';
 import {
   addSeconds,
   SECONDS_PER_DAY,

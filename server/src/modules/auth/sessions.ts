@@ -1,5 +1,5 @@
-import { randomBytes, randomUUID } from 'node:crypto';
 import { and, eq, inArray, lte, ne } from 'drizzle-orm';
+import { randomBytes, randomUUID } from 'node:crypto';
 import {
   addSeconds,
   SECONDS_PER_DAY,

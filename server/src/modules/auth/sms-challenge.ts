@@ -1,5 +1,5 @@
-import { createHmac } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
+import { createHmac } from 'node:crypto';
 import { countSecondsBetween, type Instant } from '../../common/calendar.ts';
 import { TooManyRequestsError } from '../../common/errors.ts';
 import type { Transaction } from '../../database/connection.ts';

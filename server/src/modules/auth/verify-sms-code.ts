@@ -1,5 +1,5 @@
-import { timingSafeEqual } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import { timingSafeEqual } from 'node:crypto';
 import { addSeconds, SECONDS_PER_MINUTE, type Instant } from '../../common/calendar.ts';
 import { ApiError, UnauthorizedError } from '../../common/errors.ts';
 import type { Transaction } from '../../database/connection.ts';

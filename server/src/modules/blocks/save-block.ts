@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { BadRequestError, ConflictError } from '../../common/errors.ts';
 import { LIMITS } from '../../common/limits.ts';
 import { buildNaturalSortKey } from '../../common/natural-sort.ts';

@@ -1,8 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { NotFoundError } from '../../common/errors.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
-import { blocks, buildings, flats } from '../../database/schema/buildings.ts';
+import { blocks, buildings, flats, type BuildingRow } from '../../database/schema/buildings.ts';
 import { memberships, type MembershipRole } from '../../database/schema/members.ts';
+import { getOnlyRow } from '../../database/sql.ts';
 import { flatLabel, flatOrder } from '../flats/queries.ts';
 import { getBuildingRole } from '../members/access.ts';
 import type { Building } from './schemas.ts';
@@ -49,4 +50,11 @@ export async function getUserBuilding(
     throw new NotFoundError('Building', buildingId);
   }
   return building;
+}
+
+export async function getBuilding(
+  executor: QueryExecutor,
+  buildingId: string,
+): Promise<BuildingRow> {
+  return getOnlyRow(await executor.select().from(buildings).where(eq(buildings.id, buildingId)));
 }

@@ -1,3 +1,4 @@
+import type { Instant } from '../../common/calendar.ts';
 import { NotFoundError } from '../../common/errors.ts';
 import type { MembershipRole, memberships } from '../../database/schema/members.ts';
 
@@ -31,4 +32,10 @@ export function assertCanReadFlat(member: Member, flatId: string): void {
   if (!canReadFlat(member, flatId)) {
     throw new NotFoundError('Flat', flatId);
   }
+}
+
+/** The earliest `createdAt` of the flat's payments, claims and requests that the member may read. */
+export function getFlatHistoryStart(member: Member, flatId: string): Instant {
+  assertCanReadFlat(member, flatId);
+  return new Date(0).toISOString();
 }

@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import type { Month } from '../../common/calendar.ts';
 import type { UserWriteContext } from '../../database/building-transaction.ts';
-import { flats } from '../../database/schema/buildings.ts';
+import { blocks, flats } from '../../database/schema/buildings.ts';
 import { dues } from '../../database/schema/ledger.ts';
 import { equalsAny, sumPaise } from '../../database/sql.ts';
+import { flatLabel } from '../flats/queries.ts';
 import { insertPayments, type ValidatedPayment } from './insert-payments.ts';
 import { assertPaymentPeriod } from './rules.ts';
 import type { BulkPayment, BulkPaymentResult } from './schemas.ts';
@@ -13,17 +14,18 @@ async function getMonthBalances(
   { transaction, building }: UserWriteContext,
   month: Month,
   flatIds: string[],
-): Promise<Map<string, number>> {
+): Promise<Map<string, { flatLabel: string; balance: number }>> {
   const rows = await transaction
-    .select({ flatId: flats.id, balance: sumPaise(dues.remainingAmount) })
+    .select({ flatId: flats.id, flatLabel, balance: sumPaise(dues.remainingAmount) })
     .from(flats)
+    .leftJoin(blocks, eq(blocks.id, flats.blockId))
     .leftJoin(
       dues,
       and(eq(dues.buildingId, building.id), eq(dues.flatId, flats.id), eq(dues.month, month)),
     )
     .where(and(eq(flats.buildingId, building.id), equalsAny(flats.id, flatIds)))
-    .groupBy(flats.id);
-  return new Map(rows.map(row => [row.flatId, row.balance]));
+    .groupBy(flats.id, blocks.id);
+  return new Map(rows.map(row => [row.flatId, row]));
 }
 
 /** Quick collect. An item fails unless its amount equals the flat's balance for the month. */
@@ -38,13 +40,21 @@ export async function collectPayments(
   const newPayments: ValidatedPayment[] = [];
   const results: BulkPaymentResult[] = [];
   for (const { flatId, amount } of items) {
-    if (balances.get(flatId) === amount) {
+    const flat = balances.get(flatId);
+    if (flat?.balance === amount) {
       const id = randomUUID();
-      newPayments.push({ ...sharedFields, id, flatId, amount, ref: null });
+      newPayments.push({
+        ...sharedFields,
+        id,
+        flatId,
+        flatLabel: flat.flatLabel,
+        amount,
+        ref: null,
+      });
       results.push({ flatId, status: 'recorded', paymentId: id });
-      balances.set(flatId, 0);
+      flat.balance = 0;
     } else {
-      const errorCode = balances.has(flatId) ? 'balance_changed' : 'not_found';
+      const errorCode = flat ? 'balance_changed' : 'not_found';
       results.push({ flatId, status: 'failed', errorCode });
     }
   }

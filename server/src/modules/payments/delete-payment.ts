@@ -4,8 +4,10 @@ import { allocations, payments } from '../../database/schema/ledger.ts';
 import { allocatePayments, releaseAllocations } from '../allocations/allocate-payments.ts';
 import { recordAuditEntries } from '../audit/record-audit-entries.ts';
 import { adjustMonthlyTotals } from '../finances/adjust-monthly-totals.ts';
+import { notifyFlatResidents } from '../notifications/notify.ts';
 import { buildPaymentSnapshot } from './audit-snapshot.ts';
 import { getEditablePayment } from './get-editable-payment.ts';
+import { buildPaymentMessage } from './messages.ts';
 import { getPayment } from './queries.ts';
 import type { Payment, PaymentDeletion } from './schemas.ts';
 
@@ -31,5 +33,6 @@ export async function deletePayment(
   await recordAuditEntries(context, [
     { entity: 'payment', entityId: paymentId, action: 'delete', before, after },
   ]);
+  await notifyFlatResidents(context, [buildPaymentMessage('deleted', payment)]);
   return getPayment(context.transaction, context.building.id, paymentId);
 }

@@ -6,13 +6,18 @@ import { getOnlyRow, insertRows } from '../../database/sql.ts';
 import { allocatePayments } from '../allocations/allocate-payments.ts';
 import { recordAuditEntries } from '../audit/record-audit-entries.ts';
 import { adjustMonthlyTotals } from '../finances/adjust-monthly-totals.ts';
+import { notifyFlatResidents } from '../notifications/notify.ts';
 import { buildPaymentSnapshot } from './audit-snapshot.ts';
+import { buildPaymentMessage } from './messages.ts';
 import type { Payment } from './schemas.ts';
 
 export type ValidatedPayment = Pick<
   Payment,
-  'id' | 'flatId' | 'month' | 'amount' | 'method' | 'paidOn' | 'ref'
->;
+  'id' | 'flatId' | 'flatLabel' | 'month' | 'amount' | 'method' | 'paidOn' | 'ref'
+> & {
+  /** A resident whom the caller notifies itself. */
+  exceptUserId?: string;
+};
 
 /** Returns the first of `receiptCount` consecutive numbers. A rollback releases them. */
 async function reserveReceiptNumbers(
@@ -29,7 +34,7 @@ async function reserveReceiptNumbers(
   return lastReceiptNumber - receiptCount + 1;
 }
 
-/** Stores payments with their receipt numbers, allocations, monthly totals and audit entries. */
+/** Stores payments with their receipt numbers, allocations, totals, audit entries and notifications. */
 export async function insertPayments(
   context: UserWriteContext,
   validatedPayments: ValidatedPayment[],
@@ -61,5 +66,9 @@ export async function insertPayments(
       before: null,
       after: buildPaymentSnapshot(row),
     })),
+  );
+  await notifyFlatResidents(
+    context,
+    rows.map(row => ({ ...buildPaymentMessage('recorded', row), exceptUserId: row.exceptUserId })),
   );
 }

@@ -12,13 +12,13 @@ export async function recordPayment(
 ): Promise<Payment> {
   const { transaction, building } = context;
 
-  await getFlat(transaction, building.id, fields.flatId);
+  const flat = await getFlat(transaction, building.id, fields.flatId);
   assertPaymentPeriod(context, fields);
   if (ref && !allowDuplicateRef) {
     await assertUnusedRef(context, ref);
   }
 
   const id = randomUUID();
-  await insertPayments(context, [{ ...fields, id, ref }]);
+  await insertPayments(context, [{ ...fields, id, ref, flatLabel: flat.label }]);
   return getPayment(transaction, building.id, id);
 }

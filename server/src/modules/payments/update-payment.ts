@@ -1,12 +1,14 @@
-import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
 import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { allocations, payments } from '../../database/schema/ledger.ts';
 import { allocatePayments, releaseAllocations } from '../allocations/allocate-payments.ts';
 import { recordAuditEntries } from '../audit/record-audit-entries.ts';
 import { adjustMonthlyTotals } from '../finances/adjust-monthly-totals.ts';
+import { notifyFlatResidents } from '../notifications/notify.ts';
 import { buildPaymentSnapshot } from './audit-snapshot.ts';
 import { getEditablePayment } from './get-editable-payment.ts';
+import { buildPaymentMessage } from './messages.ts';
 import { getPayment } from './queries.ts';
 import { assertPaymentPeriod, assertUnusedRef } from './rules.ts';
 import type { Payment, PaymentChanges } from './schemas.ts';
@@ -46,5 +48,6 @@ export async function updatePayment(
   await recordAuditEntries(context, [
     { entity: 'payment', entityId: paymentId, action: 'update', before, after },
   ]);
+  await notifyFlatResidents(context, [buildPaymentMessage('changed', updated)]);
   return getPayment(context.transaction, context.building.id, paymentId);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { LANGUAGES } from '../../common/formatting.ts';
 import { LIMITS } from '../../common/limits.ts';
 import { idSchema, nameSchema } from '../../common/schemas.ts';
-import { LANGUAGES } from '../../database/schema/users.ts';
 
 export const languageSchema = z.enum(LANGUAGES).meta({ id: 'Language' });
 

@@ -1,0 +1,1 @@
+export const CLAIM_ERROR_CODES = [] as const;

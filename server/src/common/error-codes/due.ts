@@ -1,0 +1,1 @@
+export const DUE_ERROR_CODES = [] as const;

@@ -1,0 +1,1 @@
+export const MEMBER_ERROR_CODES = [] as const;
