@@ -1,6 +1,13 @@
 const NATIVE_MODULES = [
   '@react-native-async-storage/async-storage',
+  '@dr.pogodin/react-native-fs',
+  '@notifee/react-native',
+  '@react-native-clipboard/clipboard',
   '@react-native-community/datetimepicker',
+  '@react-native-documents/picker',
+  'react-native-background-fetch',
+  'react-native-image-picker',
+  'react-native-permissions',
   '@react-native-community/netinfo',
   'react-native-keychain',
   'react-native-share',

@@ -4,7 +4,9 @@ import { API_URL } from '@env';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
+import { checkInboxInBackground } from './src/app/bootstrap/checkInboxInBackground';
 import { createNativeDependencies } from './src/app/bootstrap/createNativeDependencies';
+import { registerBackgroundTask } from './src/shared/infrastructure/device/registerBackgroundTask';
 
 const dependencies = createNativeDependencies(API_URL);
 
@@ -12,4 +14,5 @@ function NativeApp() {
   return <App dependencies={dependencies} />;
 }
 
+registerBackgroundTask(() => checkInboxInBackground(dependencies));
 AppRegistry.registerComponent(appName, () => NativeApp);

@@ -1,6 +1,6 @@
+import { defineConfig } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { defineConfig } from '@playwright/test';
 import type { PreviewOptions } from './e2e/support/fixtures';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];

@@ -1,8 +1,12 @@
 import type { AppDependencies } from '../../src/shared/application/AppDependencies';
+import { ObservableValue } from '../../src/shared/application/ObservableValue';
 import type { KeyValueStorage } from '../../src/shared/application/ports/KeyValueStorage';
 import type { NetworkMonitor } from '../../src/shared/application/ports/NetworkMonitor';
+import type { Notification } from '../../src/shared/infrastructure/api/generated';
 import { createFakeSecretStorage } from '../fakes/createFakeSecretStorage';
+import { createFetchFileStore } from '../fakes/createFetchFileStore';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { pickBrowserFile, saveBrowserFile } from './browserFiles';
 
 function createBrowserStorage(prefix: string): KeyValueStorage {
   return {
@@ -40,6 +44,24 @@ export const browserDependencies: AppDependencies = {
     async shareText(message) {
       window.prompt('A phone opens its share sheet with this text:', message);
     },
+    shareFile: saveBrowserFile,
   },
+  clipboard: { copyText: text => navigator.clipboard.writeText(text).catch(console.warn) },
+  urlOpener: {
+    canOpenUrl: async () => true,
+    openUrl: async url =>
+      window.confirm(`A phone opens ${url}\n\nCancel acts as if no app handles it.`),
+    openAppSettings: async () => window.alert("A phone opens the app's system settings."),
+  },
+  notifier: {
+    hasPermission: async () => true,
+    requestPermission: async () => {},
+    displayNotification: async ({ title, body }) => console.info(`Notification: ${title}. ${body}`),
+    dismissAll: async () => {},
+    tappedNotification: new ObservableValue<Notification | null>(null),
+  },
+  fileStore: createFetchFileStore(),
+  photoPicker: { pickPhoto: () => pickBrowserFile('image/*') },
+  documentPicker: { pickDocument: kind => pickBrowserFile(kind === 'pdf' ? '.pdf' : '') },
   DatePicker: BrowserDatePicker,
 };

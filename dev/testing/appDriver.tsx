@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
 import type { TestDevice } from './createTestDevice';
 
@@ -33,4 +33,9 @@ export function openTab(name: string) {
 
 export function setOnline(device: TestDevice, isOnline: boolean) {
   return act(async () => device.network.setOnline(isOnline));
+}
+
+/** Waits until the device is registered, after which it receives every new notification. */
+export function waitForLongPoll(device: TestDevice) {
+  return waitFor(() => expect(device.network.requestLog).toContain('GET /notifications/poll'));
 }

@@ -1,9 +1,15 @@
 import type { AppDependencies } from '../../src/shared/application/AppDependencies';
+import { ObservableValue } from '../../src/shared/application/ObservableValue';
+import type { LocalFile } from '../../src/shared/application/ports/FileStore';
+import type { PickResult } from '../../src/shared/application/ports/PhotoPicker';
+import type { Notification } from '../../src/shared/infrastructure/api/generated';
 import { createFakeSecretStorage } from '../fakes/createFakeSecretStorage';
+import { createFetchFileStore } from '../fakes/createFetchFileStore';
 import { createMemoryStorage } from '../fakes/createMemoryStorage';
 import { FakeDatePicker } from '../fakes/FakeDatePicker';
 import { FakeNetwork } from '../fakes/FakeNetwork';
 import { TEST_NOW, type TestServer } from './startTestServer';
+import { PICKED_PDF, PICKED_PHOTO } from './testFiles';
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
 
@@ -23,7 +29,26 @@ export function createTestDevice(server: Pick<TestServer, 'url'>) {
     cacheStorage: createMemoryStorage(),
     secretStorage: createFakeSecretStorage(createMemoryStorage()),
     networkMonitor: network,
-    shareSheet: { shareText: jest.fn(async (_message: string) => {}) },
+    shareSheet: {
+      shareText: jest.fn(async (_message: string) => {}),
+      shareFile: jest.fn(async (_file: LocalFile) => {}),
+    },
+    clipboard: { copyText: jest.fn() },
+    urlOpener: {
+      canOpenUrl: jest.fn(async (_url: string): Promise<boolean> => true),
+      openUrl: jest.fn(async (_url: string): Promise<boolean> => true),
+      openAppSettings: jest.fn(),
+    },
+    notifier: {
+      hasPermission: jest.fn(async (): Promise<boolean> => true),
+      requestPermission: jest.fn(),
+      displayNotification: jest.fn(),
+      dismissAll: jest.fn(),
+      tappedNotification: new ObservableValue<Notification | null>(null),
+    },
+    fileStore: createFetchFileStore(),
+    photoPicker: { pickPhoto: jest.fn(async (): Promise<PickResult> => PICKED_PHOTO) },
+    documentPicker: { pickDocument: jest.fn(async (): Promise<PickResult> => PICKED_PDF) },
     DatePicker: FakeDatePicker,
   } satisfies AppDependencies;
 

@@ -1,6 +1,7 @@
 import { createServices } from '../../src/app/bootstrap/createServices';
 import type {
   CreateBuildingData,
+  CreateJoinCodeData,
   RecordPaymentData,
 } from '../../src/shared/infrastructure/api/generated';
 import { FakeNetwork } from '../fakes/FakeNetwork';
@@ -83,4 +84,22 @@ export async function recordPayment(
     },
   });
   return data;
+}
+
+/** Joins the admin's building, by default as the owner of its first flat. */
+export async function createMember(
+  server: TestServer,
+  admin: TestAdmin,
+  { name = 'Meera Nair', ...invite }: Partial<CreateJoinCodeData['body']> & { name?: string } = {},
+) {
+  const user = await createSignedInUser(server, name);
+  const { query, flats } = admin;
+  const { data } = await admin.api.createJoinCode({
+    query,
+    body: { role: 'owner', flatId: flats[0]!.id, phone: user.phone, ...invite },
+  });
+
+  await user.api.joinBuilding({ body: { code: data.code } });
+  await user.sessionStore.selectBuilding(query.buildingId);
+  return { ...user, query };
 }

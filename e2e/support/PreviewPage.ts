@@ -46,6 +46,13 @@ export class PreviewPage {
     await this.pressControl(this.text.navigation.tabs[tabName], 'tab');
   }
 
+  /** Presses a control that opens a picker, and chooses the file at `filePath`. */
+  async pickFile(label: string, filePath: string) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressControl(label);
+    await (await fileChooser).setFiles(filePath);
+  }
+
   async goBack() {
     await this.pressControl(this.text.common.back);
   }

@@ -1,24 +1,27 @@
 import type { i18n as I18n } from 'i18next';
 import type { AppDependencies } from '../../shared/application/AppDependencies';
+import { ObservableValue } from '../../shared/application/ObservableValue';
 import { SessionStore } from '../../shared/application/SessionStore';
 import { createI18n } from '../../shared/i18n/createI18n';
 import { createApi } from '../../shared/infrastructure/api/createApi';
+import { FileTransfer } from '../../shared/infrastructure/api/FileTransfer';
 import type { NilayamApi } from '../../shared/infrastructure/api/generated';
+import { SessionAuthorizer } from '../../shared/infrastructure/api/SessionAuthorizer';
 import { AccountCache } from '../../shared/infrastructure/query/AccountCache';
-import { ObservableValue } from '../../shared/application/ObservableValue';
 
 export interface Services {
   i18n: I18n;
   sessionStore: SessionStore;
   api: NilayamApi;
+  fileTransfer: FileTransfer;
   accountCache: ObservableValue<AccountCache>;
 }
 
 const SIGNED_OUT_USER_ID = 'anonymous';
 
-/** Replaces the cache whenever the user changes, and erases the previous user's. */
+/** Replaces the cache whenever the user changes, and erases the previous user's data. */
 function observeAccountCache(
-  { cacheStorage }: AppDependencies,
+  { cacheStorage, fileStore, notifier }: AppDependencies,
   sessionStore: SessionStore,
 ): ObservableValue<AccountCache> {
   const getUserId = (): string => sessionStore.getSession()?.userId ?? SIGNED_OUT_USER_ID;
@@ -29,6 +32,8 @@ function observeAccountCache(
     if (previousCache.userId !== getUserId()) {
       accountCache.setValue(new AccountCache(cacheStorage, getUserId()));
       previousCache.eraseAll();
+      fileStore.deleteDownloads();
+      notifier.dismissAll();
     }
   });
   return accountCache;
@@ -41,10 +46,13 @@ export async function createServices(dependencies: AppDependencies): Promise<Ser
     sessionStore.restoreSession(),
   ]);
 
+  const authorizer = new SessionAuthorizer(createApi(dependencies), sessionStore);
+
   return {
     i18n,
     sessionStore,
-    api: createApi(dependencies, sessionStore),
+    api: createApi(dependencies, authorizer),
+    fileTransfer: new FileTransfer(dependencies, authorizer),
     accountCache: observeAccountCache(dependencies, sessionStore),
   };
 }

@@ -8,9 +8,5 @@ export function RootNavigator(): ReactElement {
   const session = useSession();
   const theme = useNavigationTheme();
 
-  return session ? (
-    <SignedInNavigator buildingId={session.buildingId} />
-  ) : (
-    <AuthNavigation theme={theme} />
-  );
+  return session ? <SignedInNavigator session={session} /> : <AuthNavigation theme={theme} />;
 }

@@ -1,20 +1,16 @@
 import { useEffect, type ReactElement } from 'react';
 import { useBuildingsQuery } from '../../features/buildings';
+import { useNotificationPolling } from '../../features/notifications';
 import { useLanguageSync, useProfileQuery } from '../../features/profile';
-import { BuildingProvider } from '../../shared/application/buildingContext';
+import type { Session } from '../../shared/application/SessionStore';
 import { useAccountCache } from '../providers/AccountCacheProvider';
 import { StartupScreen } from '../screens/StartupScreen';
-import {
-  AdminNavigation,
-  BuildingPickerNavigation,
-  JoinNavigation,
-  ResidentNavigation,
-  WelcomeNavigation,
-} from './navigationRoots';
+import { BuildingNavigator } from './BuildingNavigator';
+import { BuildingPickerNavigation, JoinNavigation, WelcomeNavigation } from './navigationRoots';
 import { useNavigationTheme } from './useNavigationTheme';
 
 /** Selects the navigator from the user's memberships, profile and open building. */
-export function SignedInNavigator({ buildingId }: { buildingId: string | null }): ReactElement {
+export function SignedInNavigator({ session }: { session: Session }): ReactElement {
   const theme = useNavigationTheme();
   const accountCache = useAccountCache();
   const profileQuery = useProfileQuery();
@@ -22,6 +18,7 @@ export function SignedInNavigator({ buildingId }: { buildingId: string | null })
   const { data: profile } = profileQuery;
   const { data: buildings } = buildingsQuery;
   useLanguageSync();
+  useNotificationPolling(session.userId);
 
   useEffect(() => {
     if (buildings) {
@@ -39,16 +36,11 @@ export function SignedInNavigator({ buildingId }: { buildingId: string | null })
     return <WelcomeNavigation theme={theme} />;
   }
 
-  const building = buildings.find(({ id }) => id === buildingId);
+  const building = buildings.find(({ id }) => id === session.buildingId);
   if (!building) {
     return <BuildingPickerNavigation theme={theme} />;
   }
 
   // The key remounts every screen, so that no state of the previous building remains.
-  const RoleNavigation = building.role === 'admin' ? AdminNavigation : ResidentNavigation;
-  return (
-    <BuildingProvider key={building.id} value={building}>
-      <RoleNavigation theme={theme} />
-    </BuildingProvider>
-  );
+  return <BuildingNavigator key={`${building.id}:${building.role}`} building={building} />;
 }

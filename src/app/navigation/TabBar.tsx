@@ -2,6 +2,10 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Users from 'lucide-react-native/icons/users';
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -9,7 +13,15 @@ import { Icon } from '../../shared/ui/components/Icon';
 import { Text } from '../../shared/ui/components/Text';
 
 /** By route name. The label is the same key under `tabs` in the `navigation` namespace. */
-const TAB_ICONS = { Home: House, Collections: IndianRupee, More: LayoutGrid };
+const TAB_ICONS = {
+  Home: House,
+  Collections: IndianRupee,
+  Expenses: ReceiptText,
+  Notices: Megaphone,
+  Requests: Wrench,
+  Splits: Users,
+  More: LayoutGrid,
+};
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('navigation');

@@ -1,9 +1,20 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ANNOUNCEMENT_WRITE_SCREENS } from '../../features/announcements';
+import { AUDIT_SCREENS } from '../../features/audit';
+import { CLAIM_ADMIN_SCREENS } from '../../features/claims';
 import { COLLECTION_SCREENS, CollectionsScreen } from '../../features/collections';
+import { CONTRACT_SCREENS } from '../../features/contracts';
+import { DUE_ADMIN_SCREENS } from '../../features/dues';
+import { EXPENSE_WRITE_SCREENS, ExpensesScreen } from '../../features/expenses';
 import { FLAT_SCREENS } from '../../features/flats';
 import { AdminHomeScreen } from '../../features/home';
+import { INCOME_SCREENS } from '../../features/income';
+import { MEMBER_ADMIN_SCREENS } from '../../features/members';
 import { PAYMENT_WRITE_SCREENS } from '../../features/payments';
+import { REQUEST_ADMIN_SCREENS, RequestsScreen } from '../../features/requests';
+import { SETTINGS_SCREENS } from '../../features/settings';
+import { VENDOR_WRITE_SCREENS } from '../../features/vendors';
 import { AdminMoreScreen } from '../screens/AdminMoreScreen';
 import { MEMBER_SCREENS } from './memberScreens';
 import { renderTabBar } from './TabBar';
@@ -14,6 +25,8 @@ const adminTabs = createBottomTabNavigator({
   screens: {
     Home: AdminHomeScreen,
     Collections: CollectionsScreen,
+    Expenses: ExpensesScreen,
+    Requests: RequestsScreen,
     More: AdminMoreScreen,
   },
 });
@@ -26,5 +39,16 @@ export const adminNavigator = createNativeStackNavigator({
     ...COLLECTION_SCREENS,
     ...FLAT_SCREENS,
     ...PAYMENT_WRITE_SCREENS,
+    ...ANNOUNCEMENT_WRITE_SCREENS,
+    ...AUDIT_SCREENS,
+    ...CLAIM_ADMIN_SCREENS,
+    ...CONTRACT_SCREENS,
+    ...DUE_ADMIN_SCREENS,
+    ...EXPENSE_WRITE_SCREENS,
+    ...INCOME_SCREENS,
+    ...MEMBER_ADMIN_SCREENS,
+    ...REQUEST_ADMIN_SCREENS,
+    ...SETTINGS_SCREENS,
+    ...VENDOR_WRITE_SCREENS,
   },
 });

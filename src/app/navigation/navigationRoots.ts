@@ -41,5 +41,8 @@ export const BuildingPickerNavigation = createStaticNavigation(
   }),
 );
 
-export const AdminNavigation = createStaticNavigation(adminNavigator);
-export const ResidentNavigation = createStaticNavigation(residentNavigator);
+export const ROLE_NAVIGATIONS = {
+  admin: createStaticNavigation(adminNavigator),
+  resident: createStaticNavigation(residentNavigator),
+  caretaker: BuildingPickerNavigation,
+};

@@ -7,7 +7,7 @@ import {
   type AppDependencies,
 } from '../../shared/application/AppDependencies';
 import { SessionStoreProvider } from '../../shared/application/sessionContext';
-import { ApiProvider } from '../../shared/infrastructure/api/apiContext';
+import { ApiProvider, FileTransferProvider } from '../../shared/infrastructure/api/apiContext';
 import { ConfirmationProvider } from '../../shared/ui/overlays/ConfirmationProvider';
 import { ToastProvider } from '../../shared/ui/overlays/ToastProvider';
 import { createServices, type Services } from '../bootstrap/createServices';
@@ -24,11 +24,13 @@ function ServiceProviders({
     <I18nextProvider i18n={services.i18n}>
       <SessionStoreProvider value={services.sessionStore}>
         <ApiProvider value={services.api}>
-          <ToastProvider>
-            <AccountCacheProvider accountCache={services.accountCache}>
-              <ConfirmationProvider>{children}</ConfirmationProvider>
-            </AccountCacheProvider>
-          </ToastProvider>
+          <FileTransferProvider value={services.fileTransfer}>
+            <ToastProvider>
+              <AccountCacheProvider accountCache={services.accountCache}>
+                <ConfirmationProvider>{children}</ConfirmationProvider>
+              </AccountCacheProvider>
+            </ToastProvider>
+          </FileTransferProvider>
         </ApiProvider>
       </SessionStoreProvider>
     </I18nextProvider>

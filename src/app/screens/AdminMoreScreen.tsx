@@ -1,38 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
-import DoorClosed from 'lucide-react-native/icons/door-closed';
-import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { MoreMenu, type MenuSection } from './MoreMenu';
+import { useBuilding } from '../../shared/application/buildingContext';
+import { listOwnerRoutes, type MenuRoute } from './menuRoutes';
+import { MoreMenu } from './MoreMenu';
 
 export function AdminMoreScreen(): ReactElement {
-  const { t } = useTranslation(['navigation', 'payments', 'flats']);
-  const { navigate } = useNavigation();
+  const building = useBuilding();
+  const flatRoutes: MenuRoute[] = building.flats.length > 0 ? ['MyFlat'] : [];
 
-  const sections: MenuSection[] = [
-    {
-      title: t('sections.money'),
-      items: [
+  return (
+    <MoreMenu
+      sections={[
         {
-          icon: ReceiptIndianRupee,
-          title: t('payments:history.title'),
-          subtitle: t('payments:history.description'),
-          onPress: () => navigate('PaymentHistory'),
+          name: 'money',
+          routes: ['Claims', 'PaymentHistory', 'Overdue', 'Levies', 'OtherIncome', 'AuditLog'],
         },
-      ],
-    },
-    {
-      title: t('sections.building'),
-      items: [
         {
-          icon: DoorClosed,
-          title: t('flats:title'),
-          subtitle: t('flats:description'),
-          onPress: () => navigate('Flats'),
+          name: 'building',
+          routes: ['Announcements', 'Contracts', 'Vendors', 'Flats', 'Members', 'Settings'],
         },
-      ],
-    },
-  ];
-
-  return <MoreMenu sections={sections} />;
+        {
+          name: 'me',
+          routes: [...flatRoutes, ...listOwnerRoutes(building), 'MySplits', 'Contacts'],
+        },
+      ]}
+    />
+  );
 }

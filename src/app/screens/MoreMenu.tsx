@@ -1,29 +1,55 @@
-import { useNavigation } from '@react-navigation/native';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
 import { useSignOut } from '../../features/auth';
 import { useMembershipText } from '../../features/buildings';
 import { useProfileQuery } from '../../features/profile';
 import { useBuilding } from '../../shared/application/buildingContext';
 import { Avatar } from '../../shared/ui/components/Avatar';
 import { RowGroup } from '../../shared/ui/components/Card';
-import type { IconSource } from '../../shared/ui/components/Icon';
 import { IconTile } from '../../shared/ui/components/IconTile';
 import { ListRow } from '../../shared/ui/components/ListRow';
 import { Section } from '../../shared/ui/components/Section';
+import { Text } from '../../shared/ui/components/Text';
 import { Screen } from '../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../shared/ui/layout/ScreenHeader';
 import { ScrollContent } from '../../shared/ui/layout/ScrollContent';
+import { MENU_ICONS, type MenuRoute } from './menuRoutes';
 
-export interface MenuSection {
-  title: string;
-  items: { icon: IconSource; title: string; subtitle: string; onPress: () => void }[];
+const ACCOUNT_ROUTES: MenuRoute[] = ['BuildingPicker', 'Privacy', 'LeaveBuilding'];
+
+interface MenuSection {
+  name: 'money' | 'building' | 'me';
+  routes: MenuRoute[];
+}
+
+function MenuGrid({ routes }: Pick<MenuSection, 'routes'>): ReactElement {
+  const { t } = useTranslation('navigation');
+  const navigation = useNavigation();
+
+  return (
+    <View className="flex-row flex-wrap rounded-2xl border border-border bg-card p-1.5">
+      {routes.map(route => (
+        <Pressable
+          key={route}
+          role="button"
+          onPress={() => navigation.dispatch(CommonActions.navigate(route))}
+          className="w-1/3 items-center gap-1.5 px-1 py-2.5 active:opacity-60"
+        >
+          <IconTile isLarge icon={MENU_ICONS[route]} tone="accent" />
+          <Text size="detail" weight="medium" className="text-center" maxFontSizeMultiplier={1.4}>
+            {t(`menu.${route}`)}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
 }
 
 export function MoreMenu({ sections }: { sections: MenuSection[] }): ReactElement {
-  const { t } = useTranslation(['navigation', 'auth', 'home']);
+  const { t } = useTranslation(['navigation', 'auth']);
   const navigation = useNavigation();
   const building = useBuilding();
   const getMembershipText = useMembershipText();
@@ -42,25 +68,20 @@ export function MoreMenu({ sections }: { sections: MenuSection[] }): ReactElemen
           />
         </RowGroup>
         {sections.map(section => (
-          <Section key={section.title} title={section.title}>
-            <RowGroup>
-              {section.items.map(({ icon, ...rowProps }) => (
-                <ListRow
-                  key={rowProps.title}
-                  {...rowProps}
-                  leading={<IconTile icon={icon} tone="accent" />}
-                />
-              ))}
-            </RowGroup>
+          <Section key={section.name} title={t(`sections.${section.name}`)}>
+            <MenuGrid routes={section.routes} />
           </Section>
         ))}
         <Section title={t('sections.account')}>
           <RowGroup>
-            <ListRow
-              title={t('home:switchBuilding')}
-              leading={<IconTile icon={ArrowLeftRight} />}
-              onPress={() => navigation.navigate('BuildingPicker')}
-            />
+            {ACCOUNT_ROUTES.map(route => (
+              <ListRow
+                key={route}
+                title={t(`menu.${route}`)}
+                leading={<IconTile icon={MENU_ICONS[route]} />}
+                onPress={() => navigation.dispatch(CommonActions.navigate(route))}
+              />
+            ))}
             <ListRow
               title={t('auth:signOut.action')}
               leading={<IconTile icon={LogOut} />}

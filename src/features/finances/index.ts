@@ -1,2 +1,4 @@
 export { CorpusCard } from './components/CorpusCard';
 export { useFinancesQuery } from './hooks/useFinancesQuery';
+
+export const FINANCE_SCREENS = {};

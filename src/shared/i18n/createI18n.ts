@@ -1,5 +1,5 @@
-import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
+import 'intl-pluralrules';
 import type { KeyValueStorage } from '../application/ports/KeyValueStorage';
 import { RESOURCES } from './resources';
 

@@ -51,7 +51,7 @@ export function useVerifyCodeScreen(phone: string): VerifyCodeViewModel {
     setCode(digits);
     setErrorMessage(undefined);
     if (digits.length === LIMITS.smsCodeLength && digits !== code) {
-      verification.submit(digits);
+      verification.submitInput(digits);
     }
   }
 
@@ -63,8 +63,8 @@ export function useVerifyCodeScreen(phone: string): VerifyCodeViewModel {
     changeCode,
     verifyCode: () =>
       code.length === LIMITS.smsCodeLength
-        ? verification.submit(code)
+        ? verification.submitInput(code)
         : setErrorMessage(t('codeIncomplete')),
-    resendCode: resend.submit,
+    resendCode: resend.submitInput,
   };
 }

@@ -57,7 +57,7 @@ export function useCreateBuildingScreen(): CreateBuildingViewModel {
   const submitHandlers = {
     details: form.handleSubmit(step.goForward),
     layout: () => draft.applyLayout(step.goForward),
-    preview: () => mutation.submit(form.getValues()),
+    preview: () => mutation.submitInput(form.getValues()),
   };
 
   return {

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,9 +11,9 @@ import { SectionHeader } from '../../../shared/ui/components/Section';
 import { Text } from '../../../shared/ui/components/Text';
 import { BookDateField } from '../../../shared/ui/forms/DateField';
 import { FormScreen } from '../../../shared/ui/forms/FormScreen';
+import { BulkResultsScreen } from '../../../shared/ui/layout/BulkResultsScreen';
 import { CardList } from '../../../shared/ui/layout/CardList';
 import { PaymentMethodField } from '../../payments';
-import { QuickCollectResults } from '../components/QuickCollectResults';
 import { useQuickCollectForm, type QuickCollectParams } from '../hooks/useQuickCollectForm';
 
 function renderFlatRow(flat: FlatCollection): ReactElement {
@@ -32,12 +32,26 @@ function renderFlatRow(flat: FlatCollection): ReactElement {
 
 export function QuickCollectScreen({ route }: StaticScreenProps<QuickCollectParams>): ReactElement {
   const { t } = useTranslation(['collections', 'payments']);
+  const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const form = useQuickCollectForm(route.params);
   const { month, flats } = route.params;
 
   if (form.partialResults) {
-    return <QuickCollectResults flats={flats} results={form.partialResults} />;
+    const rows = flats.map((flat, index) => ({
+      id: flat.flatId,
+      title: flat.flatLabel,
+      subtitle: formatAmount(flat.remainingAmount),
+      errorCode: form.partialResults?.[index]?.errorCode,
+    }));
+    return (
+      <BulkResultsScreen
+        title={t('quickCollect.title')}
+        advice={t('quickCollect.partialMessage')}
+        rows={rows}
+        onDone={navigation.goBack}
+      />
+    );
   }
 
   const fields = (

@@ -48,7 +48,8 @@ export function useAddFlatsScreen(): AddFlatsViewModel {
   const step = useFormSteps(STEP_NAMES, mutation.clearError);
   const submitHandlers = {
     layout: () => draft.applyLayout(step.goForward),
-    preview: () => (draft.flats.length > 0 ? mutation.submit(form.getValues()) : step.goBack()),
+    preview: () =>
+      draft.flats.length > 0 ? mutation.submitInput(form.getValues()) : step.goBack(),
   };
 
   return {

@@ -34,6 +34,6 @@ export function useBlockRemoval(): (block: Block) => void {
           : t('blocks.removeEmptyMessage'),
       confirmLabel: t('blocks.removeConfirm'),
       isDestructive: true,
-      onConfirm: () => mutation.submit(block),
+      onConfirm: () => mutation.submitInput(block),
     });
 }

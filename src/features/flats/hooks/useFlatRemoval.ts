@@ -41,14 +41,14 @@ export function useFlatRemoval({ id, label, hasHistory }: FlatDetail): FlatRemov
   return {
     isPending: removal.isPending || restoration.isPending,
     removeLabel: t(`${action}.action`),
-    restoreFlat: restoration.submit,
+    restoreFlat: restoration.submitInput,
     confirmRemoval: () =>
       requestConfirmation({
         title: t(`${action}.title`, { label }),
         message: t(`${action}.message`),
         confirmLabel: t(`${action}.confirm`),
         isDestructive: true,
-        onConfirm: removal.submit,
+        onConfirm: removal.submitInput,
       }),
   };
 }

@@ -23,7 +23,7 @@ export function useOwnerInvite(flat: FlatDetail, phone: string): OwnerInvite {
   const shareText = useShareText();
 
   const mutation = useApiMutation({
-    event: 'joinCodesChanged',
+    event: 'membershipChanged',
     sendRequest: (_input: void, headers) =>
       api.createJoinCode({
         query: { buildingId: building.id },
@@ -35,7 +35,7 @@ export function useOwnerInvite(flat: FlatDetail, phone: string): OwnerInvite {
 
   return {
     isIssuing: mutation.isPending,
-    issueCode: mutation.submit,
+    issueCode: mutation.submitInput,
     shareCode: ({ code, expiresAt }) =>
       shareText(
         t('ownerCode.invite', {

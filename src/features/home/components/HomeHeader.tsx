@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { useBuilding } from '../../../shared/application/buildingContext';
 import { Icon } from '../../../shared/ui/components/Icon';
 import { Text } from '../../../shared/ui/components/Text';
+import { InboxButton } from '../../notifications';
 
 export function HomeHeader({ subtitle }: { subtitle: string }): ReactElement {
   const { t } = useTranslation('home');
@@ -36,6 +37,7 @@ export function HomeHeader({ subtitle }: { subtitle: string }): ReactElement {
           {subtitle}
         </Text>
       </Pressable>
+      <InboxButton />
     </View>
   );
 }

@@ -47,8 +47,12 @@ export function usePaymentPreviewQuery(payment: {
 }): ApiQuery<PaymentPreview> {
   const api = useApi();
   const query = { buildingId: useBuilding().id, ...payment };
-  return useApiQuery(['paymentPreview', query], () => api.previewPayment({ query }), {
-    enabled: payment.amount > 0 && payment.amount <= LIMITS.maxAmount,
-    staleTime: 0,
-  });
+  return useApiQuery(
+    ['preview', { ...query, view: 'payment' }],
+    () => api.previewPayment({ query }),
+    {
+      enabled: payment.amount > 0 && payment.amount <= LIMITS.maxAmount,
+      staleTime: 0,
+    },
+  );
 }

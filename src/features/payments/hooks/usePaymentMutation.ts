@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { useErrorMessage } from '../../../shared/i18n/useErrorMessage';
 import type { Payment } from '../../../shared/infrastructure/api/generated';
 import {
   useApiMutation,
   type ApiMutation,
   type ApiMutationOptions,
 } from '../../../shared/infrastructure/query/useApiMutation';
-import { useErrorMessage } from '../../../shared/i18n/useErrorMessage';
 import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
 import type { PaymentValues } from '../domain/paymentValues';
 
@@ -26,7 +26,7 @@ export function usePaymentMutation(
           title: t('duplicate.title'),
           message: getErrorMessage(error),
           confirmLabel: t('duplicate.confirm'),
-          onConfirm: () => mutation.submit({ ...values, allowDuplicateRef: true }),
+          onConfirm: () => mutation.submitInput({ ...values, allowDuplicateRef: true }),
         }),
     },
   });

@@ -16,7 +16,7 @@ export function useLanguageSync(): void {
     event: 'profileChanged',
     sendRequest: () => api.updateProfile({ body: { language } }),
   });
-  const saveLanguage = useEffectEvent(mutation.submit);
+  const saveLanguage = useEffectEvent(mutation.submitInput);
 
   useEffect(() => {
     if (isOnline && savedLanguage && savedLanguage !== language) {

@@ -1,10 +1,10 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { trimToNull } from '../../../shared/domain/text';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import type { Profile } from '../../../shared/infrastructure/api/generated';
 import { useApiMutation } from '../../../shared/infrastructure/query/useApiMutation';
 import { buildFormModel, type FormModel } from '../../../shared/ui/forms/FormModel';
-import { useQueryClient } from '@tanstack/react-query';
 
 export interface ProfileValues {
   name: string;

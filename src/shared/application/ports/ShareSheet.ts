@@ -1,4 +1,7 @@
+import type { LocalFile } from './FileStore';
+
+/** Both methods resolve also when the user cancels. */
 export interface ShareSheet {
-  /** Resolves also when the user cancels. */
   shareText(message: string): Promise<void>;
+  shareFile(file: LocalFile): Promise<void>;
 }

@@ -27,9 +27,6 @@ export const collections = {
     receipts: 'One receipt for each flat',
     recorded_one: '{{amount}} recorded for {{count}} flat',
     recorded_other: '{{amount}} recorded for {{count}} flats',
-    partialTitle: '{{recordedCount}} of {{totalCount}} recorded',
     partialMessage: 'Check the others in Collections before you record them again.',
-    succeeded: 'Recorded',
-    failed: 'Not recorded',
   },
 };

@@ -65,4 +65,16 @@ export const common = {
     singapore: 'Singapore',
     australia: 'Australia',
   },
+  share: 'Share',
+  edit: 'Edit',
+  delete: 'Delete',
+  copy: 'Copy',
+  copied: 'Copied {{text}}',
+  call: 'Call {{name}}',
+  openSettings: 'Open settings',
+  bulk: {
+    summary: '{{savedCount}} of {{totalCount}} saved',
+    saved: 'Saved',
+    failed: 'Not saved',
+  },
 };

@@ -1,3 +1,10 @@
+import { claims } from './claims';
+import { dues } from './dues';
+import { expenses } from './expenses';
+import { members } from './members';
+import { requests } from './requests';
+import { splits } from './splits';
+
 export const errors = {
   offline: "You're offline. Connect and try again.",
   server_unreachable: "We couldn't reach Nilayam. Check your connection and try again.",
@@ -29,4 +36,15 @@ export const errors = {
   reference_duplicate: 'This reference is already on receipt {{receiptNumber}} for {{flatLabel}}.',
   balance_changed: 'Its dues changed after you selected it.',
   payment_deleted: 'This payment has already been deleted.',
+  file_type_unsupported: 'Use a JPEG, PNG or WebP photo, or a PDF.',
+  file_damaged: 'This file is damaged. Try another copy.',
+  file_too_large: 'A file can be up to 10 MB.',
+  image_too_large: 'A photo can be up to {{limit}} megapixels.',
+  file_storage_failed: "We couldn't store the file. Try again later.",
+  ...claims.errors,
+  ...dues.errors,
+  ...expenses.errors,
+  ...members.errors,
+  ...requests.errors,
+  ...splits.errors,
 };

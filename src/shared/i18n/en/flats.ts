@@ -1,6 +1,5 @@
 export const flats = {
   title: 'Flats',
-  description: 'Blocks, flats and their owners',
   flat: 'Flat',
   flatTitle: 'Flat {{label}}',
   flatCount_one: '{{count}} flat',

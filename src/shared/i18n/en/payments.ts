@@ -61,7 +61,6 @@ export const payments = {
   },
   history: {
     title: 'Payments',
-    description: 'Every receipt, newest first',
     allFlats: 'All flats',
     emptyTitle: 'No payments yet',
     emptyMessage: 'Each payment will show here with its receipt number.',

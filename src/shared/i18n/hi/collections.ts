@@ -27,9 +27,6 @@ export const collections = {
     receipts: 'हर फ़्लैट की एक रसीद',
     recorded_one: '{{count}} फ़्लैट के {{amount}} दर्ज हुए',
     recorded_other: '{{count}} फ़्लैटों के {{amount}} दर्ज हुए',
-    partialTitle: '{{totalCount}} में से {{recordedCount}} दर्ज',
     partialMessage: 'बाकी को दोबारा दर्ज करने से पहले वसूली में देख लें।',
-    succeeded: 'दर्ज',
-    failed: 'दर्ज नहीं',
   },
 };

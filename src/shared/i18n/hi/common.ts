@@ -65,4 +65,16 @@ export const common = {
     singapore: 'सिंगापुर',
     australia: 'ऑस्ट्रेलिया',
   },
+  share: 'शेयर करें',
+  edit: 'बदलें',
+  delete: 'हटाएँ',
+  copy: 'कॉपी',
+  copied: '{{text}} कॉपी हुआ',
+  call: '{{name}} को कॉल करें',
+  openSettings: 'सेटिंग खोलें',
+  bulk: {
+    summary: '{{totalCount}} में से {{savedCount}} सेव हुए',
+    saved: 'सेव हुआ',
+    failed: 'सेव नहीं हुआ',
+  },
 };

@@ -1,3 +1,10 @@
+import { claims } from './claims';
+import { dues } from './dues';
+import { expenses } from './expenses';
+import { members } from './members';
+import { requests } from './requests';
+import { splits } from './splits';
+
 export const errors = {
   offline: 'इंटरनेट नहीं है। इंटरनेट चालू करके फिर कोशिश करें।',
   server_unreachable: 'निलयम से संपर्क नहीं हो पाया। इंटरनेट देखकर फिर कोशिश करें।',
@@ -27,4 +34,15 @@ export const errors = {
   reference_duplicate: 'यह रेफ़रेंस {{flatLabel}} की रसीद {{receiptNumber}} पर पहले से है।',
   balance_changed: 'चुनने के बाद इसका बकाया बदल गया।',
   payment_deleted: 'यह भुगतान पहले ही हटाया जा चुका है।',
+  file_type_unsupported: 'JPEG, PNG, WebP फ़ोटो या PDF लगाएँ।',
+  file_damaged: 'यह फ़ाइल खराब है। दूसरी कॉपी लगाएँ।',
+  file_too_large: 'फ़ाइल 10 MB तक की हो सकती है।',
+  image_too_large: 'फ़ोटो {{limit}} मेगापिक्सल तक की हो सकती है।',
+  file_storage_failed: 'फ़ाइल सेव नहीं हो पाई। बाद में कोशिश करें।',
+  ...claims.errors,
+  ...dues.errors,
+  ...expenses.errors,
+  ...members.errors,
+  ...requests.errors,
+  ...splits.errors,
 };

@@ -1,6 +1,5 @@
 export const flats = {
   title: 'फ़्लैट',
-  description: 'ब्लॉक, फ़्लैट और उनके मालिक',
   flat: 'फ़्लैट',
   flatTitle: 'फ़्लैट {{label}}',
   flatCount_one: '{{count}} फ़्लैट',

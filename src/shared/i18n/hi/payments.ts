@@ -61,7 +61,6 @@ export const payments = {
   },
   history: {
     title: 'भुगतान',
-    description: 'सारी रसीदें, नई पहले',
     allFlats: 'सभी फ़्लैट',
     emptyTitle: 'अभी कोई भुगतान नहीं',
     emptyMessage: 'हर भुगतान यहाँ रसीद नंबर के साथ दिखेगा।',

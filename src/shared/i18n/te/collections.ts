@@ -27,9 +27,6 @@ export const collections = {
     receipts: 'ఒక్కో ఫ్లాట్‌కు ఒక రసీదు',
     recorded_one: '{{count}} ఫ్లాట్‌కు {{amount}} నమోదైంది',
     recorded_other: '{{count}} ఫ్లాట్లకు {{amount}} నమోదైంది',
-    partialTitle: '{{totalCount}} లో {{recordedCount}} నమోదయ్యాయి',
     partialMessage: 'మిగతావి మళ్లీ నమోదు చేసే ముందు వసూళ్లలో చూడండి.',
-    succeeded: 'నమోదైంది',
-    failed: 'నమోదు కాలేదు',
   },
 };

@@ -65,4 +65,16 @@ export const common = {
     singapore: 'సింగపూర్',
     australia: 'ఆస్ట్రేలియా',
   },
+  share: 'షేర్ చేయండి',
+  edit: 'మార్చండి',
+  delete: 'తొలగించండి',
+  copy: 'కాపీ',
+  copied: '{{text}} కాపీ అయింది',
+  call: '{{name}} కు కాల్ చేయండి',
+  openSettings: 'సెట్టింగ్స్',
+  bulk: {
+    summary: '{{totalCount}} లో {{savedCount}} సేవ్ అయ్యాయి',
+    saved: 'సేవ్ అయింది',
+    failed: 'సేవ్ కాలేదు',
+  },
 };

@@ -1,3 +1,10 @@
+import { claims } from './claims';
+import { dues } from './dues';
+import { expenses } from './expenses';
+import { members } from './members';
+import { requests } from './requests';
+import { splits } from './splits';
+
 export const errors = {
   offline: 'ఇంటర్నెట్ లేదు. కనెక్ట్ అయి మళ్లీ ప్రయత్నించండి.',
   server_unreachable: 'నిలయం అందుబాటులోకి రాలేదు. ఇంటర్నెట్ చూసుకుని మళ్లీ ప్రయత్నించండి.',
@@ -27,4 +34,15 @@ export const errors = {
   reference_duplicate: 'ఈ రిఫరెన్స్ {{flatLabel}} రసీదు {{receiptNumber}} లో ఇప్పటికే ఉంది.',
   balance_changed: 'మీరు ఎంచుకున్నాక దీని బకాయి మారింది.',
   payment_deleted: 'ఈ చెల్లింపును ఇప్పటికే తొలగించారు.',
+  file_type_unsupported: 'JPEG, PNG, WebP ఫోటో లేదా PDF వాడండి.',
+  file_damaged: 'ఈ ఫైల్ పాడైంది. వేరే కాపీ ప్రయత్నించండి.',
+  file_too_large: 'ఫైల్ 10 MB వరకే ఉండాలి.',
+  image_too_large: 'ఫోటో {{limit}} మెగాపిక్సెల్స్ వరకే ఉండాలి.',
+  file_storage_failed: 'ఫైల్ సేవ్ కాలేదు. తర్వాత ప్రయత్నించండి.',
+  ...claims.errors,
+  ...dues.errors,
+  ...expenses.errors,
+  ...members.errors,
+  ...requests.errors,
+  ...splits.errors,
 };

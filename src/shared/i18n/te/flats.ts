@@ -1,6 +1,5 @@
 export const flats = {
   title: 'ఫ్లాట్లు',
-  description: 'బ్లాక్‌లు, ఫ్లాట్లు, యజమానులు',
   flat: 'ఫ్లాట్',
   flatTitle: 'ఫ్లాట్ {{label}}',
   flatCount_one: '{{count}} ఫ్లాట్',

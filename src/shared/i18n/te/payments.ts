@@ -61,7 +61,6 @@ export const payments = {
   },
   history: {
     title: 'చెల్లింపులు',
-    description: 'అన్ని రసీదులు, కొత్తవి ముందు',
     allFlats: 'అన్ని ఫ్లాట్లు',
     emptyTitle: 'ఇంకా చెల్లింపులు లేవు',
     emptyMessage: 'ప్రతి చెల్లింపు రసీదు నంబర్‌తో ఇక్కడ కనిపిస్తుంది.',

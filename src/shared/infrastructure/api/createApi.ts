@@ -1,44 +1,45 @@
 import axios, { type AxiosAdapter } from 'axios';
 import type { AppDependencies } from '../../application/AppDependencies';
-import type { SessionStore } from '../../application/SessionStore';
 import { ApiError, convertToApiError } from './ApiError';
 import { NilayamApi } from './generated';
 import { createClient } from './generated/client';
-import { SessionAuthorizer } from './SessionAuthorizer';
-
-type ApiDependencies = Pick<AppDependencies, 'apiUrl' | 'httpAdapter' | 'networkMonitor'>;
+import type { SessionAuthorizer } from './SessionAuthorizer';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-/** Every request of the returned client rejects with an `ApiError`, and at once when offline. */
+export function assertOnline({ networkMonitor }: AppDependencies): void {
+  if (!networkMonitor.isOnline()) {
+    throw new ApiError('offline', 'Request was not sent: the device is offline');
+  }
+}
+
+/**
+ * Every request of the returned client rejects with an `ApiError`, and at once when offline.
+ * Without `authorizer`, requests carry no session token.
+ */
 export function createApi(
-  { apiUrl, httpAdapter, networkMonitor }: ApiDependencies,
-  sessionStore: SessionStore,
+  dependencies: AppDependencies,
+  authorizer?: SessionAuthorizer,
 ): NilayamApi {
+  const { apiUrl, httpAdapter = 'xhr' } = dependencies;
+
   const sendRequest: AxiosAdapter = async request => {
-    if (!networkMonitor.isOnline()) {
-      throw new ApiError('offline', `Request to ${request.url} was not sent: device is offline`);
-    }
+    assertOnline(dependencies);
     if (request.data === undefined) {
       // axios labels an empty POST as a form, which the server refuses.
       request.headers.setContentType(false, true);
     }
     return axios
-      .request({ ...request, adapter: httpAdapter ?? 'xhr' })
+      .request({ ...request, adapter: httpAdapter })
       .catch(error => Promise.reject(convertToApiError(error)));
   };
 
-  function buildApi(adapter: AxiosAdapter): NilayamApi {
-    const config = { baseURL: apiUrl, adapter, timeout: REQUEST_TIMEOUT_MS, throwOnError: true };
-    return new NilayamApi({ client: createClient(config) });
-  }
-
-  const authorizer = new SessionAuthorizer(buildApi(sendRequest), sessionStore);
-
-  return buildApi(request =>
-    authorizer.sendWithSessionToken(sessionToken => {
+  const adapter: AxiosAdapter = request =>
+    authorizer?.sendWithSessionToken(sessionToken => {
       request.headers.setAuthorization(sessionToken ? `Bearer ${sessionToken}` : false, true);
       return sendRequest(request);
-    }),
-  );
+    }) ?? sendRequest(request);
+
+  const config = { baseURL: apiUrl, adapter, timeout: REQUEST_TIMEOUT_MS, throwOnError: true };
+  return new NilayamApi({ client: createClient(config) });
 }

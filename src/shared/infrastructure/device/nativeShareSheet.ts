@@ -5,4 +5,8 @@ export const nativeShareSheet: ShareSheet = {
   async shareText(message) {
     await Share.open({ message, failOnCancel: false });
   },
+
+  async shareFile({ uri, type }) {
+    await Share.open({ url: uri, type, failOnCancel: false });
+  },
 };

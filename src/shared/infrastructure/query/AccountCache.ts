@@ -1,5 +1,5 @@
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import type { KeyValueStorage } from '../../application/ports/KeyValueStorage';
 import type { ApiError } from '../api/ApiError';
 import { API_SCHEMA_HASH } from '../api/generated/constants.gen';
@@ -39,7 +39,17 @@ export class AccountCache {
       filters: { predicate: query => !UNPERSISTED_RESOURCES.includes(query.queryKey[0]) },
     });
 
+    const queryCache = new QueryCache({
+      // Either code can mean that the user's membership or role has ended.
+      onError: ({ code }, query) => {
+        if ((code === 'not_found' || code === 'forbidden') && query.queryKey[0] !== 'buildings') {
+          this.queryClient.invalidateQueries({ queryKey: ['buildings'] });
+        }
+      },
+    });
+
     this.queryClient = new QueryClient({
+      queryCache,
       defaultOptions: {
         // `always`: the API client fails at once when offline, instead of pausing the request.
         mutations: { networkMode: 'always', gcTime: 0 },

@@ -1,42 +1,76 @@
-export type CachedResource =
-  | 'adminHome'
-  | 'auditEntries'
-  | 'blocks'
-  | 'buildings'
-  | 'collections'
-  | 'finances'
-  | 'flat'
-  | 'flatBalance'
-  | 'flats'
-  | 'payment'
-  | 'paymentPreview'
-  | 'payments'
-  | 'profile';
-
-/** `parameters` holds every input of the request, including `buildingId`. */
-export type CacheKey = [resource: CachedResource, parameters?: Record<string, unknown>];
-
-/** Results that depend on typed input and are not worth a row in device storage. */
-export const UNPERSISTED_RESOURCES: CachedResource[] = ['paymentPreview'];
-
-const LEDGER_RESOURCES: CachedResource[] = [
+/** Everything that is derived from dues, payments or the corpus. */
+const LEDGER_RESOURCES = [
   'adminHome',
   'auditEntries',
+  'claims',
   'collections',
+  'dues',
   'finances',
   'flat',
   'flatBalance',
+  'levies',
+  'openingBalances',
+  'overdue',
   'payment',
-  'paymentPreview',
   'payments',
-];
+  'preview',
+  'residentHome',
+  'statement',
+] as const;
+
+const MEMBER_RESOURCES = [
+  'auditEntries',
+  'buildings',
+  'contacts',
+  'flat',
+  'flats',
+  'members',
+] as const;
+
+export type CachedResource =
+  | (typeof LEDGER_RESOURCES)[number]
+  | (typeof MEMBER_RESOURCES)[number]
+  | 'announcements'
+  | 'contracts'
+  | 'expenses'
+  | 'fileMetadata'
+  | 'income'
+  | 'blocks'
+  | 'notifications'
+  | 'photo'
+  | 'profile'
+  | 'rates'
+  | 'requests'
+  | 'settings'
+  | 'splits'
+  | 'unreadCount'
+  | 'vendors';
+
+/**
+ * `parameters` holds every input of the request, including `buildingId`. Two routes of one
+ * resource differ in a parameter, such as `id` or `view`.
+ */
+export type CacheKey = [resource: CachedResource, parameters?: Record<string, unknown>];
+
+/** A preview depends on typed input, and the system can delete a downloaded photo. */
+export const UNPERSISTED_RESOURCES: CachedResource[] = ['photo', 'preview'];
 
 export const STALE_RESOURCES_BY_EVENT = {
-  flatsChanged: [...LEDGER_RESOURCES, 'blocks', 'buildings', 'flats'],
-  joinCodesChanged: ['flat', 'flats'],
-  membershipChanged: ['buildings', 'flat', 'flats'],
-  paymentsChanged: LEDGER_RESOURCES,
-  profileChanged: ['auditEntries', 'collections', 'flat', 'flats', 'profile'],
+  announcementsChanged: ['announcements'],
+  claimsChanged: [...LEDGER_RESOURCES],
+  contractsChanged: ['adminHome', 'contracts', 'vendors'],
+  duesChanged: [...LEDGER_RESOURCES, 'rates'],
+  expensesChanged: [...LEDGER_RESOURCES, 'expenses', 'requests', 'vendors'],
+  flatsChanged: [...LEDGER_RESOURCES, ...MEMBER_RESOURCES, 'blocks', 'rates'],
+  incomeChanged: [...LEDGER_RESOURCES, 'income'],
+  membershipChanged: [...MEMBER_RESOURCES],
+  notificationsRead: ['notifications', 'unreadCount'],
+  paymentsChanged: [...LEDGER_RESOURCES],
+  profileChanged: [...MEMBER_RESOURCES, 'collections', 'profile'],
+  requestsChanged: [...LEDGER_RESOURCES, 'expenses', 'requests', 'vendors'],
+  settingsChanged: [...LEDGER_RESOURCES, 'buildings', 'rates', 'settings'],
+  splitsChanged: ['splits'],
+  vendorsChanged: ['contracts', 'expenses', 'requests', 'vendors'],
 } satisfies Record<string, CachedResource[]>;
 
 export type BusinessEvent = keyof typeof STALE_RESOURCES_BY_EVENT;

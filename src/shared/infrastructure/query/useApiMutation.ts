@@ -28,7 +28,7 @@ export interface MutationStatus {
 
 export interface ApiMutation<Input> extends MutationStatus {
   /** Ignored while an earlier call is pending. */
-  submit: (input: Input) => void;
+  submitInput: (input: Input) => void;
   clearError: () => void;
 }
 
@@ -74,7 +74,7 @@ export function useApiMutation<Input = void, Result = unknown>({
     },
   });
 
-  function submit(input: Input): void {
+  function submitInput(input: Input): void {
     if (!attempt.isInFlight) {
       attempt.isInFlight = true;
       attempt.hasSucceeded = false;
@@ -84,7 +84,7 @@ export function useApiMutation<Input = void, Result = unknown>({
 
   const { error } = mutation;
   return {
-    submit,
+    submitInput,
     isPending: mutation.isPending,
     error: error && !errorHandlers[error.code] ? convertToApiError(error) : null,
     hasSucceeded: () => attempt.hasSucceeded,

@@ -1,6 +1,6 @@
-import { createServices } from '../../../app/bootstrap/createServices';
 import { setServerClock, setUpTestServer } from '../../../../dev/testing/testServer';
 import { createSignedInUser } from '../../../../dev/testing/testUsers';
+import { createServices } from '../../../app/bootstrap/createServices';
 
 const server = setUpTestServer();
 const NEXT_DAY = '2027-01-13T04:11:00Z';

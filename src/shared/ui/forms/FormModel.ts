@@ -21,6 +21,6 @@ export function buildFormModel<Values extends FieldValues>(
     control: form.control,
     isDirty: form.formState.isDirty,
     mutation,
-    submitForm: () => form.handleSubmit(values => mutation.submit(values))(),
+    submitForm: () => form.handleSubmit(values => mutation.submitInput(values))(),
   };
 }

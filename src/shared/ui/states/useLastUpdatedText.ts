@@ -1,20 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { formatTime, getCalendarDate } from '../../domain/calendar';
-import { useFormatters } from '../../i18n/useFormatters';
-import { useToday } from '../hooks/useToday';
+import { useInstantText } from '../hooks/useInstantText';
 
 /** Returns an empty string until the query has data. */
 export function useLastUpdatedText({ dataUpdatedAt }: { dataUpdatedAt: number }): string {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const today = useToday();
-  if (dataUpdatedAt === 0) {
-    return '';
-  }
-
-  const date = getCalendarDate(dataUpdatedAt);
-  const time = formatTime(dataUpdatedAt);
-  return t('lastUpdated', {
-    time: date === today ? time : `${formatDate(date, 'dayMonth')}, ${time}`,
-  });
+  const getInstantText = useInstantText();
+  return dataUpdatedAt === 0 ? '' : t('lastUpdated', { time: getInstantText(dataUpdatedAt) });
 }

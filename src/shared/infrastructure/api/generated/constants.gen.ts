@@ -8,12 +8,19 @@ export const LIMITS = {
   "maxNoteLength": 2000,
   "maxEmailLength": 254,
   "emailPattern": "^(?:[A-Za-z0-9_'+\\-]+\\.)*[A-Za-z0-9_'+\\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\\-]*\\.)+[A-Za-z]{2,}$",
+  "upiIdPattern": "^[\\w.-]{2,}@[A-Za-z][\\w.-]+$",
+  "maxAnnouncementLength": 10000,
+  "maxDueDay": 28,
+  "maxReminderEveryDays": 28,
+  "maxRemindDaysBefore": 365,
   "maxBulkItems": 5000,
   "maxStartMonthsBack": 24,
   "maxJsonBodyBytes": 2097152,
+  "maxUploadBytes": 10485760,
+  "maxImageMegapixels": 50,
   "smsCodeLength": 6,
   "smsResendSeconds": 30,
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = '4175c0a4a9f6aad2';
+export const API_SCHEMA_HASH = 'a173efc6ee569a0c';

@@ -1,9 +1,9 @@
 // @ts-nocheck
 // Generated from server/openapi.json by `npm run generate:api`.
 
-import type { Client, Options as Options2, TDataShape } from './client';
+import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddFlatsData, AddFlatsErrors, AddFlatsResponses, CollectPaymentsData, CollectPaymentsErrors, CollectPaymentsResponses, CreateBlockData, CreateBlockErrors, CreateBlockResponses, CreateBuildingData, CreateBuildingErrors, CreateBuildingResponses, CreateJoinCodeData, CreateJoinCodeErrors, CreateJoinCodeResponses, DeletePaymentData, DeletePaymentErrors, DeletePaymentResponses, GetAdminHomeData, GetAdminHomeErrors, GetAdminHomeResponses, GetFinancesData, GetFinancesErrors, GetFinancesResponses, GetFlatBalanceData, GetFlatBalanceErrors, GetFlatBalanceResponses, GetFlatData, GetFlatErrors, GetFlatResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, JoinBuildingData, JoinBuildingErrors, JoinBuildingResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlocksData, ListBlocksErrors, ListBlocksResponses, ListBuildingsData, ListBuildingsErrors, ListBuildingsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListFlatsData, ListFlatsErrors, ListFlatsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, PreviewPaymentData, PreviewPaymentErrors, PreviewPaymentResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RemoveBlockData, RemoveBlockErrors, RemoveBlockResponses, RemoveFlatData, RemoveFlatErrors, RemoveFlatResponses, RenameBlockData, RenameBlockErrors, RenameBlockResponses, RequestSmsCodeData, RequestSmsCodeErrors, RequestSmsCodeResponses, RestoreFlatData, RestoreFlatErrors, RestoreFlatResponses, RevokeSessionData, RevokeSessionErrors, RevokeSessionResponses, UpdateFlatData, UpdateFlatErrors, UpdateFlatResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, VerifySmsCodeData, VerifySmsCodeErrors, VerifySmsCodeResponses } from './types.gen';
+import type { AddFlatsData, AddFlatsErrors, AddFlatsResponses, CollectPaymentsData, CollectPaymentsErrors, CollectPaymentsResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBlockData, CreateBlockErrors, CreateBlockResponses, CreateBuildingData, CreateBuildingErrors, CreateBuildingResponses, CreateJoinCodeData, CreateJoinCodeErrors, CreateJoinCodeResponses, DeletePaymentData, DeletePaymentErrors, DeletePaymentResponses, DownloadFileData, DownloadFileErrors, DownloadFileResponses, GetAdminHomeData, GetAdminHomeErrors, GetAdminHomeResponses, GetFileMetadataData, GetFileMetadataErrors, GetFileMetadataResponses, GetFinancesData, GetFinancesErrors, GetFinancesResponses, GetFlatBalanceData, GetFlatBalanceErrors, GetFlatBalanceResponses, GetFlatData, GetFlatErrors, GetFlatResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetSettingsData, GetSettingsErrors, GetSettingsResponses, JoinBuildingData, JoinBuildingErrors, JoinBuildingResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlocksData, ListBlocksErrors, ListBlocksResponses, ListBuildingsData, ListBuildingsErrors, ListBuildingsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListFlatsData, ListFlatsErrors, ListFlatsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, PollNotificationsData, PollNotificationsErrors, PollNotificationsResponses, PreviewPaymentData, PreviewPaymentErrors, PreviewPaymentResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveBlockData, RemoveBlockErrors, RemoveBlockResponses, RemoveFlatData, RemoveFlatErrors, RemoveFlatResponses, RenameBlockData, RenameBlockErrors, RenameBlockResponses, RequestSmsCodeData, RequestSmsCodeErrors, RequestSmsCodeResponses, RestoreFlatData, RestoreFlatErrors, RestoreFlatResponses, RevokeSessionData, RevokeSessionErrors, RevokeSessionResponses, UpdateFlatData, UpdateFlatErrors, UpdateFlatResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateSettingsData, UpdateSettingsErrors, UpdateSettingsResponses, UploadFileData, UploadFileErrors, UploadFileResponses, VerifySmsCodeData, VerifySmsCodeErrors, VerifySmsCodeResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -180,6 +180,26 @@ export class NilayamApi extends HeyApiClient {
         });
     }
     
+    public registerDevice<ThrowOnError extends boolean = true>(options: Options<RegisterDeviceData, ThrowOnError>) {
+        return (options.client ?? this.client).post<RegisterDeviceResponses, RegisterDeviceErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/devices',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public pollNotifications<ThrowOnError extends boolean = true>(options: Options<PollNotificationsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<PollNotificationsResponses, PollNotificationsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/notifications/poll',
+            ...options
+        });
+    }
+    
     public listDues<ThrowOnError extends boolean = true>(options: Options<ListDuesData, ThrowOnError>) {
         return (options.client ?? this.client).get<ListDuesResponses, ListDuesErrors, ThrowOnError>({
             responseType: 'json',
@@ -192,6 +212,35 @@ export class NilayamApi extends HeyApiClient {
         return (options.client ?? this.client).get<GetFlatBalanceResponses, GetFlatBalanceErrors, ThrowOnError>({
             responseType: 'json',
             url: '/flats/{id}/balance',
+            ...options
+        });
+    }
+    
+    public uploadFile<ThrowOnError extends boolean = true>(options: Options<UploadFileData, ThrowOnError>) {
+        return (options.client ?? this.client).post<UploadFileResponses, UploadFileErrors, ThrowOnError>({
+            ...formDataBodySerializer,
+            responseType: 'json',
+            url: '/files',
+            ...options,
+            headers: {
+                'Content-Type': null,
+                ...options.headers
+            }
+        });
+    }
+    
+    public getFileMetadata<ThrowOnError extends boolean = true>(options: Options<GetFileMetadataData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetFileMetadataResponses, GetFileMetadataErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/files/{id}/metadata',
+            ...options
+        });
+    }
+    
+    public downloadFile<ThrowOnError extends boolean = true>(options: Options<DownloadFileData, ThrowOnError>) {
+        return (options.client ?? this.client).get<DownloadFileResponses, DownloadFileErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/files/{id}',
             ...options
         });
     }
@@ -273,6 +322,33 @@ export class NilayamApi extends HeyApiClient {
             responseType: 'json',
             url: '/home/admin',
             ...options
+        });
+    }
+    
+    public listNotifications<ThrowOnError extends boolean = true>(options?: Options<ListNotificationsData, ThrowOnError>) {
+        return (options?.client ?? this.client).get<ListNotificationsResponses, ListNotificationsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/notifications',
+            ...options
+        });
+    }
+    
+    public countUnreadNotifications<ThrowOnError extends boolean = true>(options?: Options<CountUnreadNotificationsData, ThrowOnError>) {
+        return (options?.client ?? this.client).get<CountUnreadNotificationsResponses, CountUnreadNotificationsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/notifications/unread-count',
+            ...options
+        });
+    }
+    
+    public markNotificationsRead<ThrowOnError extends boolean = true>(options: Options<MarkNotificationsReadData, ThrowOnError>) {
+        return (options.client ?? this.client).post<MarkNotificationsReadResponses, MarkNotificationsReadErrors, ThrowOnError>({
+            url: '/notifications/read',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
         });
     }
     
@@ -384,6 +460,26 @@ export class NilayamApi extends HeyApiClient {
         return (options.client ?? this.client).patch<UpdateProfileResponses, UpdateProfileErrors, ThrowOnError>({
             responseType: 'json',
             url: '/me',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public getSettings<ThrowOnError extends boolean = true>(options: Options<GetSettingsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetSettingsResponses, GetSettingsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/settings',
+            ...options
+        });
+    }
+    
+    public updateSettings<ThrowOnError extends boolean = true>(options: Options<UpdateSettingsData, ThrowOnError>) {
+        return (options.client ?? this.client).patch<UpdateSettingsResponses, UpdateSettingsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/settings',
             ...options,
             headers: {
                 'Content-Type': 'application/json',

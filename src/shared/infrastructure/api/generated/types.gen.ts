@@ -5,7 +5,7 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
-export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted';
+export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed';
 
 export type ErrorResponseInput = {
     code: ErrorCodeInput;
@@ -15,7 +15,7 @@ export type ErrorResponseInput = {
     };
 };
 
-export type AuditEntityInput = 'payment' | 'flat' | 'membership';
+export type AuditEntityInput = 'payment' | 'expense' | 'income' | 'due' | 'rate' | 'levy' | 'settings' | 'flat' | 'membership';
 
 export type AuditSnapshotInput = {
     [key: string]: string | number | boolean | null;
@@ -230,6 +230,12 @@ export type OverdueSummaryInput = {
     oldestMonth: string | null;
 };
 
+export type StoredFileInput = {
+    id: string;
+    contentType: 'image/jpeg' | 'application/pdf';
+    byteCount: number;
+};
+
 export type MonthTotalsInput = {
     month: string;
     incomeAmount: number;
@@ -262,7 +268,26 @@ export type AdminHomeInput = {
     recentPayments: Array<PaymentInput>;
 };
 
-export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted';
+export type NotificationTargetInput = 'announcement' | 'claims' | 'contract' | 'dues' | 'home' | 'payment' | 'request' | 'split';
+
+export type NotificationInput = {
+    id: number;
+    buildingId: string;
+    buildingName: string;
+    title: string;
+    body: string;
+    target: NotificationTargetInput;
+    targetId: string | null;
+    createdAt: string;
+    readAt: string | null;
+};
+
+export type SettingsInput = {
+    name: string;
+    upiId: string | null;
+};
+
+export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed';
 
 export type ErrorResponse = {
     code: ErrorCode;
@@ -272,7 +297,7 @@ export type ErrorResponse = {
     };
 };
 
-export type AuditEntity = 'payment' | 'flat' | 'membership';
+export type AuditEntity = 'payment' | 'expense' | 'income' | 'due' | 'rate' | 'levy' | 'settings' | 'flat' | 'membership';
 
 export type AuditSnapshot = {
     [key: string]: string | number | boolean | null;
@@ -487,6 +512,12 @@ export type OverdueSummary = {
     oldestMonth: string | null;
 };
 
+export type StoredFile = {
+    id: string;
+    contentType: 'image/jpeg' | 'application/pdf';
+    byteCount: number;
+};
+
 export type MonthTotals = {
     month: string;
     incomeAmount: number;
@@ -517,6 +548,25 @@ export type AdminHome = {
     overdue: OverdueSummary;
     finances: Finances;
     recentPayments: Array<Payment>;
+};
+
+export type NotificationTarget = 'announcement' | 'claims' | 'contract' | 'dues' | 'home' | 'payment' | 'request' | 'split';
+
+export type Notification = {
+    id: number;
+    buildingId: string;
+    buildingName: string;
+    title: string;
+    body: string;
+    target: NotificationTarget;
+    targetId: string | null;
+    createdAt: string;
+    readAt: string | null;
+};
+
+export type Settings = {
+    name: string;
+    upiId: string | null;
 };
 
 export type ListAuditEntriesData = {
@@ -891,6 +941,65 @@ export type ListCollectionsResponses = {
 
 export type ListCollectionsResponse = ListCollectionsResponses[keyof ListCollectionsResponses];
 
+export type RegisterDeviceData = {
+    body: {
+        token: string;
+    };
+    path?: never;
+    query?: never;
+    url: '/devices';
+};
+
+export type RegisterDeviceErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type RegisterDeviceError = RegisterDeviceErrors[keyof RegisterDeviceErrors];
+
+export type RegisterDeviceResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        latestNotificationId: number;
+    };
+};
+
+export type RegisterDeviceResponse = RegisterDeviceResponses[keyof RegisterDeviceResponses];
+
+export type PollNotificationsData = {
+    body?: never;
+    path?: never;
+    query: {
+        afterId: number;
+        timeoutSeconds?: number;
+    };
+    url: '/notifications/poll';
+};
+
+export type PollNotificationsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type PollNotificationsError = PollNotificationsErrors[keyof PollNotificationsErrors];
+
+export type PollNotificationsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Notification>;
+    };
+};
+
+export type PollNotificationsResponse = PollNotificationsResponses[keyof PollNotificationsResponses];
+
 export type ListDuesData = {
     body?: never;
     path?: never;
@@ -950,6 +1059,94 @@ export type GetFlatBalanceResponses = {
 };
 
 export type GetFlatBalanceResponse = GetFlatBalanceResponses[keyof GetFlatBalanceResponses];
+
+export type UploadFileData = {
+    body: {
+        file: Blob | File;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/files';
+};
+
+export type UploadFileErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type UploadFileError = UploadFileErrors[keyof UploadFileErrors];
+
+export type UploadFileResponses = {
+    /**
+     * Default Response
+     */
+    201: StoredFile;
+};
+
+export type UploadFileResponse = UploadFileResponses[keyof UploadFileResponses];
+
+export type GetFileMetadataData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/files/{id}/metadata';
+};
+
+export type GetFileMetadataErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetFileMetadataError = GetFileMetadataErrors[keyof GetFileMetadataErrors];
+
+export type GetFileMetadataResponses = {
+    /**
+     * Default Response
+     */
+    200: StoredFile;
+};
+
+export type GetFileMetadataResponse = GetFileMetadataResponses[keyof GetFileMetadataResponses];
+
+export type DownloadFileData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+        variant?: 'full' | 'thumbnail';
+    };
+    url: '/files/{id}';
+};
+
+export type DownloadFileErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type DownloadFileError = DownloadFileErrors[keyof DownloadFileErrors];
+
+export type DownloadFileResponses = {
+    /**
+     * Default Response
+     */
+    200: Blob | File;
+};
+
+export type DownloadFileResponse = DownloadFileResponses[keyof DownloadFileResponses];
 
 export type GetFinancesData = {
     body?: never;
@@ -1230,6 +1427,92 @@ export type GetAdminHomeResponses = {
 };
 
 export type GetAdminHomeResponse = GetAdminHomeResponses[keyof GetAdminHomeResponses];
+
+export type ListNotificationsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/notifications';
+};
+
+export type ListNotificationsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListNotificationsError = ListNotificationsErrors[keyof ListNotificationsErrors];
+
+export type ListNotificationsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Notification>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListNotificationsResponse = ListNotificationsResponses[keyof ListNotificationsResponses];
+
+export type CountUnreadNotificationsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/notifications/unread-count';
+};
+
+export type CountUnreadNotificationsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CountUnreadNotificationsError = CountUnreadNotificationsErrors[keyof CountUnreadNotificationsErrors];
+
+export type CountUnreadNotificationsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        unreadCount: number;
+    };
+};
+
+export type CountUnreadNotificationsResponse = CountUnreadNotificationsResponses[keyof CountUnreadNotificationsResponses];
+
+export type MarkNotificationsReadData = {
+    body: {
+        firstId: number;
+        lastId: number;
+    };
+    path?: never;
+    query?: never;
+    url: '/notifications/read';
+};
+
+export type MarkNotificationsReadErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type MarkNotificationsReadError = MarkNotificationsReadErrors[keyof MarkNotificationsReadErrors];
+
+export type MarkNotificationsReadResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type MarkNotificationsReadResponse = MarkNotificationsReadResponses[keyof MarkNotificationsReadResponses];
 
 export type JoinBuildingData = {
     body: {
@@ -1603,3 +1886,60 @@ export type UpdateProfileResponses = {
 };
 
 export type UpdateProfileResponse = UpdateProfileResponses[keyof UpdateProfileResponses];
+
+export type GetSettingsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/settings';
+};
+
+export type GetSettingsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetSettingsError = GetSettingsErrors[keyof GetSettingsErrors];
+
+export type GetSettingsResponses = {
+    /**
+     * Default Response
+     */
+    200: Settings;
+};
+
+export type GetSettingsResponse = GetSettingsResponses[keyof GetSettingsResponses];
+
+export type UpdateSettingsData = {
+    body: {
+        name?: string;
+        upiId?: string | null;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/settings';
+};
+
+export type UpdateSettingsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type UpdateSettingsError = UpdateSettingsErrors[keyof UpdateSettingsErrors];
+
+export type UpdateSettingsResponses = {
+    /**
+     * Default Response
+     */
+    200: Settings;
+};
+
+export type UpdateSettingsResponse = UpdateSettingsResponses[keyof UpdateSettingsResponses];

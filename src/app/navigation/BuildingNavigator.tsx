@@ -1,0 +1,23 @@
+import { useNavigationContainerRef, type ParamListBase } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { usePermissionPrompt } from '../../features/notifications';
+import { BuildingProvider } from '../../shared/application/buildingContext';
+import type { Building } from '../../shared/infrastructure/api/generated';
+import { ROLE_NAVIGATIONS } from './navigationRoots';
+import { useNavigationTheme } from './useNavigationTheme';
+import { useOpenTappedNotification } from './useOpenTappedNotification';
+
+export function BuildingNavigator({ building }: { building: Building }): ReactElement {
+  const theme = useNavigationTheme();
+  const navigationRef = useNavigationContainerRef<ParamListBase>();
+  const [isReady, setIsReady] = useState(false);
+  useOpenTappedNotification(building, isReady ? navigationRef : null);
+  usePermissionPrompt();
+
+  const RoleNavigation = ROLE_NAVIGATIONS[building.role];
+  return (
+    <BuildingProvider value={building}>
+      <RoleNavigation ref={navigationRef} theme={theme} onReady={() => setIsReady(true)} />
+    </BuildingProvider>
+  );
+}

@@ -1,0 +1,3 @@
+export function PostAnnouncementScreen(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+import { ClaimsScreen } from './screens/ClaimsScreen';
+import { PayScreen } from './screens/PayScreen';
+import { UpiIdScreen } from './screens/UpiIdScreen';
+
+export const CLAIM_ADMIN_SCREENS = { Claims: ClaimsScreen, UpiId: UpiIdScreen };
+export const PAY_SCREENS = { Pay: PayScreen };

@@ -1,0 +1,3 @@
+export function UpiIdScreen(): null {
+  return null;
+}

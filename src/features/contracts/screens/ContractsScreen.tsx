@@ -1,0 +1,3 @@
+export function ContractsScreen(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+export function FlatStatementScreen(_props: StaticScreenProps<{ flatId: string }>): null {
+  return null;
+}

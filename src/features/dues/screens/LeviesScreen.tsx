@@ -1,0 +1,3 @@
+export function LeviesScreen(): null {
+  return null;
+}

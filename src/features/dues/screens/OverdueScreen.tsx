@@ -1,0 +1,3 @@
+export function OverdueScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AddExpenseScreen(): null {
+  return null;
+}

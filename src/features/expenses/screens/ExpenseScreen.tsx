@@ -1,0 +1,5 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+export function ExpenseScreen(_props: StaticScreenProps<{ expenseId: string }>): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { OtherIncomeScreen } from './screens/OtherIncomeScreen';
+
+export const INCOME_SCREENS = { OtherIncome: OtherIncomeScreen };

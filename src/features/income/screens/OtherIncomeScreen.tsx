@@ -1,0 +1,3 @@
+export function OtherIncomeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ContactsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LeaveBuildingScreen(): null {
+  return null;
+}

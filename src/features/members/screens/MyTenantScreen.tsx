@@ -1,0 +1,3 @@
+export function MyTenantScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { SettingsScreen } from './screens/SettingsScreen';
+
+export const SETTINGS_SCREENS = { Settings: SettingsScreen };

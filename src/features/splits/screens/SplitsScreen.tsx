@@ -1,0 +1,3 @@
+export function SplitsScreen(): null {
+  return null;
+}

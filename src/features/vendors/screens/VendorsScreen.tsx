@@ -1,0 +1,3 @@
+export function VendorsScreen(): null {
+  return null;
+}

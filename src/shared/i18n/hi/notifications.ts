@@ -1,0 +1,10 @@
+export const notifications = {
+  title: 'सूचनाएँ',
+  channelName: 'बिल्डिंग की सूचनाएँ',
+  unread: '{{unreadCount}} नई',
+  new: 'नई',
+  markAllRead: 'सभी पढ़ ली गईं',
+  emptyTitle: 'कुछ नया नहीं',
+  emptyMessage: 'आपकी बिल्डिंग की सूचनाएँ यहाँ दिखेंगी।',
+  denied: 'इस फ़ोन पर अलर्ट बंद हैं। सूचनाएँ यहाँ दिखती रहेंगी।',
+};
