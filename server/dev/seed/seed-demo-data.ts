@@ -10,6 +10,7 @@ import { notifications } from '../../src/database/schema/notifications.ts';
 import { runScheduledJobs } from '../../src/jobs/scheduled-jobs.ts';
 import { createUserClient } from '../api-client.ts';
 import type { DevApp } from '../app.ts';
+import { listCaretakerEvents } from './caretaker-events.ts';
 import { listClaimEvents } from './claim-events.ts';
 import { listCommunityEvents } from './community-events.ts';
 import { createDemoBuilding, type SeedEvent } from './demo-building.ts';
@@ -19,16 +20,19 @@ import { LAKE_VIEW_FLATS } from './lake-view-flats.ts';
 import { DEMO_LOGINS } from './logins.ts';
 import { listMemberEvents } from './member-events.ts';
 import { listCorrectionEvents, listMonthlyPaymentEvents } from './payment-events.ts';
+import { listWaterEvents } from './water-events.ts';
 
 /** Events of one date run in the order of this list. */
 const LAKE_VIEW_EVENT_SOURCES = [
   listMemberEvents,
   listDueEvents,
+  listWaterEvents,
   listMonthlyPaymentEvents,
   listCorrectionEvents,
   listClaimEvents,
   listExpenseEvents,
   listCommunityEvents,
+  listCaretakerEvents,
 ];
 
 const EVENT_INTERVAL_SECONDS = 420;

@@ -1,3 +1,7 @@
+import { CARETAKER_ERROR_CODES } from './error-codes/caretaker.ts';
+import { IMPORT_ERROR_CODES } from './error-codes/import.ts';
+import { REPORT_ERROR_CODES } from './error-codes/report.ts';
+import { WATER_ERROR_CODES } from './error-codes/water.ts';
 import { CLAIM_ERROR_CODES } from './error-codes/claim.ts';
 import { COMMUNITY_ERROR_CODES } from './error-codes/community.ts';
 import { DUE_ERROR_CODES } from './error-codes/due.ts';
@@ -14,6 +18,7 @@ export const ERROR_CODES = [
   'not_found',
   'rate_limited',
   'version_conflict',
+  'record_duplicate',
   'idempotency_key_reused',
   'internal_error',
 
@@ -52,6 +57,10 @@ export const ERROR_CODES = [
   ...DUE_ERROR_CODES,
   ...EXPENSE_ERROR_CODES,
   ...COMMUNITY_ERROR_CODES,
+  ...CARETAKER_ERROR_CODES,
+  ...IMPORT_ERROR_CODES,
+  ...REPORT_ERROR_CODES,
+  ...WATER_ERROR_CODES,
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

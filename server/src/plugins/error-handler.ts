@@ -1,6 +1,9 @@
 import type { FastifyError, FastifyInstance } from 'fastify';
+import pg from 'pg';
 import { ApiError, NotFoundError } from '../common/errors.ts';
 import { LIMITS } from '../common/limits.ts';
+
+const UNIQUE_VIOLATION = '23505';
 
 export function registerErrorHandler(app: FastifyInstance): void {
   app.setNotFoundHandler(request => {
@@ -24,6 +27,11 @@ export function registerErrorHandler(app: FastifyInstance): void {
     if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
       const message = `File exceeds the limit of ${LIMITS.maxUploadBytes} bytes`;
       return reply.code(413).send({ code: 'file_too_large', message });
+    }
+
+    if (error.cause instanceof pg.DatabaseError && error.cause.code === UNIQUE_VIOLATION) {
+      const message = `Value violates unique constraint ${error.cause.constraint}`;
+      return reply.code(409).send({ code: 'record_duplicate', message });
     }
 
     if (error.statusCode !== undefined && error.statusCode < 500) {

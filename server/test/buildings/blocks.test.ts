@@ -39,17 +39,17 @@ describe('blocks', () => {
     expect(response.json().code).toBe('block_name_duplicate');
   });
 
-  it('deletes a block whose flats have no history', async () => {
-    const { admin, blockUrl } = await createBuildingWithBlocks();
+  it('deletes an empty block', async () => {
+    const { admin, blockUrl, flatId } = await createBuildingWithBlocks();
+    await admin.delete(`/flats/${flatId}`);
 
     await admin.delete(blockUrl);
 
     expect(await listItems(admin, '/blocks')).toMatchObject([{ name: 'B' }]);
   });
 
-  it('archives a block with a flat that has history', async () => {
+  it('archives a block with its flats', async () => {
     const building = await createBuildingWithBlocks();
-    await recordPayment(building);
 
     await building.admin.delete(building.blockUrl);
 

@@ -65,6 +65,11 @@ describe('POST /buildings', () => {
     ['a start month 25 months back', { startMonth: '2024-12' }, 'start_month_out_of_range'],
     ['a future start month', { startMonth: '2027-02' }, 'start_month_out_of_range'],
     ['a repeated number', { flats: [{ number: 'g1' }, { number: 'G1' }] }, 'flat_number_duplicate'],
+    [
+      'a repeated label',
+      { flats: [{ number: 'A-1' }, { blockName: 'A', number: '1' }] },
+      'flat_number_duplicate',
+    ],
     ['5,001 flats', { flats: generateFlats(5_001) }, 'validation_failed'],
     ['101 blocks', { flats: generateFlats(101, 101) }, 'block_limit_exceeded'],
     ['a NUL character in the name', { name: 'a\0b' }, 'validation_failed'],

@@ -1,5 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ACTIVITY_ADMIN_SCREENS } from '../../features/activity';
+import { HANDOVER_ADMIN_SCREENS } from '../../features/handover';
+import { IMPORT_SCREENS } from '../../features/imports';
+import { REPORT_SCREENS } from '../../features/reports';
+import { WATER_ADMIN_SCREENS } from '../../features/water';
 import { ANNOUNCEMENT_WRITE_SCREENS } from '../../features/announcements';
 import { AUDIT_SCREENS } from '../../features/audit';
 import { CLAIM_ADMIN_SCREENS } from '../../features/claims';
@@ -50,5 +55,10 @@ export const adminNavigator = createNativeStackNavigator({
     ...REQUEST_ADMIN_SCREENS,
     ...SETTINGS_SCREENS,
     ...VENDOR_WRITE_SCREENS,
+    ...ACTIVITY_ADMIN_SCREENS,
+    ...HANDOVER_ADMIN_SCREENS,
+    ...IMPORT_SCREENS,
+    ...REPORT_SCREENS,
+    ...WATER_ADMIN_SCREENS,
   },
 });

@@ -1,3 +1,6 @@
+import { VISITOR_SCREENS } from '../../features/activity';
+import { HANDOVER_SCREENS } from '../../features/handover';
+import { WATER_READ_SCREENS } from '../../features/water';
 import { ANNOUNCEMENT_READ_SCREENS } from '../../features/announcements';
 import { BUILDING_SCREENS } from '../../features/buildings';
 import { PAY_SCREENS } from '../../features/claims';
@@ -32,4 +35,7 @@ export const MEMBER_SCREENS = {
   ...REQUEST_SCREENS,
   ...SPLIT_SCREENS,
   ...VENDOR_READ_SCREENS,
+  ...VISITOR_SCREENS,
+  ...HANDOVER_SCREENS,
+  ...WATER_READ_SCREENS,
 };

@@ -2,8 +2,10 @@ import { createStaticNavigation, type StaticParamList } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AUTH_SCREENS } from '../../features/auth';
 import { BUILDING_SCREENS } from '../../features/buildings';
+import { ACCOUNT_SCREENS } from '../../features/members';
 import { WelcomeScreen } from '../../features/profile';
 import { adminNavigator } from './adminNavigator';
+import { caretakerNavigator } from './caretakerNavigator';
 import { residentNavigator } from './residentNavigator';
 
 const screenOptions = { headerShown: false };
@@ -11,6 +13,7 @@ const authNavigator = createNativeStackNavigator({ screenOptions, screens: AUTH_
 
 type AppParamList = StaticParamList<typeof authNavigator> &
   StaticParamList<typeof adminNavigator> &
+  StaticParamList<typeof caretakerNavigator> &
   StaticParamList<typeof residentNavigator>;
 
 declare global {
@@ -25,7 +28,7 @@ export const JoinNavigation = createStaticNavigation(
   createNativeStackNavigator({
     screenOptions,
     initialRouteName: 'Join',
-    screens: BUILDING_SCREENS,
+    screens: { ...BUILDING_SCREENS, ...ACCOUNT_SCREENS },
   }),
 );
 
@@ -37,12 +40,12 @@ export const BuildingPickerNavigation = createStaticNavigation(
   createNativeStackNavigator({
     screenOptions,
     initialRouteName: 'BuildingPicker',
-    screens: BUILDING_SCREENS,
+    screens: { ...BUILDING_SCREENS, ...ACCOUNT_SCREENS },
   }),
 );
 
 export const ROLE_NAVIGATIONS = {
   admin: createStaticNavigation(adminNavigator),
   resident: createStaticNavigation(residentNavigator),
-  caretaker: BuildingPickerNavigation,
+  caretaker: createStaticNavigation(caretakerNavigator),
 };

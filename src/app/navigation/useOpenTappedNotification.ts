@@ -29,6 +29,8 @@ const TARGET_ROUTES: Record<NotificationTarget, (targetId: string) => Route | nu
   payment: paymentId => ({ name: 'Payment', params: { paymentId } }),
   request: requestId => ({ name: 'Request', params: { requestId } }),
   split: splitId => ({ name: 'Split', params: { splitId } }),
+  visitors: () => ({ name: 'MyVisitors' }),
+  water: flatId => ({ name: 'MyWater', params: { flatId } }),
 };
 
 /** Falls back to the first screen when the user's role no longer has the target screen. */

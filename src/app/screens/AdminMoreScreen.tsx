@@ -1,27 +1,42 @@
 import type { ReactElement } from 'react';
 import { useBuilding } from '../../shared/application/buildingContext';
-import { listOwnerRoutes, type MenuRoute } from './menuRoutes';
+import { listFlatRoutes } from './menuRoutes';
 import { MoreMenu } from './MoreMenu';
 
 export function AdminMoreScreen(): ReactElement {
-  const building = useBuilding();
-  const flatRoutes: MenuRoute[] = building.flats.length > 0 ? ['MyFlat'] : [];
+  const flatRoutes = listFlatRoutes(useBuilding());
 
   return (
     <MoreMenu
       sections={[
         {
           name: 'money',
-          routes: ['Claims', 'PaymentHistory', 'Overdue', 'Levies', 'OtherIncome', 'AuditLog'],
+          routes: [
+            'Claims',
+            'PaymentHistory',
+            'Overdue',
+            'WaterBilling',
+            'Levies',
+            'OtherIncome',
+            'BankStatement',
+            'Reports',
+            'AuditLog',
+          ],
         },
         {
           name: 'building',
-          routes: ['Announcements', 'Contracts', 'Vendors', 'Flats', 'Members', 'Settings'],
+          routes: [
+            'Announcements',
+            'Contracts',
+            'Vendors',
+            'CaretakerActivity',
+            'Flats',
+            'Members',
+            'Settings',
+            'Handovers',
+          ],
         },
-        {
-          name: 'me',
-          routes: [...flatRoutes, ...listOwnerRoutes(building), 'MySplits', 'Contacts'],
-        },
+        { name: 'me', routes: [...flatRoutes, 'MySplits', 'Contacts'] },
       ]}
     />
   );

@@ -67,11 +67,13 @@ export function MoreMenu({ sections }: { sections: MenuSection[] }): ReactElemen
             onPress={() => navigation.navigate('Profile')}
           />
         </RowGroup>
-        {sections.map(section => (
-          <Section key={section.name} title={t(`sections.${section.name}`)}>
-            <MenuGrid routes={section.routes} />
-          </Section>
-        ))}
+        {sections
+          .filter(section => section.routes.length > 0)
+          .map(section => (
+            <Section key={section.name} title={t(`sections.${section.name}`)}>
+              <MenuGrid routes={section.routes} />
+            </Section>
+          ))}
         <Section title={t('sections.account')}>
           <RowGroup>
             {ACCOUNT_ROUTES.map(route => (

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { useBuilding } from '../../shared/application/buildingContext';
-import { listOwnerRoutes } from './menuRoutes';
+import { listFlatRoutes } from './menuRoutes';
 import { MoreMenu } from './MoreMenu';
 
 export function ResidentMoreScreen(): ReactElement {
-  const ownerRoutes = listOwnerRoutes(useBuilding());
+  // A resident's Home already shows their flat.
+  const flatRoutes = listFlatRoutes(useBuilding()).filter(route => route !== 'MyFlat');
+
   return (
     <MoreMenu
       sections={[
-        { name: 'building', routes: ['Contacts', 'Vendors', 'BuildingExpenses', ...ownerRoutes] },
+        { name: 'me', routes: flatRoutes },
+        { name: 'building', routes: ['Contacts', 'Vendors', 'BuildingExpenses', 'Handovers'] },
       ]}
     />
   );

@@ -1,6 +1,12 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Landmark from 'lucide-react-native/icons/landmark';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import Contact from 'lucide-react-native/icons/contact';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -42,10 +48,18 @@ export const MENU_ICONS = {
   Privacy: ShieldCheck,
   Settings: Settings,
   Vendors: HardHat,
+  BankStatement: Landmark,
+  CaretakerActivity: ClipboardCheck,
+  Handovers: Handshake,
+  MyVisitors: UserRoundCheck,
+  MyWater: Droplets,
+  Reports: ChartColumn,
+  WaterBilling: Droplets,
 } satisfies Partial<Record<keyof ReactNavigation.RootParamList, unknown>>;
 
 export type MenuRoute = keyof typeof MENU_ICONS;
 
-export function listOwnerRoutes({ flats }: Building): MenuRoute[] {
-  return flats.some(flat => flat.role === 'owner') ? ['MyTenant'] : [];
+export function listFlatRoutes({ flats }: Building): MenuRoute[] {
+  const ownerRoutes: MenuRoute[] = flats.some(flat => flat.role === 'owner') ? ['MyTenant'] : [];
+  return flats.length > 0 ? ['MyFlat', 'MyVisitors', 'MyWater', ...ownerRoutes] : [];
 }

@@ -10,6 +10,8 @@ export const AUDIT_ENTITIES = [
   'due',
   'rate',
   'levy',
+  'reading',
+  'water_bill',
   'settings',
   'flat',
   'membership',

@@ -4,7 +4,7 @@ import { instant } from '../columns.ts';
 import { buildings } from './buildings.ts';
 import { users } from './users.ts';
 
-export const FILE_OWNER_TYPES = ['expense', 'contract', 'request'] as const;
+export const FILE_OWNER_TYPES = ['expense', 'contract', 'request', 'handover'] as const;
 export const STORED_CONTENT_TYPES = ['image/jpeg', 'application/pdf'] as const;
 
 export const files = pgTable(

@@ -4,7 +4,7 @@ import { instant } from '../columns.ts';
 import { buildings } from './buildings.ts';
 import { users } from './users.ts';
 
-/** The screen that a tap opens. `targetId` is the id of its record, or of the flat for `dues`. */
+/** The screen that a tap opens. `targetId` is the id of its record, or of the flat for `dues` and `water`. */
 export const NOTIFICATION_TARGETS = [
   'announcement',
   'claims',
@@ -14,6 +14,8 @@ export const NOTIFICATION_TARGETS = [
   'payment',
   'request',
   'split',
+  'visitors',
+  'water',
 ] as const;
 
 /** One row per recipient, in the language that the recipient had when it was created. */

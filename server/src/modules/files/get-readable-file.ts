@@ -3,6 +3,7 @@ import { NotFoundError } from '../../common/errors.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { files, type FileOwnerType, type FileRow } from '../../database/schema/files.ts';
 import { canReadExpense } from '../expenses/access.ts';
+import { canReadHandover } from '../handovers/access.ts';
 import type { Member } from '../members/access.ts';
 import { canReadRequest } from '../requests/access.ts';
 
@@ -15,6 +16,7 @@ type ReadRule = (
 const READ_RULES: Record<FileOwnerType, ReadRule> = {
   contract: (_executor, member) => member.role === 'admin',
   expense: canReadExpense,
+  handover: canReadHandover,
   request: canReadRequest,
 };
 

@@ -11,12 +11,12 @@ export function describeArchiveChange(flat: Flat, archived: boolean): AuditedCha
   };
 }
 
-export function describeFlatDeletion(flat: Flat): AuditedChange {
+export function describeFlatDeletion(flat: Flat, deletedDueAmount: number): AuditedChange {
   return {
     entity: 'flat',
     entityId: flat.id,
     action: 'delete',
-    before: { flatLabel: flat.label, startMonth: flat.startMonth },
+    before: { flatLabel: flat.label, startMonth: flat.startMonth, amount: deletedDueAmount },
     after: null,
   };
 }

@@ -1,4 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
+import { sumBy } from '../../common/arrays.ts';
 import type { WriteContext } from '../../database/building-transaction.ts';
 import { flats } from '../../database/schema/buildings.ts';
 import { dues } from '../../database/schema/ledger.ts';
@@ -7,20 +8,13 @@ import { equalsAny } from '../../database/sql.ts';
 import { recordAuditEntries } from '../audit/record-audit-entries.ts';
 import { describeArchiveChange, describeFlatDeletion } from './audited-changes.ts';
 import { findFlatIdsWithHistory } from './flat-history.ts';
+import { getFlat } from './queries.ts';
 import type { Flat, RemovalResult } from './schemas.ts';
 
-/**
- * Archives each flat that has history, and deletes the others with their dues. The outcome is
- * `archived` when at least one flat remains.
- */
-export async function removeFlats(context: WriteContext, targets: Flat[]): Promise<RemovalResult> {
-  const { transaction, building } = context;
-  const flatIds = targets.map(flat => flat.id);
-  const idsWithHistory = await findFlatIdsWithHistory(transaction, flatIds);
-  const flatsToArchive = targets.filter(flat => idsWithHistory.has(flat.id) && !flat.archived);
-  const flatsToDelete = targets.filter(flat => !idsWithHistory.has(flat.id));
-  const idsToDelete = flatsToDelete.map(flat => flat.id);
-
+async function deleteUnusedJoinCodes(
+  { transaction, building }: WriteContext,
+  flatIds: string[],
+): Promise<void> {
   await transaction
     .delete(joinCodes)
     .where(
@@ -30,16 +24,43 @@ export async function removeFlats(context: WriteContext, targets: Flat[]): Promi
         isNull(joinCodes.usedAt),
       ),
     );
-  await transaction
+}
+
+export async function archiveFlats(context: WriteContext, targets: Flat[]): Promise<void> {
+  const activeFlats = targets.filter(flat => !flat.archived);
+  const flatIds = activeFlats.map(flat => flat.id);
+
+  await deleteUnusedJoinCodes(context, flatIds);
+  await context.transaction
     .update(flats)
     .set({ archived: true })
-    .where(equalsAny(flats.id, [...idsWithHistory]));
-  await transaction.delete(dues).where(equalsAny(dues.flatId, idsToDelete));
-  await transaction.delete(flats).where(equalsAny(flats.id, idsToDelete));
+    .where(equalsAny(flats.id, flatIds));
+  await recordAuditEntries(
+    context,
+    activeFlats.map(flat => describeArchiveChange(flat, true)),
+  );
+}
 
-  await recordAuditEntries(context, [
-    ...flatsToArchive.map(flat => describeArchiveChange(flat, true)),
-    ...flatsToDelete.map(describeFlatDeletion),
-  ]);
-  return { outcome: idsWithHistory.size > 0 ? 'archived' : 'deleted' };
+async function deleteFlat(context: WriteContext, flat: Flat): Promise<void> {
+  const { transaction } = context;
+
+  await deleteUnusedJoinCodes(context, [flat.id]);
+  const deletedDues = await transaction.delete(dues).where(eq(dues.flatId, flat.id)).returning();
+  await transaction.delete(flats).where(eq(flats.id, flat.id));
+
+  const dueAmount = sumBy(deletedDues, due => due.amount);
+  await recordAuditEntries(context, [describeFlatDeletion(flat, dueAmount)]);
+}
+
+/** Archives a flat that has history, and deletes any other flat with its dues. */
+export async function removeFlat(context: WriteContext, flatId: string): Promise<RemovalResult> {
+  const flat = await getFlat(context.transaction, context.building.id, flatId);
+  const flatIdsWithHistory = await findFlatIdsWithHistory(context.transaction, [flatId]);
+
+  if (flatIdsWithHistory.has(flatId)) {
+    await archiveFlats(context, [flat]);
+    return { outcome: 'archived' };
+  }
+  await deleteFlat(context, flat);
+  return { outcome: 'deleted' };
 }

@@ -9,8 +9,8 @@ import {
 import { runBuildingWrite } from '../../plugins/building-write.ts';
 import { addFlats } from './add-flats.ts';
 import { getFlatDetail } from './get-flat-detail.ts';
-import { getFlat, listFlats } from './queries.ts';
-import { removeFlats } from './remove-flats.ts';
+import { listFlats } from './queries.ts';
+import { removeFlat } from './remove-flats.ts';
 import { restoreFlat } from './restore-flat.ts';
 import {
   flatChangesSchema,
@@ -104,11 +104,7 @@ export const flatRoutes: FastifyPluginCallbackZod = app => {
         response: { 200: removalResultSchema },
       },
     },
-    request =>
-      runBuildingWrite(request, async context => {
-        const flat = await getFlat(context.transaction, context.building.id, request.params.id);
-        return removeFlats(context, [flat]);
-      }),
+    request => runBuildingWrite(request, context => removeFlat(context, request.params.id)),
   );
 
   app.post(

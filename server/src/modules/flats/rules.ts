@@ -24,9 +24,9 @@ export function assertUniqueFlatNumbers(
 ): void {
   const keys = new Set<string>();
   for (const { blockName, number } of flats) {
-    const key = JSON.stringify([blockName ?? '', number]).toLowerCase();
+    const label = blockName ? `${blockName}-${number}` : number;
+    const key = label.toLowerCase();
     if (keys.has(key)) {
-      const label = blockName ? `${blockName}-${number}` : number;
       throw new ConflictError('flat_number_duplicate', `Flat "${label}" already exists`, { label });
     }
     keys.add(key);

@@ -15,7 +15,7 @@ import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
 import { CreateBuildingRow } from '../components/CreateBuildingRow';
-import { SignOutButton } from '../components/SignOutButton';
+import { AccountLinks } from '../components/AccountLinks';
 import { useBuildingsQuery } from '../hooks/useBuildingsQuery';
 import { useMembershipText } from '../hooks/useMembershipText';
 import { useOpenBuilding } from '../hooks/useOpenBuilding';
@@ -60,7 +60,7 @@ export function BuildingPickerScreen(): ReactElement {
                 <CreateBuildingRow />
               </RowGroup>
             </Section>
-            <SignOutButton />
+            <AccountLinks />
           </ScrollContent>
         )}
       </QueryBoundary>

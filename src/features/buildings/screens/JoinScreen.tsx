@@ -12,7 +12,7 @@ import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { ErrorNotice } from '../../../shared/ui/states/ErrorNotice';
 import { CreateBuildingRow } from '../components/CreateBuildingRow';
-import { SignOutButton } from '../components/SignOutButton';
+import { AccountLinks } from '../components/AccountLinks';
 import { useJoinForm } from '../hooks/useJoinForm';
 
 export function JoinScreen(): ReactElement {
@@ -45,7 +45,7 @@ export function JoinScreen(): ReactElement {
             <CreateBuildingRow />
           </RowGroup>
         </Section>
-        <SignOutButton />
+        <AccountLinks />
       </ScrollContent>
     </Screen>
   );

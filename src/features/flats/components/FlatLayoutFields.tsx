@@ -96,7 +96,7 @@ export function FlatLayoutFields({
   return (
     <>
       <TextField
-        isOptional
+        isOptional={existingBlockNames.length === 0}
         control={control}
         name="blockList"
         label={t('layout.blocks')}

@@ -4,7 +4,7 @@ export const MAX_FLOOR_COUNT = 99;
 /** The unit takes the last two digits of a flat number. */
 export const MAX_FLATS_PER_FLOOR = 99;
 
-/** The typed values of the layout form. Every block gets the same flat numbers. */
+/** The typed values of the layout form. */
 export interface FlatLayout {
   blockList: string;
   mode: 'floors' | 'list';
@@ -43,13 +43,32 @@ function listLayoutBlocks(layout: FlatLayout): (string | null)[] {
   return blockNames.length > 0 ? blockNames : [null];
 }
 
+/** An entry that starts with a block's name, such as `A-101`, belongs to that block only. */
+function listBlockNumbers(layout: FlatLayout): { blockName: string | null; numbers: string[] }[] {
+  const blocks = listLayoutBlocks(layout).map(blockName => ({
+    blockName,
+    numbers: [] as string[],
+  }));
+
+  for (const entry of listLayoutNumbers(layout)) {
+    const [, prefix = '', number = entry] = /^(.+?)\s*-\s*(.+)$/.exec(entry) ?? [];
+    const namedBlock =
+      prefix && blocks.find(block => block.blockName?.toLowerCase() === prefix.toLowerCase());
+    if (namedBlock) {
+      namedBlock.numbers.push(number);
+    } else {
+      blocks.forEach(block => block.numbers.push(entry));
+    }
+  }
+  return blocks;
+}
+
 export function countLayoutFlats(layout: FlatLayout): number {
-  return listLayoutBlocks(layout).length * listLayoutNumbers(layout).length;
+  return listBlockNumbers(layout).reduce((count, block) => count + block.numbers.length, 0);
 }
 
 export function generateDraftFlats(layout: FlatLayout): DraftFlat[] {
-  const numbers = listLayoutNumbers(layout);
-  return listLayoutBlocks(layout).flatMap(blockName =>
-    numbers.map(number => ({ blockName, number, isOwnFlat: false })),
+  return listBlockNumbers(layout).flatMap(({ blockName, numbers }) =>
+    [...new Set(numbers)].map(number => ({ blockName, number, isOwnFlat: false })),
   );
 }

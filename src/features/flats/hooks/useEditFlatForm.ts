@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useBuilding } from '../../../shared/application/buildingContext';
+import { pickChangedFields } from '../../../shared/domain/changes';
 import { INDIA_CALLING_CODE, isPhoneEmpty } from '../../../shared/domain/phone';
 import { trimToNull } from '../../../shared/domain/text';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
@@ -39,7 +40,7 @@ export function useEditFlatForm(flat: Flat): FormModel<FlatValues> {
       return api.updateFlat({
         query,
         path: { id: flat.id },
-        body: { ...values, ownerName, ownerPhone },
+        body: pickChangedFields(flat, { ...values, ownerName, ownerPhone }),
       });
     },
     onSuccess: ({ label }) => closeWithToast(t('outcomes.saved', { label })),

@@ -7,6 +7,8 @@ import { useCloseWithToast } from '../../../shared/ui/hooks/useCloseWithToast';
 import { useErrorToast } from '../../../shared/ui/hooks/useErrorToast';
 import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
 import { useToast } from '../../../shared/ui/overlays/ToastProvider';
+import { formatAmount } from '../../../shared/domain/money';
+import { useFlatBalanceQuery } from '../../payments';
 
 interface FlatRemoval {
   isPending: boolean;
@@ -23,6 +25,7 @@ export function useFlatRemoval({ id, label, hasHistory }: FlatDetail): FlatRemov
   const closeWithToast = useCloseWithToast();
   const requestConfirmation = useConfirmation();
   const request = { query: { buildingId: useBuilding().id }, path: { id } };
+  const { data: balance, isLoading } = useFlatBalanceQuery(id);
   const action = hasHistory ? 'archive' : 'delete';
 
   const removal = useApiMutation({
@@ -39,13 +42,13 @@ export function useFlatRemoval({ id, label, hasHistory }: FlatDetail): FlatRemov
   });
 
   return {
-    isPending: removal.isPending || restoration.isPending,
+    isPending: isLoading || removal.isPending || restoration.isPending,
     removeLabel: t(`${action}.action`),
     restoreFlat: restoration.submitInput,
     confirmRemoval: () =>
       requestConfirmation({
         title: t(`${action}.title`, { label }),
-        message: t(`${action}.message`),
+        message: t(`${action}.message`, { amount: formatAmount(balance?.unpaidAmount ?? 0) }),
         confirmLabel: t(`${action}.confirm`),
         isDestructive: true,
         onConfirm: removal.submitInput,

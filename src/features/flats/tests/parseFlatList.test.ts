@@ -25,6 +25,20 @@ describe('parseFlatList', () => {
 });
 
 describe('generateDraftFlats', () => {
+  it('puts an entry with a block prefix in that block only', () => {
+    const flats = generateDraftFlats({
+      blockList: 'A, B',
+      mode: 'list',
+      floorCount: '',
+      flatsPerFloor: '',
+      hasGroundFloor: false,
+      flatList: 'A-101-102, b-101, G1',
+    });
+
+    const labels = flats.map(flat => `${flat.blockName}-${flat.number}`);
+    expect(labels).toEqual(['A-101', 'A-102', 'A-G1', 'B-101', 'B-G1']);
+  });
+
   it('numbers the floors of every block, starting with the ground floor', () => {
     const flats = generateDraftFlats({
       blockList: 'A, B',

@@ -4,6 +4,8 @@ import FileClock from 'lucide-react-native/icons/file-clock';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
+import Droplets from 'lucide-react-native/icons/droplets';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
@@ -29,6 +31,8 @@ const TARGET_ICONS: Record<NotificationTarget, IconSource> = {
   payment: ReceiptIndianRupee,
   request: Wrench,
   split: Users,
+  visitors: UserRoundCheck,
+  water: Droplets,
 };
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactElement {

@@ -77,4 +77,10 @@ export const common = {
     saved: 'Saved',
     failed: 'Not saved',
   },
+  unconfirmed: {
+    title: 'This may have been saved',
+    message:
+      'No answer came back. Trying again here is safe. If you leave, check before you enter it a second time.',
+    confirm: 'Leave',
+  },
 };

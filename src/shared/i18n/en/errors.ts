@@ -1,3 +1,7 @@
+import { caretaker } from './caretaker';
+import { imports } from './imports';
+import { reports } from './reports';
+import { water } from './water';
 import { claims } from './claims';
 import { dues } from './dues';
 import { expenses } from './expenses';
@@ -41,7 +45,12 @@ export const errors = {
   file_too_large: 'A file can be up to 10 MB.',
   image_too_large: 'A photo can be up to {{limit}} megapixels.',
   file_storage_failed: "We couldn't store the file. Try again later.",
+  record_duplicate: 'This already exists.',
   ...claims.errors,
+  ...caretaker.errors,
+  ...imports.errors,
+  ...reports.errors,
+  ...water.errors,
   ...dues.errors,
   ...expenses.errors,
   ...members.errors,

@@ -84,7 +84,8 @@ export const flats = {
   delete: {
     action: 'Delete flat',
     title: 'Delete {{label}}?',
-    message: 'It has no payments or members yet, so the flat and its dues are removed for good.',
+    message:
+      'It has no payments or members yet, so the flat and its {{amount}} of dues are removed for good.',
     confirm: 'Delete',
   },
   outcomes: {
@@ -103,9 +104,9 @@ export const flats = {
     removeLabel: 'Remove {{label}}',
     removeTitle: 'Remove {{label}}?',
     removeMessage_one:
-      'Its {{count}} flat gets no new dues. It is archived if it has history, and otherwise deleted with its dues.',
+      'Its {{count}} flat is archived and gets no new dues. Its payments and unpaid dues stay in the books.',
     removeMessage_other:
-      'Its {{count}} flats get no new dues. Those with history are archived, and the rest are deleted with their dues.',
+      'Its {{count}} flats are archived and get no new dues. Their payments and unpaid dues stay in the books.',
     removeEmptyMessage: 'It has no flats in use, so no dues change.',
     removeConfirm: 'Remove block',
     restoreHint: 'Restore one of its flats to bring it back',

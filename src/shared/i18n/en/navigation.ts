@@ -35,5 +35,12 @@ export const navigation = {
     Privacy: 'Privacy and account',
     Settings: 'Settings',
     Vendors: 'Vendors',
+    BankStatement: 'Bank statement',
+    CaretakerActivity: 'Caretaker',
+    Handovers: 'Handover',
+    MyVisitors: 'Visitors',
+    MyWater: 'My water',
+    Reports: 'Reports',
+    WaterBilling: 'Water billing',
   },
 };

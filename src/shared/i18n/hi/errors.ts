@@ -1,3 +1,7 @@
+import { caretaker } from './caretaker';
+import { imports } from './imports';
+import { reports } from './reports';
+import { water } from './water';
 import { claims } from './claims';
 import { dues } from './dues';
 import { expenses } from './expenses';
@@ -39,7 +43,12 @@ export const errors = {
   file_too_large: 'फ़ाइल 10 MB तक की हो सकती है।',
   image_too_large: 'फ़ोटो {{limit}} मेगापिक्सल तक की हो सकती है।',
   file_storage_failed: 'फ़ाइल सेव नहीं हो पाई। बाद में कोशिश करें।',
+  record_duplicate: 'यह पहले से मौजूद है।',
   ...claims.errors,
+  ...caretaker.errors,
+  ...imports.errors,
+  ...reports.errors,
+  ...water.errors,
   ...dues.errors,
   ...expenses.errors,
   ...members.errors,

@@ -35,5 +35,12 @@ export const navigation = {
     Privacy: 'निजता और खाता',
     Settings: 'सेटिंग',
     Vendors: 'कारीगर',
+    BankStatement: 'बैंक स्टेटमेंट',
+    CaretakerActivity: 'केयरटेकर',
+    Handovers: 'हिसाब सौंपना',
+    MyVisitors: 'मेहमान',
+    MyWater: 'मेरा पानी',
+    Reports: 'रिपोर्ट',
+    WaterBilling: 'पानी का बिल',
   },
 };

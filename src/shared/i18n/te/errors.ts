@@ -1,3 +1,7 @@
+import { caretaker } from './caretaker';
+import { imports } from './imports';
+import { reports } from './reports';
+import { water } from './water';
 import { claims } from './claims';
 import { dues } from './dues';
 import { expenses } from './expenses';
@@ -39,7 +43,12 @@ export const errors = {
   file_too_large: 'ఫైల్ 10 MB వరకే ఉండాలి.',
   image_too_large: 'ఫోటో {{limit}} మెగాపిక్సెల్స్ వరకే ఉండాలి.',
   file_storage_failed: 'ఫైల్ సేవ్ కాలేదు. తర్వాత ప్రయత్నించండి.',
+  record_duplicate: 'ఇది ఇప్పటికే ఉంది.',
   ...claims.errors,
+  ...caretaker.errors,
+  ...imports.errors,
+  ...reports.errors,
+  ...water.errors,
   ...dues.errors,
   ...expenses.errors,
   ...members.errors,

@@ -35,5 +35,12 @@ export const navigation = {
     Privacy: 'గోప్యత, ఖాతా',
     Settings: 'సెట్టింగ్స్',
     Vendors: 'సర్వీస్ వారు',
+    BankStatement: 'బ్యాంక్ స్టేట్‌మెంట్',
+    CaretakerActivity: 'వాచ్‌మెన్',
+    Handovers: 'బాధ్యతల బదిలీ',
+    MyVisitors: 'సందర్శకులు',
+    MyWater: 'నా నీటి బిల్లు',
+    Reports: 'రిపోర్టులు',
+    WaterBilling: 'నీటి బిల్లింగ్',
   },
 };

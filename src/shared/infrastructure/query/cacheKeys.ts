@@ -14,6 +14,7 @@ const LEDGER_RESOURCES = [
   'payment',
   'payments',
   'preview',
+  'reports',
   'residentHome',
   'statement',
 ] as const;
@@ -44,7 +45,12 @@ export type CachedResource =
   | 'settings'
   | 'splits'
   | 'unreadCount'
-  | 'vendors';
+  | 'vendors'
+  | 'caretaker'
+  | 'handovers'
+  | 'jobTicks'
+  | 'visitors'
+  | 'water';
 
 /**
  * `parameters` holds every input of the request, including `buildingId`. Two routes of one
@@ -57,11 +63,15 @@ export const UNPERSISTED_RESOURCES: CachedResource[] = ['photo', 'preview'];
 
 export const STALE_RESOURCES_BY_EVENT = {
   announcementsChanged: ['announcements'],
+  caretakerSynced: ['caretaker'],
+  handoverCompleted: [...MEMBER_RESOURCES, 'handovers'],
+  statementImported: [...LEDGER_RESOURCES, 'expenses', 'income'],
+  waterChanged: [...LEDGER_RESOURCES, 'water'],
   claimsChanged: [...LEDGER_RESOURCES],
   contractsChanged: ['adminHome', 'contracts', 'vendors'],
   duesChanged: [...LEDGER_RESOURCES, 'rates'],
-  expensesChanged: [...LEDGER_RESOURCES, 'expenses', 'requests', 'vendors'],
-  flatsChanged: [...LEDGER_RESOURCES, ...MEMBER_RESOURCES, 'blocks', 'rates'],
+  expensesChanged: [...LEDGER_RESOURCES, 'expenses', 'requests', 'vendors', 'water'],
+  flatsChanged: [...LEDGER_RESOURCES, ...MEMBER_RESOURCES, 'blocks', 'rates', 'water'],
   incomeChanged: [...LEDGER_RESOURCES, 'income'],
   membershipChanged: [...MEMBER_RESOURCES],
   notificationsRead: ['notifications', 'unreadCount'],

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,6 +37,7 @@ export function FormScreen({
   ...headerProps
 }: FormScreenProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isFinalStep = !step || step.number === step.count;
   const isBlocked = !useIsOnline() && isFinalStep;
   useLeaveGuard({ ...form, onStepBack: step && step.number > 1 ? step.goBack : undefined });
@@ -50,13 +52,17 @@ export function FormScreen({
           ) : (
             <ErrorNotice error={form.mutation.error} />
           )}
-          <Button
-            label={submitLabel}
-            variant={submitVariant}
-            isDisabled={isBlocked}
-            isLoading={form.mutation.isPending}
-            onPress={form.submitForm}
-          />
+          {form.mutation.error?.code === 'idempotency_key_reused' ? (
+            <Button label={t('close')} onPress={navigation.goBack} />
+          ) : (
+            <Button
+              label={submitLabel}
+              variant={submitVariant}
+              isDisabled={isBlocked}
+              isLoading={form.mutation.isPending}
+              onPress={form.submitForm}
+            />
+          )}
         </>
       }
     >

@@ -16,7 +16,12 @@ export function useLeaveGuard({ isDirty, mutation, onStepBack }: LeaveGuardOptio
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
 
-  usePreventRemove(isDirty || mutation.isPending || onStepBack !== undefined, ({ data }) => {
+  const isOutcomeUnknown = mutation.error?.code === 'server_unreachable';
+  const isAlreadySaved = mutation.error?.code === 'idempotency_key_reused';
+  const shouldIntercept =
+    isDirty || isOutcomeUnknown || mutation.isPending || onStepBack !== undefined;
+
+  usePreventRemove(shouldIntercept && !isAlreadySaved, ({ data }) => {
     const leaveScreen = (): void => navigation.dispatch(data.action);
 
     if (mutation.hasSucceeded()) {
@@ -31,9 +36,9 @@ export function useLeaveGuard({ isDirty, mutation, onStepBack }: LeaveGuardOptio
       return;
     }
     requestConfirmation({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
+      title: isOutcomeUnknown ? t('unconfirmed.title') : t('discard.title'),
+      message: isOutcomeUnknown ? t('unconfirmed.message') : t('discard.message'),
+      confirmLabel: isOutcomeUnknown ? t('unconfirmed.confirm') : t('discard.confirm'),
       cancelLabel: t('discard.cancel'),
       isDestructive: true,
       onConfirm: leaveScreen,

@@ -40,13 +40,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {children}
       {toast && (
         <View
-          className="pointer-events-none absolute bottom-[148px] left-5 right-5"
-          style={{ marginBottom: insets.bottom }}
+          className="pointer-events-none absolute top-2.5 left-3 right-3"
+          style={{ marginTop: insets.top }}
         >
           <SlideIn key={toast.message}>
             <View
               role="status"
-              className="flex-row items-center gap-3 rounded-xl bg-foreground px-4 py-3"
+              className="min-h-14 flex-row items-center gap-3 rounded-xl bg-foreground px-4 py-2"
             >
               <Icon source={TOAST_ICONS[toast.kind]} color="background" />
               <Text weight="medium" color="background" className="flex-1">

@@ -14,6 +14,10 @@ export const LIMITS = {
   "maxReminderEveryDays": 28,
   "maxRemindDaysBefore": 365,
   "maxBulkItems": 5000,
+  "maxSyncItems": 500,
+  "maxMeterReading": 999999999,
+  "maxImportRows": 20000,
+  "maxImportUncompressedBytes": 104857600,
   "maxStartMonthsBack": 24,
   "maxJsonBodyBytes": 2097152,
   "maxUploadBytes": 10485760,
@@ -23,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = 'a173efc6ee569a0c';
+export const API_SCHEMA_HASH = '5832efce4fa9cc07';

@@ -5,7 +5,7 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
-export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed';
+export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed';
 
 export type ErrorResponseInput = {
     code: ErrorCodeInput;
@@ -15,7 +15,7 @@ export type ErrorResponseInput = {
     };
 };
 
-export type AuditEntityInput = 'payment' | 'expense' | 'income' | 'due' | 'rate' | 'levy' | 'settings' | 'flat' | 'membership';
+export type AuditEntityInput = 'payment' | 'expense' | 'income' | 'due' | 'rate' | 'levy' | 'reading' | 'water_bill' | 'settings' | 'flat' | 'membership';
 
 export type AuditSnapshotInput = {
     [key: string]: string | number | boolean | null;
@@ -268,7 +268,7 @@ export type AdminHomeInput = {
     recentPayments: Array<PaymentInput>;
 };
 
-export type NotificationTargetInput = 'announcement' | 'claims' | 'contract' | 'dues' | 'home' | 'payment' | 'request' | 'split';
+export type NotificationTargetInput = 'announcement' | 'claims' | 'contract' | 'dues' | 'home' | 'payment' | 'request' | 'split' | 'visitors' | 'water';
 
 export type NotificationInput = {
     id: number;
@@ -287,7 +287,7 @@ export type SettingsInput = {
     upiId: string | null;
 };
 
-export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed';
+export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed';
 
 export type ErrorResponse = {
     code: ErrorCode;
@@ -297,7 +297,7 @@ export type ErrorResponse = {
     };
 };
 
-export type AuditEntity = 'payment' | 'expense' | 'income' | 'due' | 'rate' | 'levy' | 'settings' | 'flat' | 'membership';
+export type AuditEntity = 'payment' | 'expense' | 'income' | 'due' | 'rate' | 'levy' | 'reading' | 'water_bill' | 'settings' | 'flat' | 'membership';
 
 export type AuditSnapshot = {
     [key: string]: string | number | boolean | null;
@@ -550,7 +550,7 @@ export type AdminHome = {
     recentPayments: Array<Payment>;
 };
 
-export type NotificationTarget = 'announcement' | 'claims' | 'contract' | 'dues' | 'home' | 'payment' | 'request' | 'split';
+export type NotificationTarget = 'announcement' | 'claims' | 'contract' | 'dues' | 'home' | 'payment' | 'request' | 'split' | 'visitors' | 'water';
 
 export type Notification = {
     id: number;

@@ -1,0 +1,5 @@
+import type { SeedEvent } from './demo-building.ts';
+
+export function listCaretakerEvents(): SeedEvent[] {
+  return [];
+}

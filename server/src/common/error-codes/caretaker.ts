@@ -1,0 +1,1 @@
+export const CARETAKER_ERROR_CODES = [] as const;

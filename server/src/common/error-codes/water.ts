@@ -1,0 +1,1 @@
+export const WATER_ERROR_CODES = [] as const;

@@ -1,0 +1,3 @@
+export function CaretakerActivityScreen(): null {
+  return null;
+}

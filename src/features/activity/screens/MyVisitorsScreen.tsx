@@ -1,0 +1,3 @@
+export function MyVisitorsScreen(): null {
+  return null;
+}

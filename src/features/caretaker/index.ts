@@ -1,0 +1,3 @@
+import { CaretakerHomeScreen } from './screens/CaretakerHomeScreen';
+
+export const CARETAKER_SCREENS = { CaretakerHome: CaretakerHomeScreen };

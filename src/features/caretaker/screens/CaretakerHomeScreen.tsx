@@ -1,0 +1,3 @@
+export function CaretakerHomeScreen(): null {
+  return null;
+}

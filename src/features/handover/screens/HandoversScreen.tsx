@@ -1,0 +1,3 @@
+export function HandoversScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { BankStatementScreen } from './screens/BankStatementScreen';
+
+export const IMPORT_SCREENS = { BankStatement: BankStatementScreen };

@@ -1,0 +1,3 @@
+export function BankStatementScreen(): null {
+  return null;
+}

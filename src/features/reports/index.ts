@@ -1,0 +1,3 @@
+import { ReportsScreen } from './screens/ReportsScreen';
+
+export const REPORT_SCREENS = { Reports: ReportsScreen };

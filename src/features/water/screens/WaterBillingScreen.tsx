@@ -1,0 +1,3 @@
+export function WaterBillingScreen(): null {
+  return null;
+}

@@ -1,0 +1,84 @@
+import { downloadFile } from '@dr.pogodin/react-native-fs';
+import { pick } from '@react-native-documents/picker';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { request } from 'react-native-permissions';
+import { nativeDocumentPicker } from '../device/nativeDocumentPicker';
+import { nativeFileStore } from '../device/nativeFileStore';
+import { nativePhotoPicker } from '../device/nativePhotoPicker';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/caches',
+  mkdir: jest.fn(),
+  downloadFile: jest.fn(),
+}));
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: (error: object) => 'code' in error,
+  types: {},
+  pick: jest.fn(),
+}));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+
+describe('nativePhotoPicker', () => {
+  it.each([
+    [{ assets: [{ uri: 'file:///a.jpg' }] }, 'picked'],
+    [{ didCancel: true }, 'cancelled'],
+    [{ errorCode: 'permission' as const }, 'denied'],
+    [{ errorCode: 'others' as const }, 'failed'],
+    [{ assets: [] }, 'failed'],
+  ])('maps the response %j to %s', async (response, expectedStatus) => {
+    jest.mocked(launchImageLibrary).mockResolvedValue(response);
+
+    expect((await nativePhotoPicker.pickPhoto('library')).status).toBe(expectedStatus);
+  });
+
+  it('reports a blocked iOS camera without opening it', async () => {
+    jest.mocked(request).mockResolvedValue('blocked');
+
+    expect(await nativePhotoPicker.pickPhoto('camera')).toEqual({ status: 'denied' });
+    expect(launchCamera).not.toHaveBeenCalled();
+  });
+});
+
+describe('nativeDocumentPicker', () => {
+  it('fills in a missing name and type', async () => {
+    jest.mocked(pick).mockResolvedValue([{ uri: 'content://1', name: null, type: null } as never]);
+
+    expect(await nativeDocumentPicker.pickDocument('any')).toEqual({
+      status: 'picked',
+      file: { uri: 'content://1', name: 'document', type: 'application/octet-stream' },
+    });
+  });
+
+  it.each([
+    ['OPERATION_CANCELED', 'cancelled'],
+    ['UNABLE_TO_OPEN_FILE_TYPE', 'failed'],
+  ])('maps the rejection %s to %s', async (code, expectedStatus) => {
+    jest.mocked(pick).mockRejectedValue({ code });
+
+    expect(await nativeDocumentPicker.pickDocument('pdf')).toEqual({ status: expectedStatus });
+  });
+});
+
+describe('nativeFileStore', () => {
+  it('returns the status of a download that resolves with 401', async () => {
+    jest
+      .mocked(downloadFile)
+      .mockReturnValue({
+        jobId: 1,
+        promise: Promise.resolve({ jobId: 1, statusCode: 401, bytesWritten: 0 }),
+      });
+
+    const result = await nativeFileStore.downloadFile({
+      url: '/files/1',
+      headers: {},
+      fileName: 'a.pdf',
+    });
+
+    expect(result).toEqual({ statusCode: 401, uri: 'file:///caches/downloads/a.pdf' });
+  });
+});

@@ -1,0 +1,63 @@
+import notifee, { EventType } from '@notifee/react-native';
+import { Platform } from 'react-native';
+import BackgroundFetch from 'react-native-background-fetch';
+import type { Notification } from '../api/generated';
+import { createNotifeeNotifier } from '../device/createNotifeeNotifier';
+import { registerBackgroundTask } from '../device/registerBackgroundTask';
+
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('react-native-background-fetch', () => ({
+  configure: jest.fn(async () => 2),
+  registerHeadlessTask: jest.fn(),
+  finish: jest.fn(),
+}));
+
+const NOTIFICATION = {
+  id: 7,
+  title: 'Lift <b> & pump',
+  body: 'Body',
+  buildingName: 'Sai Enclave',
+} as Notification;
+
+async function displayOnAndroid() {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const notifier = createNotifeeNotifier();
+  await notifier.displayNotification(NOTIFICATION, 'Updates');
+  return { notifier, displayed: jest.mocked(notifee.displayNotification).mock.lastCall![0] };
+}
+
+describe('createNotifeeNotifier', () => {
+  it('passes a channel, an icon and a press action to Android', async () => {
+    const { displayed } = await displayOnAndroid();
+
+    expect(displayed.android).toMatchObject({
+      channelId: 'updates',
+      smallIcon: 'ic_notification',
+      pressAction: { id: 'default' },
+    });
+  });
+
+  it('escapes HTML in the text on Android', async () => {
+    expect((await displayOnAndroid()).displayed.title).toBe('Lift &lt;b> &amp; pump');
+  });
+
+  it('holds a notification that is tapped in the background', async () => {
+    const { notifier, displayed } = await displayOnAndroid();
+    const [handleEvent] = jest.mocked(notifee.onBackgroundEvent).mock.lastCall!;
+
+    await handleEvent({ type: EventType.PRESS, detail: { notification: displayed } });
+
+    expect(notifier.tappedNotification.getValue()).toEqual(NOTIFICATION);
+  });
+});
+
+describe('registerBackgroundTask', () => {
+  it('finishes a task that fails', async () => {
+    registerBackgroundTask(() => Promise.reject(new Error('Simulated network failure')));
+    const [runHeadlessTask] = jest.mocked(BackgroundFetch.registerHeadlessTask).mock.lastCall!;
+
+    await runHeadlessTask({ taskId: 'task-1', timeout: false });
+
+    expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-1');
+  });
+});
