@@ -1,3 +1,5 @@
+import { announcementReadRoutes } from './modules/announcements/read-routes.ts';
+import { announcementWriteRoutes } from './modules/announcements/write-routes.ts';
 import { auditRoutes } from './modules/audit/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { blockRoutes } from './modules/blocks/routes.ts';
@@ -16,8 +18,12 @@ import { paymentReadRoutes } from './modules/payments/read-routes.ts';
 import { paymentWriteRoutes } from './modules/payments/write-routes.ts';
 import { profileRoutes } from './modules/profile/routes.ts';
 import { settingsRoutes } from './modules/settings/routes.ts';
+import { splitReadRoutes } from './modules/splits/read-routes.ts';
+import { splitWriteRoutes } from './modules/splits/write-routes.ts';
 
 export const ROUTE_PLUGINS = [
+  announcementReadRoutes,
+  announcementWriteRoutes,
   auditRoutes,
   authRoutes,
   blockRoutes,
@@ -36,4 +42,6 @@ export const ROUTE_PLUGINS = [
   paymentWriteRoutes,
   profileRoutes,
   settingsRoutes,
+  splitReadRoutes,
+  splitWriteRoutes,
 ];

@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = '5832efce4fa9cc07';
+export const API_SCHEMA_HASH = 'e76868675930f323';

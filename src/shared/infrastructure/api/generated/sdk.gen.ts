@@ -3,7 +3,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddFlatsData, AddFlatsErrors, AddFlatsResponses, CollectPaymentsData, CollectPaymentsErrors, CollectPaymentsResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBlockData, CreateBlockErrors, CreateBlockResponses, CreateBuildingData, CreateBuildingErrors, CreateBuildingResponses, CreateJoinCodeData, CreateJoinCodeErrors, CreateJoinCodeResponses, DeletePaymentData, DeletePaymentErrors, DeletePaymentResponses, DownloadFileData, DownloadFileErrors, DownloadFileResponses, GetAdminHomeData, GetAdminHomeErrors, GetAdminHomeResponses, GetFileMetadataData, GetFileMetadataErrors, GetFileMetadataResponses, GetFinancesData, GetFinancesErrors, GetFinancesResponses, GetFlatBalanceData, GetFlatBalanceErrors, GetFlatBalanceResponses, GetFlatData, GetFlatErrors, GetFlatResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetSettingsData, GetSettingsErrors, GetSettingsResponses, JoinBuildingData, JoinBuildingErrors, JoinBuildingResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlocksData, ListBlocksErrors, ListBlocksResponses, ListBuildingsData, ListBuildingsErrors, ListBuildingsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListFlatsData, ListFlatsErrors, ListFlatsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, PollNotificationsData, PollNotificationsErrors, PollNotificationsResponses, PreviewPaymentData, PreviewPaymentErrors, PreviewPaymentResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveBlockData, RemoveBlockErrors, RemoveBlockResponses, RemoveFlatData, RemoveFlatErrors, RemoveFlatResponses, RenameBlockData, RenameBlockErrors, RenameBlockResponses, RequestSmsCodeData, RequestSmsCodeErrors, RequestSmsCodeResponses, RestoreFlatData, RestoreFlatErrors, RestoreFlatResponses, RevokeSessionData, RevokeSessionErrors, RevokeSessionResponses, UpdateFlatData, UpdateFlatErrors, UpdateFlatResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateSettingsData, UpdateSettingsErrors, UpdateSettingsResponses, UploadFileData, UploadFileErrors, UploadFileResponses, VerifySmsCodeData, VerifySmsCodeErrors, VerifySmsCodeResponses } from './types.gen';
+import type { AddFlatsData, AddFlatsErrors, AddFlatsResponses, CollectPaymentsData, CollectPaymentsErrors, CollectPaymentsResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBlockData, CreateBlockErrors, CreateBlockResponses, CreateBuildingData, CreateBuildingErrors, CreateBuildingResponses, CreateJoinCodeData, CreateJoinCodeErrors, CreateJoinCodeResponses, CreateSplitData, CreateSplitErrors, CreateSplitResponses, DeleteAnnouncementData, DeleteAnnouncementErrors, DeleteAnnouncementResponses, DeletePaymentData, DeletePaymentErrors, DeletePaymentResponses, DeleteSplitData, DeleteSplitErrors, DeleteSplitResponses, DownloadFileData, DownloadFileErrors, DownloadFileResponses, GetAdminHomeData, GetAdminHomeErrors, GetAdminHomeResponses, GetAnnouncementData, GetAnnouncementErrors, GetAnnouncementResponses, GetFileMetadataData, GetFileMetadataErrors, GetFileMetadataResponses, GetFinancesData, GetFinancesErrors, GetFinancesResponses, GetFlatBalanceData, GetFlatBalanceErrors, GetFlatBalanceResponses, GetFlatData, GetFlatErrors, GetFlatResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetLatestAnnouncementData, GetLatestAnnouncementErrors, GetLatestAnnouncementResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetSettingsData, GetSettingsErrors, GetSettingsResponses, GetSplitData, GetSplitErrors, GetSplitResponses, GetSplitTotalsData, GetSplitTotalsErrors, GetSplitTotalsResponses, JoinBuildingData, JoinBuildingErrors, JoinBuildingResponses, ListAnnouncementsData, ListAnnouncementsErrors, ListAnnouncementsResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlocksData, ListBlocksErrors, ListBlocksResponses, ListBuildingsData, ListBuildingsErrors, ListBuildingsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListFlatsData, ListFlatsErrors, ListFlatsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListSplitParticipantsData, ListSplitParticipantsErrors, ListSplitParticipantsResponses, ListSplitsData, ListSplitsErrors, ListSplitsResponses, MarkAnnouncementReadData, MarkAnnouncementReadErrors, MarkAnnouncementReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, PollNotificationsData, PollNotificationsErrors, PollNotificationsResponses, PreviewEqualSharesData, PreviewEqualSharesErrors, PreviewEqualSharesResponses, PreviewPaymentData, PreviewPaymentErrors, PreviewPaymentResponses, PublishAnnouncementData, PublishAnnouncementErrors, PublishAnnouncementResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveBlockData, RemoveBlockErrors, RemoveBlockResponses, RemoveFlatData, RemoveFlatErrors, RemoveFlatResponses, RenameBlockData, RenameBlockErrors, RenameBlockResponses, RequestSmsCodeData, RequestSmsCodeErrors, RequestSmsCodeResponses, RestoreFlatData, RestoreFlatErrors, RestoreFlatResponses, RevokeSessionData, RevokeSessionErrors, RevokeSessionResponses, SetAnnouncementPinnedData, SetAnnouncementPinnedErrors, SetAnnouncementPinnedResponses, SetShareSettledData, SetShareSettledErrors, SetShareSettledResponses, UpdateAnnouncementData, UpdateAnnouncementErrors, UpdateAnnouncementResponses, UpdateFlatData, UpdateFlatErrors, UpdateFlatResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateSettingsData, UpdateSettingsErrors, UpdateSettingsResponses, UpdateSplitData, UpdateSplitErrors, UpdateSplitResponses, UploadFileData, UploadFileErrors, UploadFileResponses, VerifySmsCodeData, VerifySmsCodeErrors, VerifySmsCodeResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -56,6 +56,74 @@ export class NilayamApi extends HeyApiClient {
     }) {
         super(args);
         NilayamApi.__registry.set(this, args?.key);
+    }
+    
+    public listAnnouncements<ThrowOnError extends boolean = true>(options: Options<ListAnnouncementsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListAnnouncementsResponses, ListAnnouncementsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/announcements',
+            ...options
+        });
+    }
+    
+    public publishAnnouncement<ThrowOnError extends boolean = true>(options: Options<PublishAnnouncementData, ThrowOnError>) {
+        return (options.client ?? this.client).post<PublishAnnouncementResponses, PublishAnnouncementErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/announcements',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public getLatestAnnouncement<ThrowOnError extends boolean = true>(options: Options<GetLatestAnnouncementData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetLatestAnnouncementResponses, GetLatestAnnouncementErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/announcements/latest',
+            ...options
+        });
+    }
+    
+    public deleteAnnouncement<ThrowOnError extends boolean = true>(options: Options<DeleteAnnouncementData, ThrowOnError>) {
+        return (options.client ?? this.client).delete<DeleteAnnouncementResponses, DeleteAnnouncementErrors, ThrowOnError>({ url: '/announcements/{id}', ...options });
+    }
+    
+    public getAnnouncement<ThrowOnError extends boolean = true>(options: Options<GetAnnouncementData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetAnnouncementResponses, GetAnnouncementErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/announcements/{id}',
+            ...options
+        });
+    }
+    
+    public updateAnnouncement<ThrowOnError extends boolean = true>(options: Options<UpdateAnnouncementData, ThrowOnError>) {
+        return (options.client ?? this.client).patch<UpdateAnnouncementResponses, UpdateAnnouncementErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/announcements/{id}',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public markAnnouncementRead<ThrowOnError extends boolean = true>(options: Options<MarkAnnouncementReadData, ThrowOnError>) {
+        return (options.client ?? this.client).post<MarkAnnouncementReadResponses, MarkAnnouncementReadErrors, ThrowOnError>({ url: '/announcements/{id}/read', ...options });
+    }
+    
+    public setAnnouncementPinned<ThrowOnError extends boolean = true>(options: Options<SetAnnouncementPinnedData, ThrowOnError>) {
+        return (options.client ?? this.client).put<SetAnnouncementPinnedResponses, SetAnnouncementPinnedErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/announcements/{id}/pin',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
     }
     
     public listAuditEntries<ThrowOnError extends boolean = true>(options: Options<ListAuditEntriesData, ThrowOnError>) {
@@ -480,6 +548,85 @@ export class NilayamApi extends HeyApiClient {
         return (options.client ?? this.client).patch<UpdateSettingsResponses, UpdateSettingsErrors, ThrowOnError>({
             responseType: 'json',
             url: '/settings',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public listSplits<ThrowOnError extends boolean = true>(options: Options<ListSplitsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListSplitsResponses, ListSplitsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/splits',
+            ...options
+        });
+    }
+    
+    public createSplit<ThrowOnError extends boolean = true>(options: Options<CreateSplitData, ThrowOnError>) {
+        return (options.client ?? this.client).post<CreateSplitResponses, CreateSplitErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/splits',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public getSplitTotals<ThrowOnError extends boolean = true>(options: Options<GetSplitTotalsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetSplitTotalsResponses, GetSplitTotalsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/splits/totals',
+            ...options
+        });
+    }
+    
+    public listSplitParticipants<ThrowOnError extends boolean = true>(options: Options<ListSplitParticipantsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListSplitParticipantsResponses, ListSplitParticipantsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/splits/participants',
+            ...options
+        });
+    }
+    
+    public previewEqualShares<ThrowOnError extends boolean = true>(options: Options<PreviewEqualSharesData, ThrowOnError>) {
+        return (options.client ?? this.client).get<PreviewEqualSharesResponses, PreviewEqualSharesErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/splits/preview',
+            ...options
+        });
+    }
+    
+    public deleteSplit<ThrowOnError extends boolean = true>(options: Options<DeleteSplitData, ThrowOnError>) {
+        return (options.client ?? this.client).delete<DeleteSplitResponses, DeleteSplitErrors, ThrowOnError>({ url: '/splits/{id}', ...options });
+    }
+    
+    public getSplit<ThrowOnError extends boolean = true>(options: Options<GetSplitData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetSplitResponses, GetSplitErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/splits/{id}',
+            ...options
+        });
+    }
+    
+    public updateSplit<ThrowOnError extends boolean = true>(options: Options<UpdateSplitData, ThrowOnError>) {
+        return (options.client ?? this.client).put<UpdateSplitResponses, UpdateSplitErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/splits/{id}',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public setShareSettled<ThrowOnError extends boolean = true>(options: Options<SetShareSettledData, ThrowOnError>) {
+        return (options.client ?? this.client).put<SetShareSettledResponses, SetShareSettledErrors, ThrowOnError>({
+            url: '/splits/{id}/shares/{userId}',
             ...options,
             headers: {
                 'Content-Type': 'application/json',

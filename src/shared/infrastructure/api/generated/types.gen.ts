@@ -5,7 +5,7 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
-export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed';
+export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
 
 export type ErrorResponseInput = {
     code: ErrorCodeInput;
@@ -13,6 +13,32 @@ export type ErrorResponseInput = {
     details?: {
         [key: string]: string | number;
     };
+};
+
+export type AnnouncementSummaryInput = {
+    id: string;
+    title: string;
+    pinned: boolean;
+    isUnread: boolean;
+    authorName: string | null;
+    createdAt: string;
+    excerpt: string;
+};
+
+export type AnnouncementInput = {
+    id: string;
+    title: string;
+    pinned: boolean;
+    isUnread: boolean;
+    authorName: string | null;
+    createdAt: string;
+    body: string;
+    editedAt: string | null;
+    version: number;
+};
+
+export type LatestAnnouncementInput = {
+    announcement: AnnouncementSummaryInput | null;
 };
 
 export type AuditEntityInput = 'payment' | 'expense' | 'income' | 'due' | 'rate' | 'levy' | 'reading' | 'water_bill' | 'settings' | 'flat' | 'membership';
@@ -287,7 +313,76 @@ export type SettingsInput = {
     upiId: string | null;
 };
 
-export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed';
+export type EqualSharesInput = {
+    shareAmount: number;
+    lastShareAmount: number;
+};
+
+export type SplitParticipantInput = {
+    userId: string;
+    name: string | null;
+    flatLabels: Array<string>;
+    hasLeft: boolean;
+};
+
+export type SplitShareInput = {
+    userId: string;
+    name: string | null;
+    flatLabels: Array<string>;
+    hasLeft: boolean;
+    amount: number;
+    settled: boolean;
+    canSettle: boolean;
+};
+
+export type SplitMethodInput = 'equal' | 'custom';
+
+export type SplitInput = {
+    id: string;
+    title: string;
+    total: number;
+    method: SplitMethodInput;
+    createdBy: string;
+    creatorName: string | null;
+    isCreator: boolean;
+    createdAt: string;
+    myShare: {
+        amount: number;
+        settled: boolean;
+    } | null;
+    unsettledAmount: number;
+    version: number;
+};
+
+export type SplitDetailInput = {
+    id: string;
+    title: string;
+    total: number;
+    method: SplitMethodInput;
+    createdBy: string;
+    creatorName: string | null;
+    isCreator: boolean;
+    createdAt: string;
+    myShare: {
+        amount: number;
+        settled: boolean;
+    } | null;
+    unsettledAmount: number;
+    version: number;
+    hasCreatorLeft: boolean;
+    /**
+     * A share other than the creator's is settled
+     */
+    isLocked: boolean;
+    shares: Array<SplitShareInput>;
+};
+
+export type SplitTotalsInput = {
+    payableAmount: number;
+    receivableAmount: number;
+};
+
+export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
 
 export type ErrorResponse = {
     code: ErrorCode;
@@ -295,6 +390,32 @@ export type ErrorResponse = {
     details?: {
         [key: string]: string | number;
     };
+};
+
+export type AnnouncementSummary = {
+    id: string;
+    title: string;
+    pinned: boolean;
+    isUnread: boolean;
+    authorName: string | null;
+    createdAt: string;
+    excerpt: string;
+};
+
+export type Announcement = {
+    id: string;
+    title: string;
+    pinned: boolean;
+    isUnread: boolean;
+    authorName: string | null;
+    createdAt: string;
+    body: string;
+    editedAt: string | null;
+    version: number;
+};
+
+export type LatestAnnouncement = {
+    announcement: AnnouncementSummary | null;
 };
 
 export type AuditEntity = 'payment' | 'expense' | 'income' | 'due' | 'rate' | 'levy' | 'reading' | 'water_bill' | 'settings' | 'flat' | 'membership';
@@ -568,6 +689,325 @@ export type Settings = {
     name: string;
     upiId: string | null;
 };
+
+export type EqualShares = {
+    shareAmount: number;
+    lastShareAmount: number;
+};
+
+export type SplitParticipant = {
+    userId: string;
+    name: string | null;
+    flatLabels: Array<string>;
+    hasLeft: boolean;
+};
+
+export type SplitShare = {
+    userId: string;
+    name: string | null;
+    flatLabels: Array<string>;
+    hasLeft: boolean;
+    amount: number;
+    settled: boolean;
+    canSettle: boolean;
+};
+
+export type SplitMethod = 'equal' | 'custom';
+
+export type Split = {
+    id: string;
+    title: string;
+    total: number;
+    method: SplitMethod;
+    createdBy: string;
+    creatorName: string | null;
+    isCreator: boolean;
+    createdAt: string;
+    myShare: {
+        amount: number;
+        settled: boolean;
+    } | null;
+    unsettledAmount: number;
+    version: number;
+};
+
+export type SplitDetail = {
+    id: string;
+    title: string;
+    total: number;
+    method: SplitMethod;
+    createdBy: string;
+    creatorName: string | null;
+    isCreator: boolean;
+    createdAt: string;
+    myShare: {
+        amount: number;
+        settled: boolean;
+    } | null;
+    unsettledAmount: number;
+    version: number;
+    hasCreatorLeft: boolean;
+    /**
+     * A share other than the creator's is settled
+     */
+    isLocked: boolean;
+    shares: Array<SplitShare>;
+};
+
+export type SplitTotals = {
+    payableAmount: number;
+    receivableAmount: number;
+};
+
+export type ListAnnouncementsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/announcements';
+};
+
+export type ListAnnouncementsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListAnnouncementsError = ListAnnouncementsErrors[keyof ListAnnouncementsErrors];
+
+export type ListAnnouncementsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<AnnouncementSummary>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListAnnouncementsResponse = ListAnnouncementsResponses[keyof ListAnnouncementsResponses];
+
+export type PublishAnnouncementData = {
+    body: {
+        title: string;
+        body: string;
+        pinned?: boolean;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/announcements';
+};
+
+export type PublishAnnouncementErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type PublishAnnouncementError = PublishAnnouncementErrors[keyof PublishAnnouncementErrors];
+
+export type PublishAnnouncementResponses = {
+    /**
+     * Default Response
+     */
+    201: Announcement;
+};
+
+export type PublishAnnouncementResponse = PublishAnnouncementResponses[keyof PublishAnnouncementResponses];
+
+export type GetLatestAnnouncementData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/announcements/latest';
+};
+
+export type GetLatestAnnouncementErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetLatestAnnouncementError = GetLatestAnnouncementErrors[keyof GetLatestAnnouncementErrors];
+
+export type GetLatestAnnouncementResponses = {
+    /**
+     * Default Response
+     */
+    200: LatestAnnouncement;
+};
+
+export type GetLatestAnnouncementResponse = GetLatestAnnouncementResponses[keyof GetLatestAnnouncementResponses];
+
+export type DeleteAnnouncementData = {
+    body?: never;
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/announcements/{id}';
+};
+
+export type DeleteAnnouncementErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type DeleteAnnouncementError = DeleteAnnouncementErrors[keyof DeleteAnnouncementErrors];
+
+export type DeleteAnnouncementResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type DeleteAnnouncementResponse = DeleteAnnouncementResponses[keyof DeleteAnnouncementResponses];
+
+export type GetAnnouncementData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/announcements/{id}';
+};
+
+export type GetAnnouncementErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetAnnouncementError = GetAnnouncementErrors[keyof GetAnnouncementErrors];
+
+export type GetAnnouncementResponses = {
+    /**
+     * Default Response
+     */
+    200: Announcement;
+};
+
+export type GetAnnouncementResponse = GetAnnouncementResponses[keyof GetAnnouncementResponses];
+
+export type UpdateAnnouncementData = {
+    body: {
+        title?: string;
+        body?: string;
+        version: number;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/announcements/{id}';
+};
+
+export type UpdateAnnouncementErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type UpdateAnnouncementError = UpdateAnnouncementErrors[keyof UpdateAnnouncementErrors];
+
+export type UpdateAnnouncementResponses = {
+    /**
+     * Default Response
+     */
+    200: Announcement;
+};
+
+export type UpdateAnnouncementResponse = UpdateAnnouncementResponses[keyof UpdateAnnouncementResponses];
+
+export type MarkAnnouncementReadData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/announcements/{id}/read';
+};
+
+export type MarkAnnouncementReadErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type MarkAnnouncementReadError = MarkAnnouncementReadErrors[keyof MarkAnnouncementReadErrors];
+
+export type MarkAnnouncementReadResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type MarkAnnouncementReadResponse = MarkAnnouncementReadResponses[keyof MarkAnnouncementReadResponses];
+
+export type SetAnnouncementPinnedData = {
+    body: {
+        pinned: boolean;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/announcements/{id}/pin';
+};
+
+export type SetAnnouncementPinnedErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type SetAnnouncementPinnedError = SetAnnouncementPinnedErrors[keyof SetAnnouncementPinnedErrors];
+
+export type SetAnnouncementPinnedResponses = {
+    /**
+     * Default Response
+     */
+    200: Announcement;
+};
+
+export type SetAnnouncementPinnedResponse = SetAnnouncementPinnedResponses[keyof SetAnnouncementPinnedResponses];
 
 export type ListAuditEntriesData = {
     body?: never;
@@ -1943,3 +2383,311 @@ export type UpdateSettingsResponses = {
 };
 
 export type UpdateSettingsResponse = UpdateSettingsResponses[keyof UpdateSettingsResponses];
+
+export type ListSplitsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        /**
+         * pending: the member owes or is owed an amount
+         */
+        status?: 'all' | 'pending';
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/splits';
+};
+
+export type ListSplitsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListSplitsError = ListSplitsErrors[keyof ListSplitsErrors];
+
+export type ListSplitsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Split>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListSplitsResponse = ListSplitsResponses[keyof ListSplitsResponses];
+
+export type CreateSplitData = {
+    body: {
+        title: string;
+        total: number;
+        method: 'equal';
+        shares: Array<{
+            userId: string;
+        }>;
+    } | {
+        title: string;
+        total: number;
+        method: 'custom';
+        shares: Array<{
+            userId: string;
+            amount: number;
+        }>;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/splits';
+};
+
+export type CreateSplitErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CreateSplitError = CreateSplitErrors[keyof CreateSplitErrors];
+
+export type CreateSplitResponses = {
+    /**
+     * Default Response
+     */
+    201: SplitDetail;
+};
+
+export type CreateSplitResponse = CreateSplitResponses[keyof CreateSplitResponses];
+
+export type GetSplitTotalsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/splits/totals';
+};
+
+export type GetSplitTotalsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetSplitTotalsError = GetSplitTotalsErrors[keyof GetSplitTotalsErrors];
+
+export type GetSplitTotalsResponses = {
+    /**
+     * Default Response
+     */
+    200: SplitTotals;
+};
+
+export type GetSplitTotalsResponse = GetSplitTotalsResponses[keyof GetSplitTotalsResponses];
+
+export type ListSplitParticipantsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/splits/participants';
+};
+
+export type ListSplitParticipantsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListSplitParticipantsError = ListSplitParticipantsErrors[keyof ListSplitParticipantsErrors];
+
+export type ListSplitParticipantsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<SplitParticipant>;
+    };
+};
+
+export type ListSplitParticipantsResponse = ListSplitParticipantsResponses[keyof ListSplitParticipantsResponses];
+
+export type PreviewEqualSharesData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        total: number;
+        participantCount: number;
+    };
+    url: '/splits/preview';
+};
+
+export type PreviewEqualSharesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type PreviewEqualSharesError = PreviewEqualSharesErrors[keyof PreviewEqualSharesErrors];
+
+export type PreviewEqualSharesResponses = {
+    /**
+     * Default Response
+     */
+    200: EqualShares;
+};
+
+export type PreviewEqualSharesResponse = PreviewEqualSharesResponses[keyof PreviewEqualSharesResponses];
+
+export type DeleteSplitData = {
+    body?: never;
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/splits/{id}';
+};
+
+export type DeleteSplitErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type DeleteSplitError = DeleteSplitErrors[keyof DeleteSplitErrors];
+
+export type DeleteSplitResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type DeleteSplitResponse = DeleteSplitResponses[keyof DeleteSplitResponses];
+
+export type GetSplitData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/splits/{id}';
+};
+
+export type GetSplitErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetSplitError = GetSplitErrors[keyof GetSplitErrors];
+
+export type GetSplitResponses = {
+    /**
+     * Default Response
+     */
+    200: SplitDetail;
+};
+
+export type GetSplitResponse = GetSplitResponses[keyof GetSplitResponses];
+
+export type UpdateSplitData = {
+    body: {
+        title: string;
+        total: number;
+        method: 'equal';
+        shares: Array<{
+            userId: string;
+        }>;
+        version: number;
+    } | {
+        title: string;
+        total: number;
+        method: 'custom';
+        shares: Array<{
+            userId: string;
+            amount: number;
+        }>;
+        version: number;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/splits/{id}';
+};
+
+export type UpdateSplitErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type UpdateSplitError = UpdateSplitErrors[keyof UpdateSplitErrors];
+
+export type UpdateSplitResponses = {
+    /**
+     * Default Response
+     */
+    200: SplitDetail;
+};
+
+export type UpdateSplitResponse = UpdateSplitResponses[keyof UpdateSplitResponses];
+
+export type SetShareSettledData = {
+    body: {
+        settled: boolean;
+    };
+    path: {
+        id: string;
+        userId: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/splits/{id}/shares/{userId}';
+};
+
+export type SetShareSettledErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type SetShareSettledError = SetShareSettledErrors[keyof SetShareSettledErrors];
+
+export type SetShareSettledResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type SetShareSettledResponse = SetShareSettledResponses[keyof SetShareSettledResponses];
