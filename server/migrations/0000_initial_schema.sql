@@ -67,6 +67,26 @@ CREATE TABLE "flats" (
 	CONSTRAINT "flats_building_key" UNIQUE("building_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "claims" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "claims_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"building_id" uuid NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"ref" text,
+	"paid_on" date NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"payment_id" uuid,
+	"rejection_reason" text,
+	"resolved_by" uuid,
+	"resolved_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "claims_amount_check" CHECK ("claims"."amount" > 0),
+	CONSTRAINT "claims_payment_check" CHECK (("claims"."state" = 'confirmed') = ("claims"."payment_id" is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"building_id" uuid NOT NULL,
@@ -259,6 +279,10 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_by_user_users_id_fk" F
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flats" ADD CONSTRAINT "flats_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flats" ADD CONSTRAINT "flats_block_fk" FOREIGN KEY ("building_id","block_id") REFERENCES "public"."blocks"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_resolved_by_users_id_fk" FOREIGN KEY ("resolved_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_payment_fk" FOREIGN KEY ("building_id","payment_id") REFERENCES "public"."payments"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_payment_fk" FOREIGN KEY ("building_id","payment_id") REFERENCES "public"."payments"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -288,6 +312,10 @@ CREATE INDEX "audit_entries_building_index" ON "audit_entries" USING btree ("bui
 CREATE INDEX "audit_entries_entity_index" ON "audit_entries" USING btree ("entity_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "blocks_name_index" ON "blocks" USING btree ("building_id",lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "flats_number_index" ON "flats" USING btree (coalesce("block_id", "building_id"),lower("number"));--> statement-breakpoint
+CREATE INDEX "claims_sequence_index" ON "claims" USING btree ("building_id","sequence");--> statement-breakpoint
+CREATE INDEX "claims_flat_index" ON "claims" USING btree ("flat_id","sequence");--> statement-breakpoint
+CREATE INDEX "claims_resolved_index" ON "claims" USING btree ("flat_id","resolved_at");--> statement-breakpoint
+CREATE INDEX "claims_pending_index" ON "claims" USING btree ("building_id","flat_id") WHERE "claims"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "files_owner_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "files_unattached_index" ON "files" USING btree ("updated_at") WHERE "files"."owner_id" is null;--> statement-breakpoint
 CREATE INDEX "allocations_due_index" ON "allocations" USING btree ("due_id");--> statement-breakpoint

@@ -4,6 +4,8 @@ import { auditRoutes } from './modules/audit/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { blockRoutes } from './modules/blocks/routes.ts';
 import { buildingRoutes } from './modules/buildings/routes.ts';
+import { claimReadRoutes } from './modules/claims/read-routes.ts';
+import { claimWriteRoutes } from './modules/claims/write-routes.ts';
 import { collectionRoutes } from './modules/collections/routes.ts';
 import { dueRoutes } from './modules/dues/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
@@ -28,6 +30,8 @@ export const ROUTE_PLUGINS = [
   authRoutes,
   blockRoutes,
   buildingRoutes,
+  claimReadRoutes,
+  claimWriteRoutes,
   collectionRoutes,
   deviceRoutes,
   dueRoutes,

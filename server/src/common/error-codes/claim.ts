@@ -1,1 +1,6 @@
-export const CLAIM_ERROR_CODES = [] as const;
+export const CLAIM_ERROR_CODES = [
+  'claim_confirmed',
+  'claim_rejected',
+  'claim_withdrawn',
+  'claim_reference_recorded',
+] as const;

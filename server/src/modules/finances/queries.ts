@@ -1,11 +1,18 @@
 import { eq, sql } from 'drizzle-orm';
 import { sumBy } from '../../common/arrays.ts';
 import { addMonths, listMonths, type Month } from '../../common/calendar.ts';
+import { NotFoundError } from '../../common/errors.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { buildings } from '../../database/schema/buildings.ts';
 import { monthlyTotals } from '../../database/schema/ledger.ts';
 import { memoizeQuery } from '../../database/sql.ts';
-import type { Finances, MonthTotals } from './schemas.ts';
+import type { Finances, MonthTotals, YearlyFinances, YearlyFinancesQuery } from './schemas.ts';
+
+interface Books {
+  startMonth: Month;
+  corpusOpening: number;
+  allTotals: MonthTotals[];
+}
 
 const RECENT_MONTH_COUNT = 6;
 
@@ -13,6 +20,7 @@ const getTotalsQuery = memoizeQuery(executor =>
   executor
     .select({
       corpusOpening: buildings.corpusOpening,
+      startMonth: buildings.startMonth,
       totals: {
         month: monthlyTotals.month,
         incomeAmount: monthlyTotals.incomeAmount,
@@ -34,21 +42,55 @@ function getMonthTotals(allTotals: MonthTotals[], month: Month): MonthTotals {
   return monthTotals ?? { month, incomeAmount: 0, expenseAmount: 0 };
 }
 
+async function loadBooks(executor: QueryExecutor, buildingId: string): Promise<Books> {
+  const rows = await getTotalsQuery(executor).execute({ buildingId });
+  if (!rows[0]) {
+    throw new NotFoundError('Building', buildingId);
+  }
+  const { startMonth, corpusOpening } = rows[0];
+  return { startMonth, corpusOpening, allTotals: rows.flatMap(row => row.totals ?? []) };
+}
+
+function calculateClosingBalance({ corpusOpening, allTotals }: Books, month: Month): number {
+  return corpusOpening + sumNetAmount(allTotals.filter(totals => totals.month <= month));
+}
+
 export async function getFinances(
   executor: QueryExecutor,
   buildingId: string,
   month: Month,
 ): Promise<Finances> {
-  const rows = await getTotalsQuery(executor).execute({ buildingId });
-  const corpusOpening = rows[0]?.corpusOpening ?? 0;
-  const allTotals = rows.flatMap(row => row.totals ?? []);
-  const totalsThroughMonth = allTotals.filter(totals => totals.month <= month);
+  const books = await loadBooks(executor, buildingId);
+  const { corpusOpening, allTotals } = books;
   const recentMonths = listMonths(addMonths(month, 1 - RECENT_MONTH_COUNT), month);
 
   return {
     ...getMonthTotals(allTotals, month),
     corpusBalance: corpusOpening + sumNetAmount(allTotals),
-    closingBalance: corpusOpening + sumNetAmount(totalsThroughMonth),
+    closingBalance: calculateClosingBalance(books, month),
     recentMonths: recentMonths.map(recentMonth => getMonthTotals(allTotals, recentMonth)),
+  };
+}
+
+export async function getYearlyFinances(
+  executor: QueryExecutor,
+  { buildingId, year }: YearlyFinancesQuery,
+  currentMonth: Month,
+): Promise<YearlyFinances> {
+  const books = await loadBooks(executor, buildingId);
+  const [firstMonth, lastMonth] = [`${year}-04`, `${year + 1}-03`];
+  const months = listMonths(firstMonth, lastMonth)
+    .filter(month => month >= books.startMonth && month <= currentMonth)
+    .map(month => ({
+      ...getMonthTotals(books.allTotals, month),
+      closingBalance: calculateClosingBalance(books, month),
+    }));
+
+  return {
+    openingBalance: calculateClosingBalance(books, addMonths(firstMonth, -1)),
+    incomeAmount: sumBy(months, totals => totals.incomeAmount),
+    expenseAmount: sumBy(months, totals => totals.expenseAmount),
+    closingBalance: calculateClosingBalance(books, lastMonth),
+    months: months.reverse(),
   };
 }

@@ -1,7 +1,12 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { getCalendarMonth } from '../../common/calendar.ts';
-import { getFinances } from './queries.ts';
-import { financesQuerySchema, financesSchema } from './schemas.ts';
+import { getFinances, getYearlyFinances } from './queries.ts';
+import {
+  financesQuerySchema,
+  financesSchema,
+  yearlyFinancesQuerySchema,
+  yearlyFinancesSchema,
+} from './schemas.ts';
 
 export const financeRoutes: FastifyPluginCallbackZod = app => {
   const { database, clock } = app.dependencies;
@@ -19,5 +24,19 @@ export const financeRoutes: FastifyPluginCallbackZod = app => {
     },
     ({ query }) =>
       getFinances(database, query.buildingId, query.month ?? getCalendarMonth(clock.getNow())),
+  );
+
+  app.get(
+    '/finances/yearly',
+    {
+      config: { access: ['admin', 'resident'] },
+      schema: {
+        operationId: 'getYearlyFinances',
+        tags: ['finances'],
+        querystring: yearlyFinancesQuerySchema,
+        response: { 200: yearlyFinancesSchema },
+      },
+    },
+    ({ query }) => getYearlyFinances(database, query, getCalendarMonth(clock.getNow())),
   );
 };

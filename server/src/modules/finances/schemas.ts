@@ -16,5 +16,27 @@ export const financesSchema = z
   })
   .meta({ id: 'Finances' });
 
+export const yearlyFinancesQuerySchema = buildingQuerySchema.extend({
+  year: z.coerce.number().int().min(1900).max(2098).describe('2026 is April 2026 to March 2027'),
+});
+
+const monthBalanceSchema = z
+  .object({ ...monthTotalsSchema.shape, closingBalance: paiseSchema })
+  .meta({ id: 'MonthBalance' });
+
+export const yearlyFinancesSchema = z
+  .object({
+    openingBalance: paiseSchema,
+    incomeAmount: paiseSchema,
+    expenseAmount: paiseSchema,
+    closingBalance: paiseSchema,
+    months: z
+      .array(monthBalanceSchema)
+      .describe('Newest first, within the start month and the current month'),
+  })
+  .meta({ id: 'YearlyFinances' });
+
+export type YearlyFinancesQuery = z.infer<typeof yearlyFinancesQuerySchema>;
+export type YearlyFinances = z.infer<typeof yearlyFinancesSchema>;
 export type MonthTotals = z.infer<typeof monthTotalsSchema>;
 export type Finances = z.infer<typeof financesSchema>;

@@ -1,5 +1,7 @@
 import { getMonthOfDate, type CalendarDate } from '../../common/calendar.ts';
 import type { Database } from '../../database/connection.ts';
+import { getBuilding } from '../buildings/queries.ts';
+import { getPendingClaimSummary } from '../claims/queries.ts';
 import { getCollectionSummary, getOverdueSummary } from '../collections/summaries.ts';
 import { getFinances } from '../finances/queries.ts';
 import { listPayments } from '../payments/queries.ts';
@@ -13,12 +15,22 @@ export async function getAdminHome(
   today: CalendarDate,
 ): Promise<AdminHome> {
   const month = getMonthOfDate(today);
-  const [collection, overdue, finances, payments] = await Promise.all([
+  const [collection, overdue, finances, payments, pendingClaims, building] = await Promise.all([
     getCollectionSummary(database, buildingId, month),
     getOverdueSummary(database, buildingId, today),
     getFinances(database, buildingId, month),
     listPayments(database, { buildingId, limit: RECENT_PAYMENT_COUNT }),
+    getPendingClaimSummary(database, buildingId),
+    getBuilding(database, buildingId),
   ]);
 
-  return { month, collection, overdue, finances, recentPayments: payments.items };
+  return {
+    month,
+    collection,
+    overdue,
+    finances,
+    recentPayments: payments.items,
+    pendingClaims,
+    hasUpiId: building.upiId !== null,
+  };
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import { monthSchema } from '../../common/schemas.ts';
+import { dateSchema, idSchema, monthSchema, paiseSchema } from '../../common/schemas.ts';
+import { claimSchema, pendingClaimSummarySchema } from '../claims/schemas.ts';
 import { collectionSummarySchema, overdueSummarySchema } from '../collections/schemas.ts';
+import { dueSchema } from '../dues/schemas.ts';
 import { financesSchema } from '../finances/schemas.ts';
 import { paymentSchema } from '../payments/schemas.ts';
 
@@ -11,7 +13,37 @@ export const adminHomeSchema = z
     overdue: overdueSummarySchema,
     finances: financesSchema,
     recentPayments: z.array(paymentSchema),
+    pendingClaims: pendingClaimSummarySchema,
+    hasUpiId: z.boolean(),
   })
   .meta({ id: 'AdminHome' });
 
+const residentClaimSchema = z
+  .object({ ...claimSchema.shape, canWithdraw: z.boolean() })
+  .meta({ id: 'ResidentClaim' });
+
+const residentFlatSchema = z
+  .object({
+    flatId: idSchema,
+    flatLabel: z.string(),
+    unpaidDues: z.array(dueSchema),
+    unpaidAmount: paiseSchema,
+    payableAmount: paiseSchema.describe('The part of unpaidAmount that no pending claim covers'),
+    advanceAmount: paiseSchema,
+    dueDate: dateSchema.nullable().describe('The earliest due date of unpaidDues'),
+    claims: z.array(residentClaimSchema).describe('Pending and recently rejected claims'),
+    recentPayments: z.array(paymentSchema),
+  })
+  .meta({ id: 'ResidentFlat' });
+
+export const residentHomeSchema = z
+  .object({
+    upiId: z.string().nullable(),
+    flats: z.array(residentFlatSchema),
+    finances: financesSchema,
+  })
+  .meta({ id: 'ResidentHome' });
+
+export type ResidentFlat = z.infer<typeof residentFlatSchema>;
+export type ResidentHome = z.infer<typeof residentHomeSchema>;
 export type AdminHome = z.infer<typeof adminHomeSchema>;

@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = 'e76868675930f323';
+export const API_SCHEMA_HASH = 'ab72def084ea30a7';

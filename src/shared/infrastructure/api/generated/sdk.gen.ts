@@ -3,7 +3,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddFlatsData, AddFlatsErrors, AddFlatsResponses, CollectPaymentsData, CollectPaymentsErrors, CollectPaymentsResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBlockData, CreateBlockErrors, CreateBlockResponses, CreateBuildingData, CreateBuildingErrors, CreateBuildingResponses, CreateJoinCodeData, CreateJoinCodeErrors, CreateJoinCodeResponses, CreateSplitData, CreateSplitErrors, CreateSplitResponses, DeleteAnnouncementData, DeleteAnnouncementErrors, DeleteAnnouncementResponses, DeletePaymentData, DeletePaymentErrors, DeletePaymentResponses, DeleteSplitData, DeleteSplitErrors, DeleteSplitResponses, DownloadFileData, DownloadFileErrors, DownloadFileResponses, GetAdminHomeData, GetAdminHomeErrors, GetAdminHomeResponses, GetAnnouncementData, GetAnnouncementErrors, GetAnnouncementResponses, GetFileMetadataData, GetFileMetadataErrors, GetFileMetadataResponses, GetFinancesData, GetFinancesErrors, GetFinancesResponses, GetFlatBalanceData, GetFlatBalanceErrors, GetFlatBalanceResponses, GetFlatData, GetFlatErrors, GetFlatResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetLatestAnnouncementData, GetLatestAnnouncementErrors, GetLatestAnnouncementResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetSettingsData, GetSettingsErrors, GetSettingsResponses, GetSplitData, GetSplitErrors, GetSplitResponses, GetSplitTotalsData, GetSplitTotalsErrors, GetSplitTotalsResponses, JoinBuildingData, JoinBuildingErrors, JoinBuildingResponses, ListAnnouncementsData, ListAnnouncementsErrors, ListAnnouncementsResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlocksData, ListBlocksErrors, ListBlocksResponses, ListBuildingsData, ListBuildingsErrors, ListBuildingsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListFlatsData, ListFlatsErrors, ListFlatsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListSplitParticipantsData, ListSplitParticipantsErrors, ListSplitParticipantsResponses, ListSplitsData, ListSplitsErrors, ListSplitsResponses, MarkAnnouncementReadData, MarkAnnouncementReadErrors, MarkAnnouncementReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, PollNotificationsData, PollNotificationsErrors, PollNotificationsResponses, PreviewEqualSharesData, PreviewEqualSharesErrors, PreviewEqualSharesResponses, PreviewPaymentData, PreviewPaymentErrors, PreviewPaymentResponses, PublishAnnouncementData, PublishAnnouncementErrors, PublishAnnouncementResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveBlockData, RemoveBlockErrors, RemoveBlockResponses, RemoveFlatData, RemoveFlatErrors, RemoveFlatResponses, RenameBlockData, RenameBlockErrors, RenameBlockResponses, RequestSmsCodeData, RequestSmsCodeErrors, RequestSmsCodeResponses, RestoreFlatData, RestoreFlatErrors, RestoreFlatResponses, RevokeSessionData, RevokeSessionErrors, RevokeSessionResponses, SetAnnouncementPinnedData, SetAnnouncementPinnedErrors, SetAnnouncementPinnedResponses, SetShareSettledData, SetShareSettledErrors, SetShareSettledResponses, UpdateAnnouncementData, UpdateAnnouncementErrors, UpdateAnnouncementResponses, UpdateFlatData, UpdateFlatErrors, UpdateFlatResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateSettingsData, UpdateSettingsErrors, UpdateSettingsResponses, UpdateSplitData, UpdateSplitErrors, UpdateSplitResponses, UploadFileData, UploadFileErrors, UploadFileResponses, VerifySmsCodeData, VerifySmsCodeErrors, VerifySmsCodeResponses } from './types.gen';
+import type { AddFlatsData, AddFlatsErrors, AddFlatsResponses, CollectPaymentsData, CollectPaymentsErrors, CollectPaymentsResponses, ConfirmClaimsData, ConfirmClaimsErrors, ConfirmClaimsResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBlockData, CreateBlockErrors, CreateBlockResponses, CreateBuildingData, CreateBuildingErrors, CreateBuildingResponses, CreateJoinCodeData, CreateJoinCodeErrors, CreateJoinCodeResponses, CreateSplitData, CreateSplitErrors, CreateSplitResponses, DeleteAnnouncementData, DeleteAnnouncementErrors, DeleteAnnouncementResponses, DeletePaymentData, DeletePaymentErrors, DeletePaymentResponses, DeleteSplitData, DeleteSplitErrors, DeleteSplitResponses, DownloadFileData, DownloadFileErrors, DownloadFileResponses, GetAdminHomeData, GetAdminHomeErrors, GetAdminHomeResponses, GetAnnouncementData, GetAnnouncementErrors, GetAnnouncementResponses, GetFileMetadataData, GetFileMetadataErrors, GetFileMetadataResponses, GetFinancesData, GetFinancesErrors, GetFinancesResponses, GetFlatBalanceData, GetFlatBalanceErrors, GetFlatBalanceResponses, GetFlatData, GetFlatErrors, GetFlatResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetLatestAnnouncementData, GetLatestAnnouncementErrors, GetLatestAnnouncementResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetResidentHomeData, GetResidentHomeErrors, GetResidentHomeResponses, GetSettingsData, GetSettingsErrors, GetSettingsResponses, GetSplitData, GetSplitErrors, GetSplitResponses, GetSplitTotalsData, GetSplitTotalsErrors, GetSplitTotalsResponses, GetYearlyFinancesData, GetYearlyFinancesErrors, GetYearlyFinancesResponses, JoinBuildingData, JoinBuildingErrors, JoinBuildingResponses, ListAnnouncementsData, ListAnnouncementsErrors, ListAnnouncementsResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlocksData, ListBlocksErrors, ListBlocksResponses, ListBuildingsData, ListBuildingsErrors, ListBuildingsResponses, ListClaimsData, ListClaimsErrors, ListClaimsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListFlatsData, ListFlatsErrors, ListFlatsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListPendingClaimsData, ListPendingClaimsErrors, ListPendingClaimsResponses, ListSplitParticipantsData, ListSplitParticipantsErrors, ListSplitParticipantsResponses, ListSplitsData, ListSplitsErrors, ListSplitsResponses, MarkAnnouncementReadData, MarkAnnouncementReadErrors, MarkAnnouncementReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, PollNotificationsData, PollNotificationsErrors, PollNotificationsResponses, PreviewEqualSharesData, PreviewEqualSharesErrors, PreviewEqualSharesResponses, PreviewPaymentData, PreviewPaymentErrors, PreviewPaymentResponses, PublishAnnouncementData, PublishAnnouncementErrors, PublishAnnouncementResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RejectClaimsData, RejectClaimsErrors, RejectClaimsResponses, RemoveBlockData, RemoveBlockErrors, RemoveBlockResponses, RemoveFlatData, RemoveFlatErrors, RemoveFlatResponses, RenameBlockData, RenameBlockErrors, RenameBlockResponses, RequestSmsCodeData, RequestSmsCodeErrors, RequestSmsCodeResponses, RestoreFlatData, RestoreFlatErrors, RestoreFlatResponses, RevokeSessionData, RevokeSessionErrors, RevokeSessionResponses, SetAnnouncementPinnedData, SetAnnouncementPinnedErrors, SetAnnouncementPinnedResponses, SetShareSettledData, SetShareSettledErrors, SetShareSettledResponses, SubmitClaimData, SubmitClaimErrors, SubmitClaimResponses, UpdateAnnouncementData, UpdateAnnouncementErrors, UpdateAnnouncementResponses, UpdateFlatData, UpdateFlatErrors, UpdateFlatResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateSettingsData, UpdateSettingsErrors, UpdateSettingsResponses, UpdateSplitData, UpdateSplitErrors, UpdateSplitResponses, UploadFileData, UploadFileErrors, UploadFileResponses, VerifySmsCodeData, VerifySmsCodeErrors, VerifySmsCodeResponses, WithdrawClaimData, WithdrawClaimErrors, WithdrawClaimResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -240,6 +240,66 @@ export class NilayamApi extends HeyApiClient {
         });
     }
     
+    public listClaims<ThrowOnError extends boolean = true>(options: Options<ListClaimsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListClaimsResponses, ListClaimsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/claims',
+            ...options
+        });
+    }
+    
+    public submitClaim<ThrowOnError extends boolean = true>(options: Options<SubmitClaimData, ThrowOnError>) {
+        return (options.client ?? this.client).post<SubmitClaimResponses, SubmitClaimErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/claims',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public listPendingClaims<ThrowOnError extends boolean = true>(options: Options<ListPendingClaimsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListPendingClaimsResponses, ListPendingClaimsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/claims/pending',
+            ...options
+        });
+    }
+    
+    public withdrawClaim<ThrowOnError extends boolean = true>(options: Options<WithdrawClaimData, ThrowOnError>) {
+        return (options.client ?? this.client).post<WithdrawClaimResponses, WithdrawClaimErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/claims/{id}/withdraw',
+            ...options
+        });
+    }
+    
+    public confirmClaims<ThrowOnError extends boolean = true>(options: Options<ConfirmClaimsData, ThrowOnError>) {
+        return (options.client ?? this.client).post<ConfirmClaimsResponses, ConfirmClaimsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/claims/confirm',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public rejectClaims<ThrowOnError extends boolean = true>(options: Options<RejectClaimsData, ThrowOnError>) {
+        return (options.client ?? this.client).post<RejectClaimsResponses, RejectClaimsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/claims/reject',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
     public listCollections<ThrowOnError extends boolean = true>(options: Options<ListCollectionsData, ThrowOnError>) {
         return (options.client ?? this.client).get<ListCollectionsResponses, ListCollectionsErrors, ThrowOnError>({
             responseType: 'json',
@@ -321,6 +381,14 @@ export class NilayamApi extends HeyApiClient {
         });
     }
     
+    public getYearlyFinances<ThrowOnError extends boolean = true>(options: Options<GetYearlyFinancesData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetYearlyFinancesResponses, GetYearlyFinancesErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/finances/yearly',
+            ...options
+        });
+    }
+    
     public listFlats<ThrowOnError extends boolean = true>(options: Options<ListFlatsData, ThrowOnError>) {
         return (options.client ?? this.client).get<ListFlatsResponses, ListFlatsErrors, ThrowOnError>({
             responseType: 'json',
@@ -389,6 +457,14 @@ export class NilayamApi extends HeyApiClient {
         return (options.client ?? this.client).get<GetAdminHomeResponses, GetAdminHomeErrors, ThrowOnError>({
             responseType: 'json',
             url: '/home/admin',
+            ...options
+        });
+    }
+    
+    public getResidentHome<ThrowOnError extends boolean = true>(options: Options<GetResidentHomeData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetResidentHomeResponses, GetResidentHomeErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/home/resident',
             ...options
         });
     }

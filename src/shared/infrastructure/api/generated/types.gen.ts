@@ -5,7 +5,7 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
-export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
+export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
 
 export type ErrorResponseInput = {
     code: ErrorCodeInput;
@@ -142,6 +142,62 @@ export type BuildingInput = {
      * The flats that the user owns or rents
      */
     flats: Array<MemberFlatInput>;
+};
+
+export type ClaimStateInput = 'pending' | 'confirmed' | 'rejected' | 'withdrawn';
+
+export type ClaimInput = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    userId: string;
+    userName: string | null;
+    month: string;
+    amount: number;
+    ref: string | null;
+    paidOn: string;
+    state: ClaimStateInput;
+    paymentId: string | null;
+    rejectionReason: string | null;
+    createdAt: string;
+    resolvedAt: string | null;
+};
+
+export type PendingClaimInput = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    userId: string;
+    userName: string | null;
+    month: string;
+    amount: number;
+    ref: string | null;
+    paidOn: string;
+    state: ClaimStateInput;
+    paymentId: string | null;
+    rejectionReason: string | null;
+    createdAt: string;
+    resolvedAt: string | null;
+    /**
+     * A payment of the flat was recorded after the claim
+     */
+    isPaidSince: boolean;
+    /**
+     * The ref is on a payment of the flat, so confirming fails
+     */
+    isRefRecorded: boolean;
+};
+
+export type PendingClaimSummaryInput = {
+    claimCount: number;
+    amount: number;
+};
+
+export type ClaimResultInput = {
+    claimId: string;
+    status: 'confirmed' | 'rejected' | 'failed';
+    paymentId?: string;
+    errorCode?: ErrorCodeInput;
 };
 
 export type DueKindInput = 'maintenance' | 'water' | 'late_fee' | 'opening_balance' | 'levy';
@@ -286,12 +342,77 @@ export type FinancesInput = {
     recentMonths: Array<MonthTotalsInput>;
 };
 
+export type MonthBalanceInput = {
+    month: string;
+    incomeAmount: number;
+    expenseAmount: number;
+    closingBalance: number;
+};
+
+export type YearlyFinancesInput = {
+    openingBalance: number;
+    incomeAmount: number;
+    expenseAmount: number;
+    closingBalance: number;
+    /**
+     * Newest first, within the start month and the current month
+     */
+    months: Array<MonthBalanceInput>;
+};
+
 export type AdminHomeInput = {
     month: string;
     collection: CollectionSummaryInput;
     overdue: OverdueSummaryInput;
     finances: FinancesInput;
     recentPayments: Array<PaymentInput>;
+    pendingClaims: PendingClaimSummaryInput;
+    hasUpiId: boolean;
+};
+
+export type ResidentClaimInput = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    userId: string;
+    userName: string | null;
+    month: string;
+    amount: number;
+    ref: string | null;
+    paidOn: string;
+    state: ClaimStateInput;
+    paymentId: string | null;
+    rejectionReason: string | null;
+    createdAt: string;
+    resolvedAt: string | null;
+    canWithdraw: boolean;
+};
+
+export type ResidentFlatInput = {
+    flatId: string;
+    flatLabel: string;
+    unpaidDues: Array<DueInput>;
+    unpaidAmount: number;
+    /**
+     * The part of unpaidAmount that no pending claim covers
+     */
+    payableAmount: number;
+    advanceAmount: number;
+    /**
+     * The earliest due date of unpaidDues
+     */
+    dueDate: string | null;
+    /**
+     * Pending and recently rejected claims
+     */
+    claims: Array<ResidentClaimInput>;
+    recentPayments: Array<PaymentInput>;
+};
+
+export type ResidentHomeInput = {
+    upiId: string | null;
+    flats: Array<ResidentFlatInput>;
+    finances: FinancesInput;
 };
 
 export type NotificationTargetInput = 'announcement' | 'claims' | 'contract' | 'dues' | 'home' | 'payment' | 'request' | 'split' | 'visitors' | 'water';
@@ -382,7 +503,7 @@ export type SplitTotalsInput = {
     receivableAmount: number;
 };
 
-export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
+export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
 
 export type ErrorResponse = {
     code: ErrorCode;
@@ -519,6 +640,62 @@ export type Building = {
      * The flats that the user owns or rents
      */
     flats: Array<MemberFlat>;
+};
+
+export type ClaimState = 'pending' | 'confirmed' | 'rejected' | 'withdrawn';
+
+export type Claim = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    userId: string;
+    userName: string | null;
+    month: string;
+    amount: number;
+    ref: string | null;
+    paidOn: string;
+    state: ClaimState;
+    paymentId: string | null;
+    rejectionReason: string | null;
+    createdAt: string;
+    resolvedAt: string | null;
+};
+
+export type PendingClaim = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    userId: string;
+    userName: string | null;
+    month: string;
+    amount: number;
+    ref: string | null;
+    paidOn: string;
+    state: ClaimState;
+    paymentId: string | null;
+    rejectionReason: string | null;
+    createdAt: string;
+    resolvedAt: string | null;
+    /**
+     * A payment of the flat was recorded after the claim
+     */
+    isPaidSince: boolean;
+    /**
+     * The ref is on a payment of the flat, so confirming fails
+     */
+    isRefRecorded: boolean;
+};
+
+export type PendingClaimSummary = {
+    claimCount: number;
+    amount: number;
+};
+
+export type ClaimResult = {
+    claimId: string;
+    status: 'confirmed' | 'rejected' | 'failed';
+    paymentId?: string;
+    errorCode?: ErrorCode;
 };
 
 export type DueKind = 'maintenance' | 'water' | 'late_fee' | 'opening_balance' | 'levy';
@@ -663,12 +840,77 @@ export type Finances = {
     recentMonths: Array<MonthTotals>;
 };
 
+export type MonthBalance = {
+    month: string;
+    incomeAmount: number;
+    expenseAmount: number;
+    closingBalance: number;
+};
+
+export type YearlyFinances = {
+    openingBalance: number;
+    incomeAmount: number;
+    expenseAmount: number;
+    closingBalance: number;
+    /**
+     * Newest first, within the start month and the current month
+     */
+    months: Array<MonthBalance>;
+};
+
 export type AdminHome = {
     month: string;
     collection: CollectionSummary;
     overdue: OverdueSummary;
     finances: Finances;
     recentPayments: Array<Payment>;
+    pendingClaims: PendingClaimSummary;
+    hasUpiId: boolean;
+};
+
+export type ResidentClaim = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    userId: string;
+    userName: string | null;
+    month: string;
+    amount: number;
+    ref: string | null;
+    paidOn: string;
+    state: ClaimState;
+    paymentId: string | null;
+    rejectionReason: string | null;
+    createdAt: string;
+    resolvedAt: string | null;
+    canWithdraw: boolean;
+};
+
+export type ResidentFlat = {
+    flatId: string;
+    flatLabel: string;
+    unpaidDues: Array<Due>;
+    unpaidAmount: number;
+    /**
+     * The part of unpaidAmount that no pending claim covers
+     */
+    payableAmount: number;
+    advanceAmount: number;
+    /**
+     * The earliest due date of unpaidDues
+     */
+    dueDate: string | null;
+    /**
+     * Pending and recently rejected claims
+     */
+    claims: Array<ResidentClaim>;
+    recentPayments: Array<Payment>;
+};
+
+export type ResidentHome = {
+    upiId: string | null;
+    flats: Array<ResidentFlat>;
+    finances: Finances;
 };
 
 export type NotificationTarget = 'announcement' | 'claims' | 'contract' | 'dues' | 'home' | 'payment' | 'request' | 'split' | 'visitors' | 'water';
@@ -1350,6 +1592,218 @@ export type CreateBuildingResponses = {
 
 export type CreateBuildingResponse = CreateBuildingResponses[keyof CreateBuildingResponses];
 
+export type ListClaimsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        /**
+         * Required for a resident
+         */
+        flatId?: string;
+        state?: 'pending' | 'resolved';
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/claims';
+};
+
+export type ListClaimsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListClaimsError = ListClaimsErrors[keyof ListClaimsErrors];
+
+export type ListClaimsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Claim>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListClaimsResponse = ListClaimsResponses[keyof ListClaimsResponses];
+
+export type SubmitClaimData = {
+    body: {
+        flatId: string;
+        month: string;
+        amount: number;
+        ref?: string | null;
+        /**
+         * Defaults to today
+         */
+        paidOn?: string;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/claims';
+};
+
+export type SubmitClaimErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type SubmitClaimError = SubmitClaimErrors[keyof SubmitClaimErrors];
+
+export type SubmitClaimResponses = {
+    /**
+     * Default Response
+     */
+    201: Claim;
+};
+
+export type SubmitClaimResponse = SubmitClaimResponses[keyof SubmitClaimResponses];
+
+export type ListPendingClaimsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/claims/pending';
+};
+
+export type ListPendingClaimsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListPendingClaimsError = ListPendingClaimsErrors[keyof ListPendingClaimsErrors];
+
+export type ListPendingClaimsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<PendingClaim>;
+    };
+};
+
+export type ListPendingClaimsResponse = ListPendingClaimsResponses[keyof ListPendingClaimsResponses];
+
+export type WithdrawClaimData = {
+    body?: never;
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/claims/{id}/withdraw';
+};
+
+export type WithdrawClaimErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type WithdrawClaimError = WithdrawClaimErrors[keyof WithdrawClaimErrors];
+
+export type WithdrawClaimResponses = {
+    /**
+     * Default Response
+     */
+    200: Claim;
+};
+
+export type WithdrawClaimResponse = WithdrawClaimResponses[keyof WithdrawClaimResponses];
+
+export type ConfirmClaimsData = {
+    body: {
+        claimIds: Array<string>;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/claims/confirm';
+};
+
+export type ConfirmClaimsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ConfirmClaimsError = ConfirmClaimsErrors[keyof ConfirmClaimsErrors];
+
+export type ConfirmClaimsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        /**
+         * In the order of claimIds
+         */
+        results: Array<ClaimResult>;
+    };
+};
+
+export type ConfirmClaimsResponse = ConfirmClaimsResponses[keyof ConfirmClaimsResponses];
+
+export type RejectClaimsData = {
+    body: {
+        claimIds: Array<string>;
+        reason?: string | null;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/claims/reject';
+};
+
+export type RejectClaimsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type RejectClaimsError = RejectClaimsErrors[keyof RejectClaimsErrors];
+
+export type RejectClaimsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        /**
+         * In the order of claimIds
+         */
+        results: Array<ClaimResult>;
+    };
+};
+
+export type RejectClaimsResponse = RejectClaimsResponses[keyof RejectClaimsResponses];
+
 export type ListCollectionsData = {
     body?: never;
     path?: never;
@@ -1616,6 +2070,37 @@ export type GetFinancesResponses = {
 
 export type GetFinancesResponse = GetFinancesResponses[keyof GetFinancesResponses];
 
+export type GetYearlyFinancesData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        /**
+         * 2026 is April 2026 to March 2027
+         */
+        year: number;
+    };
+    url: '/finances/yearly';
+};
+
+export type GetYearlyFinancesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetYearlyFinancesError = GetYearlyFinancesErrors[keyof GetYearlyFinancesErrors];
+
+export type GetYearlyFinancesResponses = {
+    /**
+     * Default Response
+     */
+    200: YearlyFinances;
+};
+
+export type GetYearlyFinancesResponse = GetYearlyFinancesResponses[keyof GetYearlyFinancesResponses];
+
 export type ListFlatsData = {
     body?: never;
     path?: never;
@@ -1867,6 +2352,33 @@ export type GetAdminHomeResponses = {
 };
 
 export type GetAdminHomeResponse = GetAdminHomeResponses[keyof GetAdminHomeResponses];
+
+export type GetResidentHomeData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/home/resident';
+};
+
+export type GetResidentHomeErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetResidentHomeError = GetResidentHomeErrors[keyof GetResidentHomeErrors];
+
+export type GetResidentHomeResponses = {
+    /**
+     * Default Response
+     */
+    200: ResidentHome;
+};
+
+export type GetResidentHomeResponse = GetResidentHomeResponses[keyof GetResidentHomeResponses];
 
 export type ListNotificationsData = {
     body?: never;

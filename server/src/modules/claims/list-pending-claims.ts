@@ -1,0 +1,48 @@
+import { and, desc, eq, lt, not } from 'drizzle-orm';
+import type { QueryExecutor } from '../../database/connection.ts';
+import { claims } from '../../database/schema/claims.ts';
+import { payments } from '../../database/schema/ledger.ts';
+import { findClaimIdsWithRecordedRef, pendingClaimFilter, selectNewestClaims } from './queries.ts';
+import type { PendingClaim } from './schemas.ts';
+
+async function findClaimIdsPaidSince(
+  executor: QueryExecutor,
+  buildingId: string,
+): Promise<Set<string>> {
+  const latestPaymentInstant = executor
+    .select({ createdAt: payments.createdAt })
+    .from(payments)
+    .where(and(eq(payments.flatId, claims.flatId), not(payments.deleted)))
+    .orderBy(desc(payments.sequence))
+    .limit(1);
+
+  const rows = await executor
+    .select({ id: claims.id })
+    .from(claims)
+    .where(
+      and(
+        eq(claims.buildingId, buildingId),
+        pendingClaimFilter,
+        lt(claims.createdAt, latestPaymentInstant),
+      ),
+    );
+  return new Set(rows.map(row => row.id));
+}
+
+/** Newest first, and at most as many as one bulk call accepts. */
+export async function listPendingClaims(
+  executor: QueryExecutor,
+  buildingId: string,
+): Promise<PendingClaim[]> {
+  const [pendingClaims, idsPaidSince, idsWithRecordedRef] = await Promise.all([
+    selectNewestClaims(executor, { buildingId, filter: pendingClaimFilter }),
+    findClaimIdsPaidSince(executor, buildingId),
+    findClaimIdsWithRecordedRef(executor, buildingId),
+  ]);
+
+  return pendingClaims.map(claim => ({
+    ...claim,
+    isPaidSince: idsPaidSince.has(claim.id),
+    isRefRecorded: idsWithRecordedRef.has(claim.id),
+  }));
+}

@@ -1,0 +1,52 @@
+import { and, desc, eq, gte, or, sql } from 'drizzle-orm';
+import type { Instant } from '../../common/calendar.ts';
+import type { QueryExecutor } from '../../database/connection.ts';
+import { claims } from '../../database/schema/claims.ts';
+import { payments } from '../../database/schema/ledger.ts';
+import { equalsAny } from '../../database/sql.ts';
+import { pendingClaimFilter, selectNewestClaims } from '../claims/queries.ts';
+import type { Claim } from '../claims/schemas.ts';
+import { getFlatHistoryStart, type Member } from '../members/access.ts';
+
+export type PaymentRow = typeof payments.$inferSelect;
+
+const RECENT_PAYMENTS_PER_FLAT = 2;
+
+/** The newest payments of each flat that `member` may read, newest first. */
+export function listRecentPayments(
+  executor: QueryExecutor,
+  member: Member,
+  flatIds: string[],
+): Promise<PaymentRow[]> {
+  const historyStarts = flatIds.map(flatId => getFlatHistoryStart(member, flatId));
+  const recentIds = sql`
+    select recent.id
+    from unnest(${sql.param(flatIds)}::uuid[], ${sql.param(historyStarts)}::timestamptz[])
+      as flat (id, history_start)
+    cross join lateral (
+      select id from ${payments}
+      where flat_id = flat.id and created_at >= flat.history_start
+      order by sequence desc
+      limit ${RECENT_PAYMENTS_PER_FLAT}
+    ) as recent`;
+
+  return executor
+    .select()
+    .from(payments)
+    .where(and(eq(payments.buildingId, member.buildingId), sql`${payments.id} in (${recentIds})`))
+    .orderBy(desc(payments.sequence));
+}
+
+/** The claims that `member` may read and that are pending or were resolved after `resolvedSince`. */
+export async function listRecentClaims(
+  executor: QueryExecutor,
+  member: Member,
+  { flatIds, resolvedSince }: { flatIds: string[]; resolvedSince: Instant },
+): Promise<Claim[]> {
+  const filter = and(
+    equalsAny(claims.flatId, flatIds),
+    or(pendingClaimFilter, gte(claims.resolvedAt, resolvedSince)),
+  );
+  const rows = await selectNewestClaims(executor, { buildingId: member.buildingId, filter });
+  return rows.filter(claim => claim.createdAt >= getFlatHistoryStart(member, claim.flatId));
+}
