@@ -176,7 +176,9 @@ CREATE TABLE "memberships" (
 	"flat_id" uuid,
 	"role" text NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
-	"joined_at" timestamp with time zone NOT NULL
+	"joined_at" timestamp with time zone NOT NULL,
+	"is_co_owner" boolean DEFAULT false NOT NULL,
+	"history_starts_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (

@@ -7,6 +7,7 @@ import { buildingRoutes } from './modules/buildings/routes.ts';
 import { claimReadRoutes } from './modules/claims/read-routes.ts';
 import { claimWriteRoutes } from './modules/claims/write-routes.ts';
 import { collectionRoutes } from './modules/collections/routes.ts';
+import { contactRoutes } from './modules/contacts/routes.ts';
 import { dueRoutes } from './modules/dues/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
 import { financeRoutes } from './modules/finances/routes.ts';
@@ -14,6 +15,9 @@ import { flatRoutes } from './modules/flats/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
 import { joinCodeRoutes } from './modules/join-codes/routes.ts';
+import { adminRoleRoutes } from './modules/members/admin-routes.ts';
+import { memberReadRoutes } from './modules/members/read-routes.ts';
+import { memberRemovalRoutes } from './modules/members/removal-routes.ts';
 import { deviceRoutes } from './modules/notifications/device-routes.ts';
 import { inboxRoutes } from './modules/notifications/inbox-routes.ts';
 import { paymentReadRoutes } from './modules/payments/read-routes.ts';
@@ -24,6 +28,7 @@ import { splitReadRoutes } from './modules/splits/read-routes.ts';
 import { splitWriteRoutes } from './modules/splits/write-routes.ts';
 
 export const ROUTE_PLUGINS = [
+  adminRoleRoutes,
   announcementReadRoutes,
   announcementWriteRoutes,
   auditRoutes,
@@ -33,6 +38,7 @@ export const ROUTE_PLUGINS = [
   claimReadRoutes,
   claimWriteRoutes,
   collectionRoutes,
+  contactRoutes,
   deviceRoutes,
   dueRoutes,
   fileRoutes,
@@ -42,6 +48,8 @@ export const ROUTE_PLUGINS = [
   homeRoutes,
   inboxRoutes,
   joinCodeRoutes,
+  memberReadRoutes,
+  memberRemovalRoutes,
   paymentReadRoutes,
   paymentWriteRoutes,
   profileRoutes,

@@ -1,4 +1,5 @@
 import { createUserClient, readBody, type ApiClient } from '../../dev/api-client.ts';
+import { getCalendarDate, getInstantOnDate } from '../../src/common/calendar.ts';
 import { memberships, type MembershipRole } from '../../src/database/schema/members.ts';
 import type { Flat } from '../../src/modules/flats/schemas.ts';
 import type { TestContext } from './context.ts';
@@ -52,13 +53,15 @@ export async function addTestMember(
   flatId = building.flatId,
 ) {
   const { context } = building;
+  const now = context.clock.getNow();
   const user = await createTestUser(context, `Test ${role}`);
   await context.database.insert(memberships).values({
     buildingId: building.id,
     userId: user.identity.userId,
     role,
     flatId: role === 'owner' || role === 'tenant' ? flatId : null,
-    joinedAt: context.clock.getNow(),
+    joinedAt: now,
+    historyStartsAt: role === 'tenant' ? getInstantOnDate(getCalendarDate(now)) : null,
   });
   return user.scopeToBuilding(building.id);
 }

@@ -1,1 +1,5 @@
-export const MEMBER_ERROR_CODES = [] as const;
+export const MEMBER_ERROR_CODES = [
+  'last_admin',
+  'handover_required',
+  'member_is_caretaker',
+] as const;

@@ -2,6 +2,7 @@ import { and, eq, exists, gt, or, sql } from 'drizzle-orm';
 import type { Instant } from '../../common/calendar.ts';
 import { calculateSha256 } from '../../common/hash.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
+import { flats } from '../../database/schema/buildings.ts';
 import { joinCodes, memberships } from '../../database/schema/members.ts';
 import { sessions, users } from '../../database/schema/users.ts';
 import { memoizeQuery } from '../../database/sql.ts';
@@ -39,11 +40,12 @@ export async function findSessionUser(
   return { id: rows[0].userId, memberships: rows.flatMap(row => row.membership ?? []) };
 }
 
-/** True for a user's number or a number on a flat list. Listing a number issues a join code. */
+/** True for the number of a user, of an invitee, or on a flat list. */
 export async function isKnownPhone(executor: QueryExecutor, phone: string): Promise<boolean> {
   const condition = or(
     exists(executor.select().from(users).where(eq(users.phone, phone))),
     exists(executor.select().from(joinCodes).where(eq(joinCodes.phone, phone))),
+    exists(executor.select().from(flats).where(eq(flats.ownerPhone, phone))),
   );
   const { rowCount } = await executor.execute(sql`select where ${condition}`);
   return rowCount === 1;

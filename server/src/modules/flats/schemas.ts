@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from '../../common/limits.ts';
 import { idSchema, monthSchema, nameSchema, phoneSchema } from '../../common/schemas.ts';
-import { joinCodeSchema } from '../join-codes/schemas.ts';
+import { inviteSchema, joinCodeSchema } from '../join-codes/schemas.ts';
+import { flatResidentSchema } from '../members/schemas.ts';
 
 export const newFlatSchema = z.object({
   blockName: nameSchema.nullish(),
@@ -45,8 +46,18 @@ export const flatDetailSchema = z
     hasHistory: z.boolean().describe('Removal archives the flat instead of deleting it'),
     hasOwnerJoined: z.boolean().describe('The listed number belongs to an active owner'),
     ownerCode: joinCodeSchema.nullable().describe('Null when no code can be redeemed'),
+    residents: z.array(flatResidentSchema),
   })
   .meta({ id: 'FlatDetail' });
+
+/** A flat with the people who have joined it and the owners who are invited to. */
+export const householdSchema = z
+  .object({
+    ...flatSchema.shape,
+    residents: z.array(flatResidentSchema),
+    ownerInvites: z.array(inviteSchema),
+  })
+  .meta({ id: 'Household' });
 
 export const removalResultSchema = z.object({ outcome: z.enum(['archived', 'deleted']) });
 
@@ -54,4 +65,5 @@ export type NewFlats = z.infer<typeof newFlatsSchema>;
 export type FlatChanges = z.infer<typeof flatChangesSchema>;
 export type Flat = z.infer<typeof flatSchema>;
 export type FlatDetail = z.infer<typeof flatDetailSchema>;
+export type Household = z.infer<typeof householdSchema>;
 export type RemovalResult = z.infer<typeof removalResultSchema>;

@@ -2,19 +2,27 @@ import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { getOnlyRow } from '../../database/sql.ts';
 import { getFlat } from '../flats/queries.ts';
 import { assertFlatIsActive, updateFlat } from '../flats/update-flat.ts';
+import { getActingMember } from '../members/current-member.ts';
+import { assertCanInvite } from './access.ts';
 import { issueJoinCodes, revokeJoinCodes } from './issue-join-codes.ts';
 import type { JoinCode, NewJoinCode } from './schemas.ts';
 
-/** Replaces the invitee's unused code. A flat without a listed number gets the invitee's. */
+/** Replaces the invitee's unused code. A flat without a listed number gets its invited owner's. */
 export async function createJoinCode(
   context: UserWriteContext,
-  invitee: NewJoinCode,
+  { role, phone, flatId = null }: NewJoinCode,
 ): Promise<JoinCode> {
-  const flat = await getFlat(context.transaction, context.building.id, invitee.flatId);
-  assertFlatIsActive(flat);
+  const invitee = { role, phone, flatId: role === 'caretaker' ? null : flatId };
+  const flat = invitee.flatId
+    ? await getFlat(context.transaction, context.building.id, invitee.flatId)
+    : null;
+  assertCanInvite(await getActingMember(context), invitee);
 
-  if (!flat.ownerPhone) {
-    await updateFlat(context, flat.id, { ownerPhone: invitee.phone });
+  if (flat) {
+    assertFlatIsActive(flat);
+    if (role === 'owner' && !flat.ownerPhone) {
+      await updateFlat(context, flat.id, { ownerPhone: phone });
+    }
   }
 
   await revokeJoinCodes(context, invitee);

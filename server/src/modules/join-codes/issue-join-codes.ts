@@ -6,7 +6,7 @@ import { insertRows } from '../../database/sql.ts';
 import { generateJoinCode } from './code-format.ts';
 import type { JoinCode } from './schemas.ts';
 
-type Invitee = Pick<typeof joinCodes.$inferSelect, 'role' | 'flatId' | 'phone'>;
+export type Invitee = Pick<typeof joinCodes.$inferSelect, 'role' | 'flatId' | 'phone'>;
 
 const CODE_LIFETIME_SECONDS = 7 * SECONDS_PER_DAY;
 

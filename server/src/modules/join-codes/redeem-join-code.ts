@@ -2,14 +2,18 @@ import { and, eq } from 'drizzle-orm';
 import { SECONDS_PER_MINUTE } from '../../common/calendar.ts';
 import { ConflictError } from '../../common/errors.ts';
 import type { UserWriteContext } from '../../database/building-transaction.ts';
-import { joinCodes, memberships } from '../../database/schema/members.ts';
+import { joinCodes } from '../../database/schema/members.ts';
 import { users } from '../../database/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { fillMissingOwnerNames } from '../flats/fill-missing-owner-names.ts';
+import { isFlatOwner, type Member } from '../members/access.ts';
 import { addMembership } from '../members/add-membership.ts';
+import { deactivateMemberships } from '../members/change-memberships.ts';
+import { findMember } from '../members/current-member.ts';
 import { getUser } from '../profile/queries.ts';
 import { enforceRateLimit, type RateLimit } from '../rate-limits/rate-limit.ts';
 import { normalizeJoinCode } from './code-format.ts';
+import type { Invitee } from './issue-join-codes.ts';
 import { buildRedeemableFilter } from './queries.ts';
 
 const JOIN_ATTEMPT_LIMIT: RateLimit = {
@@ -23,8 +27,16 @@ function createInvalidCodeError(): ConflictError {
   return new ConflictError('join_code_invalid', 'Code not valid');
 }
 
+/** A caretaker has no other role in the building, and an owner is not their own tenant. */
+function hasRoleConflict(member: Member, { role, flatId }: Invitee): boolean {
+  if (member.role === 'caretaker' || role === 'caretaker') {
+    return member.role !== role;
+  }
+  return role === 'tenant' && flatId !== null && isFlatOwner(member, flatId);
+}
+
 export async function redeemJoinCode(context: UserWriteContext, joinCodeId: string): Promise<void> {
-  const { transaction, building, actorId, now } = context;
+  const { transaction, actorId, now } = context;
 
   const [joinCode] = await transaction
     .update(joinCodes)
@@ -36,21 +48,20 @@ export async function redeemJoinCode(context: UserWriteContext, joinCodeId: stri
   }
 
   const { role, flatId } = joinCode;
-  const currentMemberships = await transaction
-    .select()
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.buildingId, building.id),
-        eq(memberships.userId, actorId),
-        memberships.active,
-      ),
-    );
-  if (currentMemberships.some(current => current.role === role && current.flatId === flatId)) {
+  const member = await findMember(context, actorId);
+  if (member && hasRoleConflict(member, joinCode)) {
+    throw createInvalidCodeError();
+  }
+  const flatMembership = member?.memberships.find(current => current.flatId === flatId);
+  if (flatMembership?.role === role) {
     return;
   }
 
   await addMembership(context, { userId: actorId, role, flatId });
+  // A user has one role per flat, so the tenancy of a new owner ends.
+  if (flatMembership) {
+    await deactivateMemberships(context, [flatMembership]);
+  }
   await fillMissingOwnerNames(transaction, await getUser(transaction, actorId));
 }
 

@@ -1,5 +1,10 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
-import { buildingQuerySchema, idempotencyHeadersSchema } from '../../common/schemas.ts';
+import {
+  buildingQuerySchema,
+  idempotencyHeadersSchema,
+  idParamsSchema,
+  noContentSchema,
+} from '../../common/schemas.ts';
 import { runBuildingTransaction } from '../../database/building-transaction.ts';
 import { runBuildingWrite } from '../../plugins/building-write.ts';
 import { runIdempotentWrite } from '../../plugins/idempotency.ts';
@@ -7,6 +12,7 @@ import { getUserBuilding } from '../buildings/queries.ts';
 import { buildingSchema } from '../buildings/schemas.ts';
 import { createJoinCode } from './create-join-code.ts';
 import { lookUpJoinCode, redeemJoinCode } from './redeem-join-code.ts';
+import { revokeJoinCodeById } from './revoke-join-codes.ts';
 import { joinBodySchema, joinCodeSchema, newJoinCodeSchema } from './schemas.ts';
 
 const tags = ['join-codes'];
@@ -38,7 +44,7 @@ export const joinCodeRoutes: FastifyPluginCallbackZod = app => {
   app.post(
     '/join-codes',
     {
-      config: { access: ['admin'] },
+      config: { access: ['admin', 'resident'] },
       schema: {
         operationId: 'createJoinCode',
         tags,
@@ -53,6 +59,24 @@ export const joinCodeRoutes: FastifyPluginCallbackZod = app => {
         createJoinCode(context, request.body),
       );
       return reply.code(201).send(joinCode);
+    },
+  );
+
+  app.delete(
+    '/join-codes/:id',
+    {
+      config: { access: ['admin', 'resident'] },
+      schema: {
+        operationId: 'revokeJoinCode',
+        tags,
+        params: idParamsSchema,
+        querystring: buildingQuerySchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await runBuildingWrite(request, context => revokeJoinCodeById(context, request.params.id));
+      return reply.code(204).send();
     },
   );
 };

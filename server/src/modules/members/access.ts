@@ -1,8 +1,10 @@
 import type { Instant } from '../../common/calendar.ts';
-import { NotFoundError } from '../../common/errors.ts';
+import { ForbiddenError, NotFoundError } from '../../common/errors.ts';
 import type { MembershipRole, memberships } from '../../database/schema/members.ts';
 
 export const BUILDING_ROLES = ['admin', 'resident', 'caretaker'] as const;
+
+const EARLIEST_INSTANT = new Date(0).toISOString();
 
 export type BuildingRole = (typeof BUILDING_ROLES)[number];
 export type ActiveMembership = typeof memberships.$inferSelect;
@@ -22,6 +24,22 @@ export function getBuildingRole(roles: MembershipRole[]): BuildingRole {
   return roles.includes('admin') ? 'admin' : 'resident';
 }
 
+export function assertIsAdmin(member: Member): void {
+  if (member.role !== 'admin') {
+    throw new ForbiddenError(`Operation requires role admin, user has ${member.role}`);
+  }
+}
+
+export function listOwnedFlatIds(member: Member): string[] {
+  return member.memberships.flatMap(({ role, flatId }) =>
+    role === 'owner' && flatId ? flatId : [],
+  );
+}
+
+export function isFlatOwner(member: Member, flatId: string): boolean {
+  return listOwnedFlatIds(member).includes(flatId);
+}
+
 export function canReadFlat(member: Member, flatId: string): boolean {
   return (
     member.role === 'admin' || member.memberships.some(membership => membership.flatId === flatId)
@@ -37,5 +55,9 @@ export function assertCanReadFlat(member: Member, flatId: string): void {
 /** The earliest `createdAt` of the flat's payments, claims and requests that the member may read. */
 export function getFlatHistoryStart(member: Member, flatId: string): Instant {
   assertCanReadFlat(member, flatId);
-  return new Date(0).toISOString();
+  if (member.role === 'admin') {
+    return EARLIEST_INSTANT;
+  }
+  const membership = member.memberships.find(candidate => candidate.flatId === flatId);
+  return membership?.historyStartsAt ?? EARLIEST_INSTANT;
 }

@@ -1,16 +1,18 @@
 import type { WriteContext } from '../../database/building-transaction.ts';
-import { memberships, type MembershipRole } from '../../database/schema/members.ts';
+import { memberships } from '../../database/schema/members.ts';
 import { getOnlyRow } from '../../database/sql.ts';
 import { recordAuditEntries } from '../audit/record-audit-entries.ts';
+import { determineFlatTenure, type NewMembership } from './flat-tenure.ts';
 
 export async function addMembership(
   context: WriteContext,
-  membership: { userId: string; role: MembershipRole; flatId: string | null },
+  membership: NewMembership,
 ): Promise<void> {
+  const tenure = await determineFlatTenure(context, membership);
   const { id } = getOnlyRow(
     await context.transaction
       .insert(memberships)
-      .values({ ...membership, buildingId: context.building.id, joinedAt: context.now })
+      .values({ ...membership, ...tenure, buildingId: context.building.id, joinedAt: context.now })
       .returning({ id: memberships.id }),
   );
 

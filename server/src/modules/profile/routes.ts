@@ -1,4 +1,6 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import { noContentSchema } from '../../common/schemas.ts';
+import { deleteAccount } from './delete-account.ts';
 import { getUser } from './queries.ts';
 import { profileChangesSchema, profileSchema } from './schemas.ts';
 import { updateProfile } from './update-profile.ts';
@@ -6,7 +8,7 @@ import { updateProfile } from './update-profile.ts';
 const tags = ['profile'];
 
 export const profileRoutes: FastifyPluginCallbackZod = app => {
-  const { database } = app.dependencies;
+  const { database, clock } = app.dependencies;
 
   app.get(
     '/me',
@@ -30,5 +32,19 @@ export const profileRoutes: FastifyPluginCallbackZod = app => {
     },
     ({ user, body }) =>
       database.transaction(transaction => updateProfile(transaction, user.id, body)),
+  );
+
+  app.delete(
+    '/me',
+    {
+      config: { access: 'user' },
+      schema: { operationId: 'deleteAccount', tags, response: { 204: noContentSchema } },
+    },
+    async ({ user }, reply) => {
+      await database.transaction(transaction =>
+        deleteAccount(transaction, user.id, clock.getNow()),
+      );
+      return reply.code(204).send();
+    },
   );
 };

@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = 'ab72def084ea30a7';
+export const API_SCHEMA_HASH = 'dd20c13ed72eb0f4';

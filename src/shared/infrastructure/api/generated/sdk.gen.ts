@@ -3,7 +3,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddFlatsData, AddFlatsErrors, AddFlatsResponses, CollectPaymentsData, CollectPaymentsErrors, CollectPaymentsResponses, ConfirmClaimsData, ConfirmClaimsErrors, ConfirmClaimsResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBlockData, CreateBlockErrors, CreateBlockResponses, CreateBuildingData, CreateBuildingErrors, CreateBuildingResponses, CreateJoinCodeData, CreateJoinCodeErrors, CreateJoinCodeResponses, CreateSplitData, CreateSplitErrors, CreateSplitResponses, DeleteAnnouncementData, DeleteAnnouncementErrors, DeleteAnnouncementResponses, DeletePaymentData, DeletePaymentErrors, DeletePaymentResponses, DeleteSplitData, DeleteSplitErrors, DeleteSplitResponses, DownloadFileData, DownloadFileErrors, DownloadFileResponses, GetAdminHomeData, GetAdminHomeErrors, GetAdminHomeResponses, GetAnnouncementData, GetAnnouncementErrors, GetAnnouncementResponses, GetFileMetadataData, GetFileMetadataErrors, GetFileMetadataResponses, GetFinancesData, GetFinancesErrors, GetFinancesResponses, GetFlatBalanceData, GetFlatBalanceErrors, GetFlatBalanceResponses, GetFlatData, GetFlatErrors, GetFlatResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetLatestAnnouncementData, GetLatestAnnouncementErrors, GetLatestAnnouncementResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetResidentHomeData, GetResidentHomeErrors, GetResidentHomeResponses, GetSettingsData, GetSettingsErrors, GetSettingsResponses, GetSplitData, GetSplitErrors, GetSplitResponses, GetSplitTotalsData, GetSplitTotalsErrors, GetSplitTotalsResponses, GetYearlyFinancesData, GetYearlyFinancesErrors, GetYearlyFinancesResponses, JoinBuildingData, JoinBuildingErrors, JoinBuildingResponses, ListAnnouncementsData, ListAnnouncementsErrors, ListAnnouncementsResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlocksData, ListBlocksErrors, ListBlocksResponses, ListBuildingsData, ListBuildingsErrors, ListBuildingsResponses, ListClaimsData, ListClaimsErrors, ListClaimsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListFlatsData, ListFlatsErrors, ListFlatsResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListPendingClaimsData, ListPendingClaimsErrors, ListPendingClaimsResponses, ListSplitParticipantsData, ListSplitParticipantsErrors, ListSplitParticipantsResponses, ListSplitsData, ListSplitsErrors, ListSplitsResponses, MarkAnnouncementReadData, MarkAnnouncementReadErrors, MarkAnnouncementReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, PollNotificationsData, PollNotificationsErrors, PollNotificationsResponses, PreviewEqualSharesData, PreviewEqualSharesErrors, PreviewEqualSharesResponses, PreviewPaymentData, PreviewPaymentErrors, PreviewPaymentResponses, PublishAnnouncementData, PublishAnnouncementErrors, PublishAnnouncementResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RejectClaimsData, RejectClaimsErrors, RejectClaimsResponses, RemoveBlockData, RemoveBlockErrors, RemoveBlockResponses, RemoveFlatData, RemoveFlatErrors, RemoveFlatResponses, RenameBlockData, RenameBlockErrors, RenameBlockResponses, RequestSmsCodeData, RequestSmsCodeErrors, RequestSmsCodeResponses, RestoreFlatData, RestoreFlatErrors, RestoreFlatResponses, RevokeSessionData, RevokeSessionErrors, RevokeSessionResponses, SetAnnouncementPinnedData, SetAnnouncementPinnedErrors, SetAnnouncementPinnedResponses, SetShareSettledData, SetShareSettledErrors, SetShareSettledResponses, SubmitClaimData, SubmitClaimErrors, SubmitClaimResponses, UpdateAnnouncementData, UpdateAnnouncementErrors, UpdateAnnouncementResponses, UpdateFlatData, UpdateFlatErrors, UpdateFlatResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateSettingsData, UpdateSettingsErrors, UpdateSettingsResponses, UpdateSplitData, UpdateSplitErrors, UpdateSplitResponses, UploadFileData, UploadFileErrors, UploadFileResponses, VerifySmsCodeData, VerifySmsCodeErrors, VerifySmsCodeResponses, WithdrawClaimData, WithdrawClaimErrors, WithdrawClaimResponses } from './types.gen';
+import type { AddFlatsData, AddFlatsErrors, AddFlatsResponses, CollectPaymentsData, CollectPaymentsErrors, CollectPaymentsResponses, ConfirmClaimsData, ConfirmClaimsErrors, ConfirmClaimsResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBlockData, CreateBlockErrors, CreateBlockResponses, CreateBuildingData, CreateBuildingErrors, CreateBuildingResponses, CreateJoinCodeData, CreateJoinCodeErrors, CreateJoinCodeResponses, CreateSplitData, CreateSplitErrors, CreateSplitResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteAnnouncementData, DeleteAnnouncementErrors, DeleteAnnouncementResponses, DeletePaymentData, DeletePaymentErrors, DeletePaymentResponses, DeleteSplitData, DeleteSplitErrors, DeleteSplitResponses, DownloadFileData, DownloadFileErrors, DownloadFileResponses, GetAdminHomeData, GetAdminHomeErrors, GetAdminHomeResponses, GetAnnouncementData, GetAnnouncementErrors, GetAnnouncementResponses, GetFileMetadataData, GetFileMetadataErrors, GetFileMetadataResponses, GetFinancesData, GetFinancesErrors, GetFinancesResponses, GetFlatBalanceData, GetFlatBalanceErrors, GetFlatBalanceResponses, GetFlatData, GetFlatErrors, GetFlatResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetHouseholdData, GetHouseholdErrors, GetHouseholdResponses, GetLatestAnnouncementData, GetLatestAnnouncementErrors, GetLatestAnnouncementResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetResidentHomeData, GetResidentHomeErrors, GetResidentHomeResponses, GetSettingsData, GetSettingsErrors, GetSettingsResponses, GetSplitData, GetSplitErrors, GetSplitResponses, GetSplitTotalsData, GetSplitTotalsErrors, GetSplitTotalsResponses, GetYearlyFinancesData, GetYearlyFinancesErrors, GetYearlyFinancesResponses, GrantAdminRoleData, GrantAdminRoleErrors, GrantAdminRoleResponses, JoinBuildingData, JoinBuildingErrors, JoinBuildingResponses, LeaveBuildingData, LeaveBuildingErrors, LeaveBuildingResponses, ListAnnouncementsData, ListAnnouncementsErrors, ListAnnouncementsResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlocksData, ListBlocksErrors, ListBlocksResponses, ListBuildingsData, ListBuildingsErrors, ListBuildingsResponses, ListClaimsData, ListClaimsErrors, ListClaimsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListContactsData, ListContactsErrors, ListContactsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListFlatsData, ListFlatsErrors, ListFlatsResponses, ListHouseholdsData, ListHouseholdsErrors, ListHouseholdsResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOwnTenantsData, ListOwnTenantsErrors, ListOwnTenantsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListPendingClaimsData, ListPendingClaimsErrors, ListPendingClaimsResponses, ListSplitParticipantsData, ListSplitParticipantsErrors, ListSplitParticipantsResponses, ListSplitsData, ListSplitsErrors, ListSplitsResponses, MarkAnnouncementReadData, MarkAnnouncementReadErrors, MarkAnnouncementReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, PollNotificationsData, PollNotificationsErrors, PollNotificationsResponses, PreviewEqualSharesData, PreviewEqualSharesErrors, PreviewEqualSharesResponses, PreviewPaymentData, PreviewPaymentErrors, PreviewPaymentResponses, PublishAnnouncementData, PublishAnnouncementErrors, PublishAnnouncementResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RejectClaimsData, RejectClaimsErrors, RejectClaimsResponses, RemoveBlockData, RemoveBlockErrors, RemoveBlockResponses, RemoveFlatData, RemoveFlatErrors, RemoveFlatResidentData, RemoveFlatResidentErrors, RemoveFlatResidentResponses, RemoveFlatResponses, RemoveMemberData, RemoveMemberErrors, RemoveMemberResponses, RenameBlockData, RenameBlockErrors, RenameBlockResponses, RequestSmsCodeData, RequestSmsCodeErrors, RequestSmsCodeResponses, RestoreFlatData, RestoreFlatErrors, RestoreFlatResponses, RevokeAdminRoleData, RevokeAdminRoleErrors, RevokeAdminRoleResponses, RevokeJoinCodeData, RevokeJoinCodeErrors, RevokeJoinCodeResponses, RevokeSessionData, RevokeSessionErrors, RevokeSessionResponses, SetAnnouncementPinnedData, SetAnnouncementPinnedErrors, SetAnnouncementPinnedResponses, SetShareSettledData, SetShareSettledErrors, SetShareSettledResponses, SubmitClaimData, SubmitClaimErrors, SubmitClaimResponses, UpdateAnnouncementData, UpdateAnnouncementErrors, UpdateAnnouncementResponses, UpdateFlatData, UpdateFlatErrors, UpdateFlatResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateSettingsData, UpdateSettingsErrors, UpdateSettingsResponses, UpdateSplitData, UpdateSplitErrors, UpdateSplitResponses, UploadFileData, UploadFileErrors, UploadFileResponses, VerifySmsCodeData, VerifySmsCodeErrors, VerifySmsCodeResponses, WithdrawClaimData, WithdrawClaimErrors, WithdrawClaimResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -56,6 +56,14 @@ export class NilayamApi extends HeyApiClient {
     }) {
         super(args);
         NilayamApi.__registry.set(this, args?.key);
+    }
+    
+    public revokeAdminRole<ThrowOnError extends boolean = true>(options: Options<RevokeAdminRoleData, ThrowOnError>) {
+        return (options.client ?? this.client).delete<RevokeAdminRoleResponses, RevokeAdminRoleErrors, ThrowOnError>({ url: '/admins/{userId}', ...options });
+    }
+    
+    public grantAdminRole<ThrowOnError extends boolean = true>(options: Options<GrantAdminRoleData, ThrowOnError>) {
+        return (options.client ?? this.client).put<GrantAdminRoleResponses, GrantAdminRoleErrors, ThrowOnError>({ url: '/admins/{userId}', ...options });
     }
     
     public listAnnouncements<ThrowOnError extends boolean = true>(options: Options<ListAnnouncementsData, ThrowOnError>) {
@@ -308,6 +316,14 @@ export class NilayamApi extends HeyApiClient {
         });
     }
     
+    public listContacts<ThrowOnError extends boolean = true>(options: Options<ListContactsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListContactsResponses, ListContactsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/contacts',
+            ...options
+        });
+    }
+    
     public registerDevice<ThrowOnError extends boolean = true>(options: Options<RegisterDeviceData, ThrowOnError>) {
         return (options.client ?? this.client).post<RegisterDeviceResponses, RegisterDeviceErrors, ThrowOnError>({
             responseType: 'json',
@@ -520,6 +536,54 @@ export class NilayamApi extends HeyApiClient {
         });
     }
     
+    public revokeJoinCode<ThrowOnError extends boolean = true>(options: Options<RevokeJoinCodeData, ThrowOnError>) {
+        return (options.client ?? this.client).delete<RevokeJoinCodeResponses, RevokeJoinCodeErrors, ThrowOnError>({ url: '/join-codes/{id}', ...options });
+    }
+    
+    public listMembers<ThrowOnError extends boolean = true>(options: Options<ListMembersData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListMembersResponses, ListMembersErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/members',
+            ...options
+        });
+    }
+    
+    public listHouseholds<ThrowOnError extends boolean = true>(options: Options<ListHouseholdsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListHouseholdsResponses, ListHouseholdsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/households',
+            ...options
+        });
+    }
+    
+    public getHousehold<ThrowOnError extends boolean = true>(options: Options<GetHouseholdData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetHouseholdResponses, GetHouseholdErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/flats/{id}/household',
+            ...options
+        });
+    }
+    
+    public listOwnTenants<ThrowOnError extends boolean = true>(options: Options<ListOwnTenantsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListOwnTenantsResponses, ListOwnTenantsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/tenants',
+            ...options
+        });
+    }
+    
+    public removeMember<ThrowOnError extends boolean = true>(options: Options<RemoveMemberData, ThrowOnError>) {
+        return (options.client ?? this.client).delete<RemoveMemberResponses, RemoveMemberErrors, ThrowOnError>({ url: '/members/{userId}', ...options });
+    }
+    
+    public removeFlatResident<ThrowOnError extends boolean = true>(options: Options<RemoveFlatResidentData, ThrowOnError>) {
+        return (options.client ?? this.client).delete<RemoveFlatResidentResponses, RemoveFlatResidentErrors, ThrowOnError>({ url: '/flats/{id}/residents/{userId}', ...options });
+    }
+    
+    public leaveBuilding<ThrowOnError extends boolean = true>(options: Options<LeaveBuildingData, ThrowOnError>) {
+        return (options.client ?? this.client).post<LeaveBuildingResponses, LeaveBuildingErrors, ThrowOnError>({ url: '/leave', ...options });
+    }
+    
     public listPayments<ThrowOnError extends boolean = true>(options: Options<ListPaymentsData, ThrowOnError>) {
         return (options.client ?? this.client).get<ListPaymentsResponses, ListPaymentsErrors, ThrowOnError>({
             responseType: 'json',
@@ -590,6 +654,10 @@ export class NilayamApi extends HeyApiClient {
                 ...options.headers
             }
         });
+    }
+    
+    public deleteAccount<ThrowOnError extends boolean = true>(options?: Options<DeleteAccountData, ThrowOnError>) {
+        return (options?.client ?? this.client).delete<DeleteAccountResponses, DeleteAccountErrors, ThrowOnError>({ url: '/me', ...options });
     }
     
     public getProfile<ThrowOnError extends boolean = true>(options?: Options<GetProfileData, ThrowOnError>) {

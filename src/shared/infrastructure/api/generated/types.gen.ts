@@ -5,7 +5,7 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
-export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
+export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
 
 export type ErrorResponseInput = {
     code: ErrorCodeInput;
@@ -74,9 +74,66 @@ export type TokenPairInput = {
     refreshToken: string;
 };
 
+export type JoinCodeRoleInput = 'owner' | 'tenant' | 'caretaker';
+
 export type JoinCodeInput = {
     code: string;
     expiresAt: string;
+};
+
+export type InviteInput = {
+    code: string;
+    expiresAt: string;
+    id: string;
+    flatId: string | null;
+    phone: string;
+    isExpired: boolean;
+};
+
+export type BuildingMemberInput = {
+    userId: string;
+    /**
+     * Null until the user has filled in their profile
+     */
+    name: string | null;
+    phone: string;
+    joinedAt: string;
+    role: 'admin' | 'resident' | 'caretaker';
+    flats: Array<{
+        id: string;
+        label: string;
+        role: 'owner' | 'tenant';
+    }>;
+};
+
+export type FlatResidentInput = {
+    userId: string;
+    /**
+     * Null until the user has filled in their profile
+     */
+    name: string | null;
+    phone: string;
+    joinedAt: string;
+    flatId: string;
+    role: 'owner' | 'tenant';
+    /**
+     * An owner who was invited in addition to the listed number
+     */
+    isCoOwner: boolean;
+    /**
+     * An owner whose number was replaced on the flat list
+     */
+    isUnlistedOwner: boolean;
+};
+
+export type MemberListInput = {
+    items: Array<BuildingMemberInput>;
+    caretakerInvites: Array<InviteInput>;
+};
+
+export type TenantListInput = {
+    items: Array<FlatResidentInput>;
+    invites: Array<InviteInput>;
 };
 
 export type FlatInput = {
@@ -113,6 +170,21 @@ export type FlatDetailInput = {
      * Null when no code can be redeemed
      */
     ownerCode: JoinCodeInput | null;
+    residents: Array<FlatResidentInput>;
+};
+
+export type HouseholdInput = {
+    id: string;
+    blockId: string | null;
+    blockName: string | null;
+    number: string;
+    label: string;
+    ownerName: string | null;
+    ownerPhone: string | null;
+    startMonth: string;
+    archived: boolean;
+    residents: Array<FlatResidentInput>;
+    ownerInvites: Array<InviteInput>;
 };
 
 export type BlockInput = {
@@ -312,6 +384,17 @@ export type OverdueSummaryInput = {
     oldestMonth: string | null;
 };
 
+export type ContactInput = {
+    userId: string;
+    name: string | null;
+    isAdmin: boolean;
+    flatLabels: Array<string>;
+    /**
+     * Null unless the user has opted in with showPhone
+     */
+    phone: string | null;
+};
+
 export type StoredFileInput = {
     id: string;
     contentType: 'image/jpeg' | 'application/pdf';
@@ -503,7 +586,7 @@ export type SplitTotalsInput = {
     receivableAmount: number;
 };
 
-export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
+export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
 
 export type ErrorResponse = {
     code: ErrorCode;
@@ -572,9 +655,66 @@ export type TokenPair = {
     refreshToken: string;
 };
 
+export type JoinCodeRole = 'owner' | 'tenant' | 'caretaker';
+
 export type JoinCode = {
     code: string;
     expiresAt: string;
+};
+
+export type Invite = {
+    code: string;
+    expiresAt: string;
+    id: string;
+    flatId: string | null;
+    phone: string;
+    isExpired: boolean;
+};
+
+export type BuildingMember = {
+    userId: string;
+    /**
+     * Null until the user has filled in their profile
+     */
+    name: string | null;
+    phone: string;
+    joinedAt: string;
+    role: 'admin' | 'resident' | 'caretaker';
+    flats: Array<{
+        id: string;
+        label: string;
+        role: 'owner' | 'tenant';
+    }>;
+};
+
+export type FlatResident = {
+    userId: string;
+    /**
+     * Null until the user has filled in their profile
+     */
+    name: string | null;
+    phone: string;
+    joinedAt: string;
+    flatId: string;
+    role: 'owner' | 'tenant';
+    /**
+     * An owner who was invited in addition to the listed number
+     */
+    isCoOwner: boolean;
+    /**
+     * An owner whose number was replaced on the flat list
+     */
+    isUnlistedOwner: boolean;
+};
+
+export type MemberList = {
+    items: Array<BuildingMember>;
+    caretakerInvites: Array<Invite>;
+};
+
+export type TenantList = {
+    items: Array<FlatResident>;
+    invites: Array<Invite>;
 };
 
 export type Flat = {
@@ -611,6 +751,21 @@ export type FlatDetail = {
      * Null when no code can be redeemed
      */
     ownerCode: JoinCode | null;
+    residents: Array<FlatResident>;
+};
+
+export type Household = {
+    id: string;
+    blockId: string | null;
+    blockName: string | null;
+    number: string;
+    label: string;
+    ownerName: string | null;
+    ownerPhone: string | null;
+    startMonth: string;
+    archived: boolean;
+    residents: Array<FlatResident>;
+    ownerInvites: Array<Invite>;
 };
 
 export type Block = {
@@ -810,6 +965,17 @@ export type OverdueSummary = {
     oldestMonth: string | null;
 };
 
+export type Contact = {
+    userId: string;
+    name: string | null;
+    isAdmin: boolean;
+    flatLabels: Array<string>;
+    /**
+     * Null unless the user has opted in with showPhone
+     */
+    phone: string | null;
+};
+
 export type StoredFile = {
     id: string;
     contentType: 'image/jpeg' | 'application/pdf';
@@ -1000,6 +1166,64 @@ export type SplitTotals = {
     payableAmount: number;
     receivableAmount: number;
 };
+
+export type RevokeAdminRoleData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/admins/{userId}';
+};
+
+export type RevokeAdminRoleErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type RevokeAdminRoleError = RevokeAdminRoleErrors[keyof RevokeAdminRoleErrors];
+
+export type RevokeAdminRoleResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type RevokeAdminRoleResponse = RevokeAdminRoleResponses[keyof RevokeAdminRoleResponses];
+
+export type GrantAdminRoleData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/admins/{userId}';
+};
+
+export type GrantAdminRoleErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GrantAdminRoleError = GrantAdminRoleErrors[keyof GrantAdminRoleErrors];
+
+export type GrantAdminRoleResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type GrantAdminRoleResponse = GrantAdminRoleResponses[keyof GrantAdminRoleResponses];
 
 export type ListAnnouncementsData = {
     body?: never;
@@ -1835,6 +2059,35 @@ export type ListCollectionsResponses = {
 
 export type ListCollectionsResponse = ListCollectionsResponses[keyof ListCollectionsResponses];
 
+export type ListContactsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/contacts';
+};
+
+export type ListContactsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListContactsError = ListContactsErrors[keyof ListContactsErrors];
+
+export type ListContactsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Contact>;
+    };
+};
+
+export type ListContactsResponse = ListContactsResponses[keyof ListContactsResponses];
+
 export type RegisterDeviceData = {
     body: {
         token: string;
@@ -2498,9 +2751,12 @@ export type JoinBuildingResponse = JoinBuildingResponses[keyof JoinBuildingRespo
 
 export type CreateJoinCodeData = {
     body: {
-        role: 'owner';
+        role: JoinCodeRoleInput;
         phone: string;
-        flatId: string;
+        /**
+         * Ignored for role caretaker
+         */
+        flatId?: string | null;
     };
     headers?: {
         'idempotency-key'?: string;
@@ -2529,6 +2785,233 @@ export type CreateJoinCodeResponses = {
 };
 
 export type CreateJoinCodeResponse = CreateJoinCodeResponses[keyof CreateJoinCodeResponses];
+
+export type RevokeJoinCodeData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/join-codes/{id}';
+};
+
+export type RevokeJoinCodeErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type RevokeJoinCodeError = RevokeJoinCodeErrors[keyof RevokeJoinCodeErrors];
+
+export type RevokeJoinCodeResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type RevokeJoinCodeResponse = RevokeJoinCodeResponses[keyof RevokeJoinCodeResponses];
+
+export type ListMembersData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/members';
+};
+
+export type ListMembersErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListMembersError = ListMembersErrors[keyof ListMembersErrors];
+
+export type ListMembersResponses = {
+    /**
+     * Default Response
+     */
+    200: MemberList;
+};
+
+export type ListMembersResponse = ListMembersResponses[keyof ListMembersResponses];
+
+export type ListHouseholdsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/households';
+};
+
+export type ListHouseholdsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListHouseholdsError = ListHouseholdsErrors[keyof ListHouseholdsErrors];
+
+export type ListHouseholdsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Household>;
+    };
+};
+
+export type ListHouseholdsResponse = ListHouseholdsResponses[keyof ListHouseholdsResponses];
+
+export type GetHouseholdData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/flats/{id}/household';
+};
+
+export type GetHouseholdErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetHouseholdError = GetHouseholdErrors[keyof GetHouseholdErrors];
+
+export type GetHouseholdResponses = {
+    /**
+     * Default Response
+     */
+    200: Household;
+};
+
+export type GetHouseholdResponse = GetHouseholdResponses[keyof GetHouseholdResponses];
+
+export type ListOwnTenantsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/tenants';
+};
+
+export type ListOwnTenantsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListOwnTenantsError = ListOwnTenantsErrors[keyof ListOwnTenantsErrors];
+
+export type ListOwnTenantsResponses = {
+    /**
+     * Default Response
+     */
+    200: TenantList;
+};
+
+export type ListOwnTenantsResponse = ListOwnTenantsResponses[keyof ListOwnTenantsResponses];
+
+export type RemoveMemberData = {
+    body?: never;
+    path: {
+        userId: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/members/{userId}';
+};
+
+export type RemoveMemberErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type RemoveMemberError = RemoveMemberErrors[keyof RemoveMemberErrors];
+
+export type RemoveMemberResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type RemoveMemberResponse = RemoveMemberResponses[keyof RemoveMemberResponses];
+
+export type RemoveFlatResidentData = {
+    body?: never;
+    path: {
+        id: string;
+        userId: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/flats/{id}/residents/{userId}';
+};
+
+export type RemoveFlatResidentErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type RemoveFlatResidentError = RemoveFlatResidentErrors[keyof RemoveFlatResidentErrors];
+
+export type RemoveFlatResidentResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type RemoveFlatResidentResponse = RemoveFlatResidentResponses[keyof RemoveFlatResidentResponses];
+
+export type LeaveBuildingData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/leave';
+};
+
+export type LeaveBuildingErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type LeaveBuildingError = LeaveBuildingErrors[keyof LeaveBuildingErrors];
+
+export type LeaveBuildingResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type LeaveBuildingResponse = LeaveBuildingResponses[keyof LeaveBuildingResponses];
 
 export type ListPaymentsData = {
     body?: never;
@@ -2783,6 +3266,31 @@ export type CollectPaymentsResponses = {
 };
 
 export type CollectPaymentsResponse = CollectPaymentsResponses[keyof CollectPaymentsResponses];
+
+export type DeleteAccountData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me';
+};
+
+export type DeleteAccountErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type DeleteAccountError = DeleteAccountErrors[keyof DeleteAccountErrors];
+
+export type DeleteAccountResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type DeleteAccountResponse = DeleteAccountResponses[keyof DeleteAccountResponses];
 
 export type GetProfileData = {
     body?: never;
