@@ -87,6 +87,44 @@ CREATE TABLE "claims" (
 	CONSTRAINT "claims_payment_check" CHECK (("claims"."state" = 'confirmed') = ("claims"."payment_id" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "contracts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"building_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"vendor_id" uuid,
+	"amount" bigint,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"remind_days_before" integer NOT NULL,
+	"pending_reminder_date" date,
+	"note" text,
+	"file_id" uuid,
+	"renewal_id" uuid,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "contracts_building_key" UNIQUE("building_id","id"),
+	CONSTRAINT "contracts_dates_check" CHECK ("contracts"."start_date" <= "contracts"."end_date")
+);
+--> statement-breakpoint
+CREATE TABLE "expenses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "expenses_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"building_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"date" date NOT NULL,
+	"vendor_id" uuid,
+	"method" text,
+	"note" text,
+	"file_id" uuid,
+	"repeated_from_id" uuid,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "expenses_building_key" UNIQUE("building_id","id"),
+	CONSTRAINT "expenses_amount_check" CHECK ("expenses"."amount" > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"building_id" uuid NOT NULL,
@@ -97,6 +135,23 @@ CREATE TABLE "files" (
 	"owner_id" uuid,
 	"updated_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "files_building_key" UNIQUE("building_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "income_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "income_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"building_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"date" date NOT NULL,
+	"method" text,
+	"note" text,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "income_entries_building_key" UNIQUE("building_id","id"),
+	CONSTRAINT "income_entries_amount_check" CHECK ("income_entries"."amount" > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "allocations" (
@@ -272,6 +327,17 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "vendors" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"building_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"trade" text NOT NULL,
+	"phone" text,
+	"archived" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "vendors_building_key" UNIQUE("building_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "announcement_reads" ADD CONSTRAINT "announcement_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcement_reads" ADD CONSTRAINT "announcement_reads_announcement_fk" FOREIGN KEY ("building_id","announcement_id") REFERENCES "public"."announcements"("building_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -285,8 +351,19 @@ ALTER TABLE "claims" ADD CONSTRAINT "claims_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "claims" ADD CONSTRAINT "claims_resolved_by_users_id_fk" FOREIGN KEY ("resolved_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_payment_fk" FOREIGN KEY ("building_id","payment_id") REFERENCES "public"."payments"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contracts" ADD CONSTRAINT "contracts_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contracts" ADD CONSTRAINT "contracts_vendor_fk" FOREIGN KEY ("building_id","vendor_id") REFERENCES "public"."vendors"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contracts" ADD CONSTRAINT "contracts_file_fk" FOREIGN KEY ("building_id","file_id") REFERENCES "public"."files"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contracts" ADD CONSTRAINT "contracts_renewal_fk" FOREIGN KEY ("building_id","renewal_id") REFERENCES "public"."contracts"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_vendor_fk" FOREIGN KEY ("building_id","vendor_id") REFERENCES "public"."vendors"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_file_fk" FOREIGN KEY ("building_id","file_id") REFERENCES "public"."files"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_repeated_from_fk" FOREIGN KEY ("building_id","repeated_from_id") REFERENCES "public"."expenses"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "income_entries" ADD CONSTRAINT "income_entries_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "income_entries" ADD CONSTRAINT "income_entries_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_payment_fk" FOREIGN KEY ("building_id","payment_id") REFERENCES "public"."payments"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_due_fk" FOREIGN KEY ("building_id","due_id") REFERENCES "public"."dues"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dues" ADD CONSTRAINT "dues_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -308,6 +385,7 @@ ALTER TABLE "split_shares" ADD CONSTRAINT "split_shares_split_fk" FOREIGN KEY ("
 ALTER TABLE "splits" ADD CONSTRAINT "splits_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "splits" ADD CONSTRAINT "splits_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vendors" ADD CONSTRAINT "vendors_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "announcements_sequence_index" ON "announcements" USING btree ("building_id","sequence");--> statement-breakpoint
 CREATE INDEX "announcements_pinned_index" ON "announcements" USING btree ("building_id","pinned","sequence");--> statement-breakpoint
 CREATE INDEX "audit_entries_building_index" ON "audit_entries" USING btree ("building_id","id");--> statement-breakpoint
@@ -318,8 +396,14 @@ CREATE INDEX "claims_sequence_index" ON "claims" USING btree ("building_id","seq
 CREATE INDEX "claims_flat_index" ON "claims" USING btree ("flat_id","sequence");--> statement-breakpoint
 CREATE INDEX "claims_resolved_index" ON "claims" USING btree ("flat_id","resolved_at");--> statement-breakpoint
 CREATE INDEX "claims_pending_index" ON "claims" USING btree ("building_id","flat_id") WHERE "claims"."state" = 'pending';--> statement-breakpoint
+CREATE INDEX "contracts_end_date_index" ON "contracts" USING btree ("building_id","end_date");--> statement-breakpoint
+CREATE INDEX "contracts_reminder_index" ON "contracts" USING btree ("pending_reminder_date") WHERE "contracts"."renewal_id" is null;--> statement-breakpoint
+CREATE INDEX "expenses_date_index" ON "expenses" USING btree ("building_id","date","sequence");--> statement-breakpoint
+CREATE INDEX "expenses_vendor_index" ON "expenses" USING btree ("vendor_id","date","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "expenses_repeated_from_index" ON "expenses" USING btree ("repeated_from_id") WHERE not "expenses"."deleted";--> statement-breakpoint
 CREATE INDEX "files_owner_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "files_unattached_index" ON "files" USING btree ("updated_at") WHERE "files"."owner_id" is null;--> statement-breakpoint
+CREATE INDEX "income_entries_date_index" ON "income_entries" USING btree ("building_id","date","sequence");--> statement-breakpoint
 CREATE INDEX "allocations_due_index" ON "allocations" USING btree ("due_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "dues_maintenance_index" ON "dues" USING btree ("flat_id","month") WHERE "dues"."kind" = 'maintenance';--> statement-breakpoint
 CREATE INDEX "dues_month_index" ON "dues" USING btree ("month","building_id");--> statement-breakpoint

@@ -8,12 +8,16 @@ import { claimReadRoutes } from './modules/claims/read-routes.ts';
 import { claimWriteRoutes } from './modules/claims/write-routes.ts';
 import { collectionRoutes } from './modules/collections/routes.ts';
 import { contactRoutes } from './modules/contacts/routes.ts';
+import { contractRoutes } from './modules/contracts/routes.ts';
 import { dueRoutes } from './modules/dues/routes.ts';
+import { expenseReadRoutes } from './modules/expenses/read-routes.ts';
+import { expenseWriteRoutes } from './modules/expenses/write-routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
 import { financeRoutes } from './modules/finances/routes.ts';
 import { flatRoutes } from './modules/flats/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
+import { incomeRoutes } from './modules/income/routes.ts';
 import { joinCodeRoutes } from './modules/join-codes/routes.ts';
 import { adminRoleRoutes } from './modules/members/admin-routes.ts';
 import { memberReadRoutes } from './modules/members/read-routes.ts';
@@ -26,6 +30,7 @@ import { profileRoutes } from './modules/profile/routes.ts';
 import { settingsRoutes } from './modules/settings/routes.ts';
 import { splitReadRoutes } from './modules/splits/read-routes.ts';
 import { splitWriteRoutes } from './modules/splits/write-routes.ts';
+import { vendorRoutes } from './modules/vendors/routes.ts';
 
 export const ROUTE_PLUGINS = [
   adminRoleRoutes,
@@ -39,14 +44,18 @@ export const ROUTE_PLUGINS = [
   claimWriteRoutes,
   collectionRoutes,
   contactRoutes,
+  contractRoutes,
   deviceRoutes,
   dueRoutes,
+  expenseReadRoutes,
+  expenseWriteRoutes,
   fileRoutes,
   financeRoutes,
   flatRoutes,
   healthRoutes,
   homeRoutes,
   inboxRoutes,
+  incomeRoutes,
   joinCodeRoutes,
   memberReadRoutes,
   memberRemovalRoutes,
@@ -56,4 +65,5 @@ export const ROUTE_PLUGINS = [
   settingsRoutes,
   splitReadRoutes,
   splitWriteRoutes,
+  vendorRoutes,
 ];

@@ -3,7 +3,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddFlatsData, AddFlatsErrors, AddFlatsResponses, CollectPaymentsData, CollectPaymentsErrors, CollectPaymentsResponses, ConfirmClaimsData, ConfirmClaimsErrors, ConfirmClaimsResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBlockData, CreateBlockErrors, CreateBlockResponses, CreateBuildingData, CreateBuildingErrors, CreateBuildingResponses, CreateJoinCodeData, CreateJoinCodeErrors, CreateJoinCodeResponses, CreateSplitData, CreateSplitErrors, CreateSplitResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteAnnouncementData, DeleteAnnouncementErrors, DeleteAnnouncementResponses, DeletePaymentData, DeletePaymentErrors, DeletePaymentResponses, DeleteSplitData, DeleteSplitErrors, DeleteSplitResponses, DownloadFileData, DownloadFileErrors, DownloadFileResponses, GetAdminHomeData, GetAdminHomeErrors, GetAdminHomeResponses, GetAnnouncementData, GetAnnouncementErrors, GetAnnouncementResponses, GetFileMetadataData, GetFileMetadataErrors, GetFileMetadataResponses, GetFinancesData, GetFinancesErrors, GetFinancesResponses, GetFlatBalanceData, GetFlatBalanceErrors, GetFlatBalanceResponses, GetFlatData, GetFlatErrors, GetFlatResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetHouseholdData, GetHouseholdErrors, GetHouseholdResponses, GetLatestAnnouncementData, GetLatestAnnouncementErrors, GetLatestAnnouncementResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetResidentHomeData, GetResidentHomeErrors, GetResidentHomeResponses, GetSettingsData, GetSettingsErrors, GetSettingsResponses, GetSplitData, GetSplitErrors, GetSplitResponses, GetSplitTotalsData, GetSplitTotalsErrors, GetSplitTotalsResponses, GetYearlyFinancesData, GetYearlyFinancesErrors, GetYearlyFinancesResponses, GrantAdminRoleData, GrantAdminRoleErrors, GrantAdminRoleResponses, JoinBuildingData, JoinBuildingErrors, JoinBuildingResponses, LeaveBuildingData, LeaveBuildingErrors, LeaveBuildingResponses, ListAnnouncementsData, ListAnnouncementsErrors, ListAnnouncementsResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlocksData, ListBlocksErrors, ListBlocksResponses, ListBuildingsData, ListBuildingsErrors, ListBuildingsResponses, ListClaimsData, ListClaimsErrors, ListClaimsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListContactsData, ListContactsErrors, ListContactsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListFlatsData, ListFlatsErrors, ListFlatsResponses, ListHouseholdsData, ListHouseholdsErrors, ListHouseholdsResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOwnTenantsData, ListOwnTenantsErrors, ListOwnTenantsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListPendingClaimsData, ListPendingClaimsErrors, ListPendingClaimsResponses, ListSplitParticipantsData, ListSplitParticipantsErrors, ListSplitParticipantsResponses, ListSplitsData, ListSplitsErrors, ListSplitsResponses, MarkAnnouncementReadData, MarkAnnouncementReadErrors, MarkAnnouncementReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, PollNotificationsData, PollNotificationsErrors, PollNotificationsResponses, PreviewEqualSharesData, PreviewEqualSharesErrors, PreviewEqualSharesResponses, PreviewPaymentData, PreviewPaymentErrors, PreviewPaymentResponses, PublishAnnouncementData, PublishAnnouncementErrors, PublishAnnouncementResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RejectClaimsData, RejectClaimsErrors, RejectClaimsResponses, RemoveBlockData, RemoveBlockErrors, RemoveBlockResponses, RemoveFlatData, RemoveFlatErrors, RemoveFlatResidentData, RemoveFlatResidentErrors, RemoveFlatResidentResponses, RemoveFlatResponses, RemoveMemberData, RemoveMemberErrors, RemoveMemberResponses, RenameBlockData, RenameBlockErrors, RenameBlockResponses, RequestSmsCodeData, RequestSmsCodeErrors, RequestSmsCodeResponses, RestoreFlatData, RestoreFlatErrors, RestoreFlatResponses, RevokeAdminRoleData, RevokeAdminRoleErrors, RevokeAdminRoleResponses, RevokeJoinCodeData, RevokeJoinCodeErrors, RevokeJoinCodeResponses, RevokeSessionData, RevokeSessionErrors, RevokeSessionResponses, SetAnnouncementPinnedData, SetAnnouncementPinnedErrors, SetAnnouncementPinnedResponses, SetShareSettledData, SetShareSettledErrors, SetShareSettledResponses, SubmitClaimData, SubmitClaimErrors, SubmitClaimResponses, UpdateAnnouncementData, UpdateAnnouncementErrors, UpdateAnnouncementResponses, UpdateFlatData, UpdateFlatErrors, UpdateFlatResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateSettingsData, UpdateSettingsErrors, UpdateSettingsResponses, UpdateSplitData, UpdateSplitErrors, UpdateSplitResponses, UploadFileData, UploadFileErrors, UploadFileResponses, VerifySmsCodeData, VerifySmsCodeErrors, VerifySmsCodeResponses, WithdrawClaimData, WithdrawClaimErrors, WithdrawClaimResponses } from './types.gen';
+import type { AddFlatsData, AddFlatsErrors, AddFlatsResponses, ArchiveVendorData, ArchiveVendorErrors, ArchiveVendorResponses, CollectPaymentsData, CollectPaymentsErrors, CollectPaymentsResponses, ConfirmClaimsData, ConfirmClaimsErrors, ConfirmClaimsResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBlockData, CreateBlockErrors, CreateBlockResponses, CreateBuildingData, CreateBuildingErrors, CreateBuildingResponses, CreateContractData, CreateContractErrors, CreateContractResponses, CreateExpenseData, CreateExpenseErrors, CreateExpenseResponses, CreateExpensesInBulkData, CreateExpensesInBulkErrors, CreateExpensesInBulkResponses, CreateIncomeEntryData, CreateIncomeEntryErrors, CreateIncomeEntryResponses, CreateJoinCodeData, CreateJoinCodeErrors, CreateJoinCodeResponses, CreateSplitData, CreateSplitErrors, CreateSplitResponses, CreateVendorData, CreateVendorErrors, CreateVendorResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteAnnouncementData, DeleteAnnouncementErrors, DeleteAnnouncementResponses, DeleteContractData, DeleteContractErrors, DeleteContractResponses, DeleteExpenseData, DeleteExpenseErrors, DeleteExpenseResponses, DeleteIncomeEntryData, DeleteIncomeEntryErrors, DeleteIncomeEntryResponses, DeletePaymentData, DeletePaymentErrors, DeletePaymentResponses, DeleteSplitData, DeleteSplitErrors, DeleteSplitResponses, DownloadFileData, DownloadFileErrors, DownloadFileResponses, GetAdminHomeData, GetAdminHomeErrors, GetAdminHomeResponses, GetAnnouncementData, GetAnnouncementErrors, GetAnnouncementResponses, GetContractData, GetContractErrors, GetContractResponses, GetExpenseData, GetExpenseErrors, GetExpenseResponses, GetExpenseSummaryData, GetExpenseSummaryErrors, GetExpenseSummaryResponses, GetFileMetadataData, GetFileMetadataErrors, GetFileMetadataResponses, GetFinancesData, GetFinancesErrors, GetFinancesResponses, GetFlatBalanceData, GetFlatBalanceErrors, GetFlatBalanceResponses, GetFlatData, GetFlatErrors, GetFlatResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetHouseholdData, GetHouseholdErrors, GetHouseholdResponses, GetIncomeEntryData, GetIncomeEntryErrors, GetIncomeEntryResponses, GetLatestAnnouncementData, GetLatestAnnouncementErrors, GetLatestAnnouncementResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetResidentHomeData, GetResidentHomeErrors, GetResidentHomeResponses, GetSettingsData, GetSettingsErrors, GetSettingsResponses, GetSplitData, GetSplitErrors, GetSplitResponses, GetSplitTotalsData, GetSplitTotalsErrors, GetSplitTotalsResponses, GetVendorData, GetVendorErrors, GetVendorResponses, GetYearlyFinancesData, GetYearlyFinancesErrors, GetYearlyFinancesResponses, GrantAdminRoleData, GrantAdminRoleErrors, GrantAdminRoleResponses, JoinBuildingData, JoinBuildingErrors, JoinBuildingResponses, LeaveBuildingData, LeaveBuildingErrors, LeaveBuildingResponses, ListAnnouncementsData, ListAnnouncementsErrors, ListAnnouncementsResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlocksData, ListBlocksErrors, ListBlocksResponses, ListBuildingsData, ListBuildingsErrors, ListBuildingsResponses, ListClaimsData, ListClaimsErrors, ListClaimsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListContactsData, ListContactsErrors, ListContactsResponses, ListContractsData, ListContractsErrors, ListContractsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListExpensesData, ListExpensesErrors, ListExpensesResponses, ListFlatsData, ListFlatsErrors, ListFlatsResponses, ListHouseholdsData, ListHouseholdsErrors, ListHouseholdsResponses, ListIncomeEntriesData, ListIncomeEntriesErrors, ListIncomeEntriesResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOwnTenantsData, ListOwnTenantsErrors, ListOwnTenantsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListPendingClaimsData, ListPendingClaimsErrors, ListPendingClaimsResponses, ListRepeatCandidatesData, ListRepeatCandidatesErrors, ListRepeatCandidatesResponses, ListSplitParticipantsData, ListSplitParticipantsErrors, ListSplitParticipantsResponses, ListSplitsData, ListSplitsErrors, ListSplitsResponses, ListVendorsData, ListVendorsErrors, ListVendorsResponses, MarkAnnouncementReadData, MarkAnnouncementReadErrors, MarkAnnouncementReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, PollNotificationsData, PollNotificationsErrors, PollNotificationsResponses, PreviewEqualSharesData, PreviewEqualSharesErrors, PreviewEqualSharesResponses, PreviewPaymentData, PreviewPaymentErrors, PreviewPaymentResponses, PublishAnnouncementData, PublishAnnouncementErrors, PublishAnnouncementResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RejectClaimsData, RejectClaimsErrors, RejectClaimsResponses, RemoveBlockData, RemoveBlockErrors, RemoveBlockResponses, RemoveFlatData, RemoveFlatErrors, RemoveFlatResidentData, RemoveFlatResidentErrors, RemoveFlatResidentResponses, RemoveFlatResponses, RemoveMemberData, RemoveMemberErrors, RemoveMemberResponses, RenameBlockData, RenameBlockErrors, RenameBlockResponses, RequestSmsCodeData, RequestSmsCodeErrors, RequestSmsCodeResponses, RestoreFlatData, RestoreFlatErrors, RestoreFlatResponses, RevokeAdminRoleData, RevokeAdminRoleErrors, RevokeAdminRoleResponses, RevokeJoinCodeData, RevokeJoinCodeErrors, RevokeJoinCodeResponses, RevokeSessionData, RevokeSessionErrors, RevokeSessionResponses, SetAnnouncementPinnedData, SetAnnouncementPinnedErrors, SetAnnouncementPinnedResponses, SetShareSettledData, SetShareSettledErrors, SetShareSettledResponses, SubmitClaimData, SubmitClaimErrors, SubmitClaimResponses, UpdateAnnouncementData, UpdateAnnouncementErrors, UpdateAnnouncementResponses, UpdateContractData, UpdateContractErrors, UpdateContractResponses, UpdateExpenseData, UpdateExpenseErrors, UpdateExpenseResponses, UpdateFlatData, UpdateFlatErrors, UpdateFlatResponses, UpdateIncomeEntryData, UpdateIncomeEntryErrors, UpdateIncomeEntryResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateSettingsData, UpdateSettingsErrors, UpdateSettingsResponses, UpdateSplitData, UpdateSplitErrors, UpdateSplitResponses, UpdateVendorData, UpdateVendorErrors, UpdateVendorResponses, UploadFileData, UploadFileErrors, UploadFileResponses, VerifySmsCodeData, VerifySmsCodeErrors, VerifySmsCodeResponses, WithdrawClaimData, WithdrawClaimErrors, WithdrawClaimResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -324,6 +324,58 @@ export class NilayamApi extends HeyApiClient {
         });
     }
     
+    public listContracts<ThrowOnError extends boolean = true>(options: Options<ListContractsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListContractsResponses, ListContractsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/contracts',
+            ...options
+        });
+    }
+    
+    public createContract<ThrowOnError extends boolean = true>(options: Options<CreateContractData, ThrowOnError>) {
+        return (options.client ?? this.client).post<CreateContractResponses, CreateContractErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/contracts',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public deleteContract<ThrowOnError extends boolean = true>(options: Options<DeleteContractData, ThrowOnError>) {
+        return (options.client ?? this.client).delete<DeleteContractResponses, DeleteContractErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/contracts/{id}',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public getContract<ThrowOnError extends boolean = true>(options: Options<GetContractData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetContractResponses, GetContractErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/contracts/{id}',
+            ...options
+        });
+    }
+    
+    public updateContract<ThrowOnError extends boolean = true>(options: Options<UpdateContractData, ThrowOnError>) {
+        return (options.client ?? this.client).patch<UpdateContractResponses, UpdateContractErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/contracts/{id}',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
     public registerDevice<ThrowOnError extends boolean = true>(options: Options<RegisterDeviceData, ThrowOnError>) {
         return (options.client ?? this.client).post<RegisterDeviceResponses, RegisterDeviceErrors, ThrowOnError>({
             responseType: 'json',
@@ -357,6 +409,86 @@ export class NilayamApi extends HeyApiClient {
             responseType: 'json',
             url: '/flats/{id}/balance',
             ...options
+        });
+    }
+    
+    public listExpenses<ThrowOnError extends boolean = true>(options: Options<ListExpensesData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListExpensesResponses, ListExpensesErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/expenses',
+            ...options
+        });
+    }
+    
+    public createExpense<ThrowOnError extends boolean = true>(options: Options<CreateExpenseData, ThrowOnError>) {
+        return (options.client ?? this.client).post<CreateExpenseResponses, CreateExpenseErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/expenses',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public getExpenseSummary<ThrowOnError extends boolean = true>(options: Options<GetExpenseSummaryData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetExpenseSummaryResponses, GetExpenseSummaryErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/expenses/summary',
+            ...options
+        });
+    }
+    
+    public listRepeatCandidates<ThrowOnError extends boolean = true>(options: Options<ListRepeatCandidatesData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListRepeatCandidatesResponses, ListRepeatCandidatesErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/expenses/repeat-candidates',
+            ...options
+        });
+    }
+    
+    public deleteExpense<ThrowOnError extends boolean = true>(options: Options<DeleteExpenseData, ThrowOnError>) {
+        return (options.client ?? this.client).delete<DeleteExpenseResponses, DeleteExpenseErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/expenses/{id}',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public getExpense<ThrowOnError extends boolean = true>(options: Options<GetExpenseData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetExpenseResponses, GetExpenseErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/expenses/{id}',
+            ...options
+        });
+    }
+    
+    public updateExpense<ThrowOnError extends boolean = true>(options: Options<UpdateExpenseData, ThrowOnError>) {
+        return (options.client ?? this.client).patch<UpdateExpenseResponses, UpdateExpenseErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/expenses/{id}',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public createExpensesInBulk<ThrowOnError extends boolean = true>(options: Options<CreateExpensesInBulkData, ThrowOnError>) {
+        return (options.client ?? this.client).post<CreateExpensesInBulkResponses, CreateExpensesInBulkErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/expenses/bulk',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
         });
     }
     
@@ -504,6 +636,58 @@ export class NilayamApi extends HeyApiClient {
     public markNotificationsRead<ThrowOnError extends boolean = true>(options: Options<MarkNotificationsReadData, ThrowOnError>) {
         return (options.client ?? this.client).post<MarkNotificationsReadResponses, MarkNotificationsReadErrors, ThrowOnError>({
             url: '/notifications/read',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public listIncomeEntries<ThrowOnError extends boolean = true>(options: Options<ListIncomeEntriesData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListIncomeEntriesResponses, ListIncomeEntriesErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/income',
+            ...options
+        });
+    }
+    
+    public createIncomeEntry<ThrowOnError extends boolean = true>(options: Options<CreateIncomeEntryData, ThrowOnError>) {
+        return (options.client ?? this.client).post<CreateIncomeEntryResponses, CreateIncomeEntryErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/income',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public deleteIncomeEntry<ThrowOnError extends boolean = true>(options: Options<DeleteIncomeEntryData, ThrowOnError>) {
+        return (options.client ?? this.client).delete<DeleteIncomeEntryResponses, DeleteIncomeEntryErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/income/{id}',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public getIncomeEntry<ThrowOnError extends boolean = true>(options: Options<GetIncomeEntryData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetIncomeEntryResponses, GetIncomeEntryErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/income/{id}',
+            ...options
+        });
+    }
+    
+    public updateIncomeEntry<ThrowOnError extends boolean = true>(options: Options<UpdateIncomeEntryData, ThrowOnError>) {
+        return (options.client ?? this.client).patch<UpdateIncomeEntryResponses, UpdateIncomeEntryErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/income/{id}',
             ...options,
             headers: {
                 'Content-Type': 'application/json',
@@ -771,6 +955,54 @@ export class NilayamApi extends HeyApiClient {
     public setShareSettled<ThrowOnError extends boolean = true>(options: Options<SetShareSettledData, ThrowOnError>) {
         return (options.client ?? this.client).put<SetShareSettledResponses, SetShareSettledErrors, ThrowOnError>({
             url: '/splits/{id}/shares/{userId}',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public listVendors<ThrowOnError extends boolean = true>(options: Options<ListVendorsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListVendorsResponses, ListVendorsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/vendors',
+            ...options
+        });
+    }
+    
+    public createVendor<ThrowOnError extends boolean = true>(options: Options<CreateVendorData, ThrowOnError>) {
+        return (options.client ?? this.client).post<CreateVendorResponses, CreateVendorErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/vendors',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public archiveVendor<ThrowOnError extends boolean = true>(options: Options<ArchiveVendorData, ThrowOnError>) {
+        return (options.client ?? this.client).delete<ArchiveVendorResponses, ArchiveVendorErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/vendors/{id}',
+            ...options
+        });
+    }
+    
+    public getVendor<ThrowOnError extends boolean = true>(options: Options<GetVendorData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetVendorResponses, GetVendorErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/vendors/{id}',
+            ...options
+        });
+    }
+    
+    public updateVendor<ThrowOnError extends boolean = true>(options: Options<UpdateVendorData, ThrowOnError>) {
+        return (options.client ?? this.client).patch<UpdateVendorResponses, UpdateVendorErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/vendors/{id}',
             ...options,
             headers: {
                 'Content-Type': 'application/json',

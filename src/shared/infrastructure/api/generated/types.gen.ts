@@ -5,7 +5,7 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
-export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
+export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
 
 export type ErrorResponseInput = {
     code: ErrorCodeInput;
@@ -395,6 +395,86 @@ export type ContactInput = {
     phone: string | null;
 };
 
+export type ContractStatusInput = 'active' | 'ending' | 'ended' | 'renewed';
+
+export type EndingContractInput = {
+    id: string;
+    title: string;
+    endDate: string;
+    /**
+     * 0 on endDate, and negative after it
+     */
+    remainingDayCount: number;
+};
+
+export type ContractInput = {
+    id: string;
+    title: string;
+    endDate: string;
+    /**
+     * 0 on endDate, and negative after it
+     */
+    remainingDayCount: number;
+    status: ContractStatusInput;
+    vendorId: string | null;
+    vendorName: string | null;
+    amount: number | null;
+    startDate: string;
+    remindDaysBefore: number;
+    pendingReminderDate: string | null;
+    note: string | null;
+    fileId: string | null;
+    renewalId: string | null;
+    version: number;
+};
+
+export type ExpenseCategoryInput = 'salary' | 'electricity' | 'repair' | 'amc' | 'water' | 'other';
+
+export type BulkExpenseResultInput = {
+    status: 'recorded' | 'failed';
+    expenseId?: string;
+    errorCode?: ErrorCodeInput;
+};
+
+export type ExpenseInput = {
+    id: string;
+    category: ExpenseCategoryInput;
+    amount: number;
+    date: string;
+    vendorId: string | null;
+    vendorName: string | null;
+    method: PaymentMethodInput | null;
+    note: string | null;
+    fileId: string | null;
+    repeatedFromId: string | null;
+    deleted: boolean;
+    version: number;
+};
+
+export type ExpenseCategoryTotalInput = {
+    category: ExpenseCategoryInput;
+    amount: number;
+    expenseCount: number;
+};
+
+export type ExpenseSummaryInput = {
+    totalAmount: number;
+    expenseCount: number;
+    deletedCount: number;
+    /**
+     * Largest amount first
+     */
+    categories: Array<ExpenseCategoryTotalInput>;
+};
+
+export type RepeatStatusInput = 'regular' | 'occasional' | 'similar_recorded' | 'repeated';
+
+export type RepeatCandidateInput = {
+    expense: ExpenseInput;
+    status: RepeatStatusInput;
+    suggestedDate: string;
+};
+
 export type StoredFileInput = {
     id: string;
     contentType: 'image/jpeg' | 'application/pdf';
@@ -498,6 +578,19 @@ export type ResidentHomeInput = {
     finances: FinancesInput;
 };
 
+export type IncomeCategoryInput = 'interest' | 'rent' | 'other';
+
+export type IncomeEntryInput = {
+    id: string;
+    category: IncomeCategoryInput;
+    amount: number;
+    date: string;
+    method: PaymentMethodInput | null;
+    note: string | null;
+    deleted: boolean;
+    version: number;
+};
+
 export type NotificationTargetInput = 'announcement' | 'claims' | 'contract' | 'dues' | 'home' | 'payment' | 'request' | 'split' | 'visitors' | 'water';
 
 export type NotificationInput = {
@@ -586,7 +679,16 @@ export type SplitTotalsInput = {
     receivableAmount: number;
 };
 
-export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
+export type VendorInput = {
+    id: string;
+    name: string;
+    trade: string;
+    phone: string | null;
+    archived: boolean;
+    version: number;
+};
+
+export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
 
 export type ErrorResponse = {
     code: ErrorCode;
@@ -976,6 +1078,86 @@ export type Contact = {
     phone: string | null;
 };
 
+export type ContractStatus = 'active' | 'ending' | 'ended' | 'renewed';
+
+export type EndingContract = {
+    id: string;
+    title: string;
+    endDate: string;
+    /**
+     * 0 on endDate, and negative after it
+     */
+    remainingDayCount: number;
+};
+
+export type Contract = {
+    id: string;
+    title: string;
+    endDate: string;
+    /**
+     * 0 on endDate, and negative after it
+     */
+    remainingDayCount: number;
+    status: ContractStatus;
+    vendorId: string | null;
+    vendorName: string | null;
+    amount: number | null;
+    startDate: string;
+    remindDaysBefore: number;
+    pendingReminderDate: string | null;
+    note: string | null;
+    fileId: string | null;
+    renewalId: string | null;
+    version: number;
+};
+
+export type ExpenseCategory = 'salary' | 'electricity' | 'repair' | 'amc' | 'water' | 'other';
+
+export type BulkExpenseResult = {
+    status: 'recorded' | 'failed';
+    expenseId?: string;
+    errorCode?: ErrorCode;
+};
+
+export type Expense = {
+    id: string;
+    category: ExpenseCategory;
+    amount: number;
+    date: string;
+    vendorId: string | null;
+    vendorName: string | null;
+    method: PaymentMethod | null;
+    note: string | null;
+    fileId: string | null;
+    repeatedFromId: string | null;
+    deleted: boolean;
+    version: number;
+};
+
+export type ExpenseCategoryTotal = {
+    category: ExpenseCategory;
+    amount: number;
+    expenseCount: number;
+};
+
+export type ExpenseSummary = {
+    totalAmount: number;
+    expenseCount: number;
+    deletedCount: number;
+    /**
+     * Largest amount first
+     */
+    categories: Array<ExpenseCategoryTotal>;
+};
+
+export type RepeatStatus = 'regular' | 'occasional' | 'similar_recorded' | 'repeated';
+
+export type RepeatCandidate = {
+    expense: Expense;
+    status: RepeatStatus;
+    suggestedDate: string;
+};
+
 export type StoredFile = {
     id: string;
     contentType: 'image/jpeg' | 'application/pdf';
@@ -1079,6 +1261,19 @@ export type ResidentHome = {
     finances: Finances;
 };
 
+export type IncomeCategory = 'interest' | 'rent' | 'other';
+
+export type IncomeEntry = {
+    id: string;
+    category: IncomeCategory;
+    amount: number;
+    date: string;
+    method: PaymentMethod | null;
+    note: string | null;
+    deleted: boolean;
+    version: number;
+};
+
 export type NotificationTarget = 'announcement' | 'claims' | 'contract' | 'dues' | 'home' | 'payment' | 'request' | 'split' | 'visitors' | 'water';
 
 export type Notification = {
@@ -1165,6 +1360,15 @@ export type SplitDetail = {
 export type SplitTotals = {
     payableAmount: number;
     receivableAmount: number;
+};
+
+export type Vendor = {
+    id: string;
+    name: string;
+    trade: string;
+    phone: string | null;
+    archived: boolean;
+    version: number;
 };
 
 export type RevokeAdminRoleData = {
@@ -2088,6 +2292,189 @@ export type ListContactsResponses = {
 
 export type ListContactsResponse = ListContactsResponses[keyof ListContactsResponses];
 
+export type ListContractsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/contracts';
+};
+
+export type ListContractsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListContractsError = ListContractsErrors[keyof ListContractsErrors];
+
+export type ListContractsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Contract>;
+    };
+};
+
+export type ListContractsResponse = ListContractsResponses[keyof ListContractsResponses];
+
+export type CreateContractData = {
+    body: {
+        title: string;
+        vendorId?: string | null;
+        amount?: number | null;
+        startDate: string;
+        endDate: string;
+        remindDaysBefore: number;
+        note?: string | null;
+        /**
+         * An id from POST /files
+         */
+        fileId?: string | null;
+        /**
+         * The contract that this one succeeds
+         */
+        renewedContractId?: string;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/contracts';
+};
+
+export type CreateContractErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CreateContractError = CreateContractErrors[keyof CreateContractErrors];
+
+export type CreateContractResponses = {
+    /**
+     * Default Response
+     */
+    201: Contract;
+};
+
+export type CreateContractResponse = CreateContractResponses[keyof CreateContractResponses];
+
+export type DeleteContractData = {
+    body: {
+        version: number;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/contracts/{id}';
+};
+
+export type DeleteContractErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type DeleteContractError = DeleteContractErrors[keyof DeleteContractErrors];
+
+export type DeleteContractResponses = {
+    /**
+     * Default Response
+     */
+    200: Contract;
+};
+
+export type DeleteContractResponse = DeleteContractResponses[keyof DeleteContractResponses];
+
+export type GetContractData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/contracts/{id}';
+};
+
+export type GetContractErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetContractError = GetContractErrors[keyof GetContractErrors];
+
+export type GetContractResponses = {
+    /**
+     * Default Response
+     */
+    200: Contract;
+};
+
+export type GetContractResponse = GetContractResponses[keyof GetContractResponses];
+
+export type UpdateContractData = {
+    body: {
+        title?: string;
+        vendorId?: string | null;
+        amount?: number | null;
+        startDate?: string;
+        endDate?: string;
+        remindDaysBefore?: number;
+        note?: string | null;
+        /**
+         * An id from POST /files
+         */
+        fileId?: string | null;
+        version: number;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/contracts/{id}';
+};
+
+export type UpdateContractErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type UpdateContractError = UpdateContractErrors[keyof UpdateContractErrors];
+
+export type UpdateContractResponses = {
+    /**
+     * Default Response
+     */
+    200: Contract;
+};
+
+export type UpdateContractResponse = UpdateContractResponses[keyof UpdateContractResponses];
+
 export type RegisterDeviceData = {
     body: {
         token: string;
@@ -2206,6 +2593,300 @@ export type GetFlatBalanceResponses = {
 };
 
 export type GetFlatBalanceResponse = GetFlatBalanceResponses[keyof GetFlatBalanceResponses];
+
+export type ListExpensesData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        month?: string;
+        category?: ExpenseCategoryInput;
+        vendorId?: string;
+        /**
+         * Part of a note or vendor name, or an amount in rupees
+         */
+        search?: string;
+        /**
+         * deleted requires role admin
+         */
+        state?: 'active' | 'deleted';
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/expenses';
+};
+
+export type ListExpensesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListExpensesError = ListExpensesErrors[keyof ListExpensesErrors];
+
+export type ListExpensesResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Expense>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListExpensesResponse = ListExpensesResponses[keyof ListExpensesResponses];
+
+export type CreateExpenseData = {
+    body: {
+        category: ExpenseCategoryInput;
+        amount: number;
+        date: string;
+        vendorId?: string | null;
+        method?: PaymentMethodInput | null;
+        note?: string | null;
+        /**
+         * The bill: an id from POST /files
+         */
+        fileId?: string | null;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/expenses';
+};
+
+export type CreateExpenseErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CreateExpenseError = CreateExpenseErrors[keyof CreateExpenseErrors];
+
+export type CreateExpenseResponses = {
+    /**
+     * Default Response
+     */
+    201: Expense;
+};
+
+export type CreateExpenseResponse = CreateExpenseResponses[keyof CreateExpenseResponses];
+
+export type GetExpenseSummaryData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        month: string;
+    };
+    url: '/expenses/summary';
+};
+
+export type GetExpenseSummaryErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetExpenseSummaryError = GetExpenseSummaryErrors[keyof GetExpenseSummaryErrors];
+
+export type GetExpenseSummaryResponses = {
+    /**
+     * Default Response
+     */
+    200: ExpenseSummary;
+};
+
+export type GetExpenseSummaryResponse = GetExpenseSummaryResponses[keyof GetExpenseSummaryResponses];
+
+export type ListRepeatCandidatesData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        month: string;
+    };
+    url: '/expenses/repeat-candidates';
+};
+
+export type ListRepeatCandidatesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListRepeatCandidatesError = ListRepeatCandidatesErrors[keyof ListRepeatCandidatesErrors];
+
+export type ListRepeatCandidatesResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<RepeatCandidate>;
+    };
+};
+
+export type ListRepeatCandidatesResponse = ListRepeatCandidatesResponses[keyof ListRepeatCandidatesResponses];
+
+export type DeleteExpenseData = {
+    body: {
+        version: number;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/expenses/{id}';
+};
+
+export type DeleteExpenseErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type DeleteExpenseError = DeleteExpenseErrors[keyof DeleteExpenseErrors];
+
+export type DeleteExpenseResponses = {
+    /**
+     * Default Response
+     */
+    200: Expense;
+};
+
+export type DeleteExpenseResponse = DeleteExpenseResponses[keyof DeleteExpenseResponses];
+
+export type GetExpenseData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/expenses/{id}';
+};
+
+export type GetExpenseErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetExpenseError = GetExpenseErrors[keyof GetExpenseErrors];
+
+export type GetExpenseResponses = {
+    /**
+     * Default Response
+     */
+    200: Expense;
+};
+
+export type GetExpenseResponse = GetExpenseResponses[keyof GetExpenseResponses];
+
+export type UpdateExpenseData = {
+    body: {
+        category?: ExpenseCategoryInput;
+        amount?: number;
+        date?: string;
+        vendorId?: string | null;
+        method?: PaymentMethodInput | null;
+        note?: string | null;
+        /**
+         * The bill: an id from POST /files
+         */
+        fileId?: string | null;
+        version: number;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/expenses/{id}';
+};
+
+export type UpdateExpenseErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type UpdateExpenseError = UpdateExpenseErrors[keyof UpdateExpenseErrors];
+
+export type UpdateExpenseResponses = {
+    /**
+     * Default Response
+     */
+    200: Expense;
+};
+
+export type UpdateExpenseResponse = UpdateExpenseResponses[keyof UpdateExpenseResponses];
+
+export type CreateExpensesInBulkData = {
+    body: {
+        items: Array<{
+            category: ExpenseCategoryInput;
+            amount: number;
+            date: string;
+            vendorId?: string | null;
+            method?: PaymentMethodInput | null;
+            note?: string | null;
+            /**
+             * The expense that this item repeats, at most once
+             */
+            repeatedFromId?: string;
+        }>;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/expenses/bulk';
+};
+
+export type CreateExpensesInBulkErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CreateExpensesInBulkError = CreateExpensesInBulkErrors[keyof CreateExpensesInBulkErrors];
+
+export type CreateExpensesInBulkResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        results: Array<BulkExpenseResult>;
+    };
+};
+
+export type CreateExpensesInBulkResponse = CreateExpensesInBulkResponses[keyof CreateExpensesInBulkResponses];
 
 export type UploadFileData = {
     body: {
@@ -2718,6 +3399,176 @@ export type MarkNotificationsReadResponses = {
 };
 
 export type MarkNotificationsReadResponse = MarkNotificationsReadResponses[keyof MarkNotificationsReadResponses];
+
+export type ListIncomeEntriesData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/income';
+};
+
+export type ListIncomeEntriesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListIncomeEntriesError = ListIncomeEntriesErrors[keyof ListIncomeEntriesErrors];
+
+export type ListIncomeEntriesResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<IncomeEntry>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListIncomeEntriesResponse = ListIncomeEntriesResponses[keyof ListIncomeEntriesResponses];
+
+export type CreateIncomeEntryData = {
+    body: {
+        category: IncomeCategoryInput;
+        amount: number;
+        date: string;
+        method?: PaymentMethodInput | null;
+        note?: string | null;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/income';
+};
+
+export type CreateIncomeEntryErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CreateIncomeEntryError = CreateIncomeEntryErrors[keyof CreateIncomeEntryErrors];
+
+export type CreateIncomeEntryResponses = {
+    /**
+     * Default Response
+     */
+    201: IncomeEntry;
+};
+
+export type CreateIncomeEntryResponse = CreateIncomeEntryResponses[keyof CreateIncomeEntryResponses];
+
+export type DeleteIncomeEntryData = {
+    body: {
+        version: number;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/income/{id}';
+};
+
+export type DeleteIncomeEntryErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type DeleteIncomeEntryError = DeleteIncomeEntryErrors[keyof DeleteIncomeEntryErrors];
+
+export type DeleteIncomeEntryResponses = {
+    /**
+     * Default Response
+     */
+    200: IncomeEntry;
+};
+
+export type DeleteIncomeEntryResponse = DeleteIncomeEntryResponses[keyof DeleteIncomeEntryResponses];
+
+export type GetIncomeEntryData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/income/{id}';
+};
+
+export type GetIncomeEntryErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetIncomeEntryError = GetIncomeEntryErrors[keyof GetIncomeEntryErrors];
+
+export type GetIncomeEntryResponses = {
+    /**
+     * Default Response
+     */
+    200: IncomeEntry;
+};
+
+export type GetIncomeEntryResponse = GetIncomeEntryResponses[keyof GetIncomeEntryResponses];
+
+export type UpdateIncomeEntryData = {
+    body: {
+        category?: IncomeCategoryInput;
+        amount?: number;
+        date?: string;
+        method?: PaymentMethodInput | null;
+        note?: string | null;
+        version: number;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/income/{id}';
+};
+
+export type UpdateIncomeEntryErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type UpdateIncomeEntryError = UpdateIncomeEntryErrors[keyof UpdateIncomeEntryErrors];
+
+export type UpdateIncomeEntryResponses = {
+    /**
+     * Default Response
+     */
+    200: IncomeEntry;
+};
+
+export type UpdateIncomeEntryResponse = UpdateIncomeEntryResponses[keyof UpdateIncomeEntryResponses];
 
 export type JoinBuildingData = {
     body: {
@@ -3711,3 +4562,161 @@ export type SetShareSettledResponses = {
 };
 
 export type SetShareSettledResponse = SetShareSettledResponses[keyof SetShareSettledResponses];
+
+export type ListVendorsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/vendors';
+};
+
+export type ListVendorsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListVendorsError = ListVendorsErrors[keyof ListVendorsErrors];
+
+export type ListVendorsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Vendor>;
+    };
+};
+
+export type ListVendorsResponse = ListVendorsResponses[keyof ListVendorsResponses];
+
+export type CreateVendorData = {
+    body: {
+        name: string;
+        trade: string;
+        phone?: string | null;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/vendors';
+};
+
+export type CreateVendorErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CreateVendorError = CreateVendorErrors[keyof CreateVendorErrors];
+
+export type CreateVendorResponses = {
+    /**
+     * Default Response
+     */
+    201: Vendor;
+};
+
+export type CreateVendorResponse = CreateVendorResponses[keyof CreateVendorResponses];
+
+export type ArchiveVendorData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/vendors/{id}';
+};
+
+export type ArchiveVendorErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ArchiveVendorError = ArchiveVendorErrors[keyof ArchiveVendorErrors];
+
+export type ArchiveVendorResponses = {
+    /**
+     * Default Response
+     */
+    200: Vendor;
+};
+
+export type ArchiveVendorResponse = ArchiveVendorResponses[keyof ArchiveVendorResponses];
+
+export type GetVendorData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/vendors/{id}';
+};
+
+export type GetVendorErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetVendorError = GetVendorErrors[keyof GetVendorErrors];
+
+export type GetVendorResponses = {
+    /**
+     * Default Response
+     */
+    200: Vendor;
+};
+
+export type GetVendorResponse = GetVendorResponses[keyof GetVendorResponses];
+
+export type UpdateVendorData = {
+    body: {
+        name?: string;
+        trade?: string;
+        phone?: string | null;
+        version: number;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/vendors/{id}';
+};
+
+export type UpdateVendorErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type UpdateVendorError = UpdateVendorErrors[keyof UpdateVendorErrors];
+
+export type UpdateVendorResponses = {
+    /**
+     * Default Response
+     */
+    200: Vendor;
+};
+
+export type UpdateVendorResponse = UpdateVendorResponses[keyof UpdateVendorResponses];
