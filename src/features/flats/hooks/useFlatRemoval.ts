@@ -25,7 +25,7 @@ export function useFlatRemoval({ id, label, hasHistory }: FlatDetail): FlatRemov
   const closeWithToast = useCloseWithToast();
   const requestConfirmation = useConfirmation();
   const request = { query: { buildingId: useBuilding().id }, path: { id } };
-  const { data: balance, isLoading } = useFlatBalanceQuery(id);
+  const balanceQuery = useFlatBalanceQuery(id);
   const action = hasHistory ? 'archive' : 'delete';
 
   const removal = useApiMutation({
@@ -41,17 +41,26 @@ export function useFlatRemoval({ id, label, hasHistory }: FlatDetail): FlatRemov
     onError: showErrorToast,
   });
 
+  async function confirmRemoval(): Promise<void> {
+    const { data: balance, error } = await balanceQuery.refetch();
+    if (error) {
+      showErrorToast(error);
+      return;
+    }
+
+    requestConfirmation({
+      title: t(`${action}.title`, { label }),
+      message: t(`${action}.message`, { amount: formatAmount(balance?.unpaidAmount ?? 0) }),
+      confirmLabel: t(`${action}.confirm`),
+      isDestructive: true,
+      onConfirm: removal.submitInput,
+    });
+  }
+
   return {
-    isPending: isLoading || removal.isPending || restoration.isPending,
+    isPending: removal.isPending || restoration.isPending,
     removeLabel: t(`${action}.action`),
     restoreFlat: restoration.submitInput,
-    confirmRemoval: () =>
-      requestConfirmation({
-        title: t(`${action}.title`, { label }),
-        message: t(`${action}.message`, { amount: formatAmount(balance?.unpaidAmount ?? 0) }),
-        confirmLabel: t(`${action}.confirm`),
-        isDestructive: true,
-        onConfirm: removal.submitInput,
-      }),
+    confirmRemoval,
   };
 }
