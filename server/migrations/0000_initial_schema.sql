@@ -272,6 +272,40 @@ CREATE TABLE "rate_limit_counters" (
 	CONSTRAINT "rate_limit_counters_subject_limit_name_pk" PRIMARY KEY("subject","limit_name")
 );
 --> statement-breakpoint
+CREATE TABLE "request_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "request_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"building_id" uuid NOT NULL,
+	"request_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"state" text NOT NULL,
+	"note" text,
+	"vendor_name" text,
+	"cost" bigint,
+	"by_user" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "requests_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"building_id" uuid NOT NULL,
+	"flat_id" uuid,
+	"source" text NOT NULL,
+	"title" text NOT NULL,
+	"description" text,
+	"file_id" uuid,
+	"state" text DEFAULT 'open' NOT NULL,
+	"vendor_id" uuid,
+	"cost" bigint,
+	"expense_id" uuid,
+	"version" integer DEFAULT 1 NOT NULL,
+	"raised_by" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "requests_expense_id_unique" UNIQUE("expense_id"),
+	CONSTRAINT "requests_building_key" UNIQUE("building_id","id"),
+	CONSTRAINT "requests_cost_check" CHECK ("requests"."cost" is null or "requests"."expense_id" is null)
+);
+--> statement-breakpoint
 CREATE TABLE "split_shares" (
 	"building_id" uuid NOT NULL,
 	"split_id" uuid NOT NULL,
@@ -380,6 +414,14 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_building_id_buildings_
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_events" ADD CONSTRAINT "request_events_by_user_users_id_fk" FOREIGN KEY ("by_user") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_events" ADD CONSTRAINT "request_events_request_fk" FOREIGN KEY ("building_id","request_id") REFERENCES "public"."requests"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_raised_by_users_id_fk" FOREIGN KEY ("raised_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_file_fk" FOREIGN KEY ("building_id","file_id") REFERENCES "public"."files"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_vendor_fk" FOREIGN KEY ("building_id","vendor_id") REFERENCES "public"."vendors"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_expense_fk" FOREIGN KEY ("building_id","expense_id") REFERENCES "public"."expenses"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "split_shares" ADD CONSTRAINT "split_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "split_shares" ADD CONSTRAINT "split_shares_split_fk" FOREIGN KEY ("building_id","split_id") REFERENCES "public"."splits"("building_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "splits" ADD CONSTRAINT "splits_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -420,6 +462,10 @@ CREATE INDEX "memberships_flat_index" ON "memberships" USING btree ("building_id
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "notifications_undelivered_index" ON "notifications" USING btree ("id") WHERE "notifications"."delivered_at" is null;--> statement-breakpoint
 CREATE INDEX "push_devices_user_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "request_events_request_index" ON "request_events" USING btree ("request_id","id");--> statement-breakpoint
+CREATE INDEX "requests_state_index" ON "requests" USING btree ("building_id","state","sequence");--> statement-breakpoint
+CREATE INDEX "requests_flat_index" ON "requests" USING btree ("flat_id","sequence");--> statement-breakpoint
+CREATE INDEX "requests_author_index" ON "requests" USING btree ("raised_by","sequence");--> statement-breakpoint
 CREATE INDEX "split_shares_user_index" ON "split_shares" USING btree ("building_id","user_id");--> statement-breakpoint
 CREATE INDEX "split_shares_unsettled_index" ON "split_shares" USING btree ("building_id") WHERE not "split_shares"."settled";--> statement-breakpoint
 CREATE INDEX "splits_creator_index" ON "splits" USING btree ("building_id","created_by");--> statement-breakpoint

@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = '044695baf9c1f47d';
+export const API_SCHEMA_HASH = '06ffb2a586d78a01';

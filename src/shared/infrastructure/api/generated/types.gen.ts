@@ -605,6 +605,84 @@ export type NotificationInput = {
     readAt: string | null;
 };
 
+export type RequestStateInput = 'open' | 'in_progress' | 'done' | 'closed';
+
+export type RequestSourceInput = 'resident' | 'caretaker';
+
+export type MaintenanceRequestInput = {
+    id: string;
+    flatId: string | null;
+    flatLabel: string | null;
+    source: RequestSourceInput;
+    raisedBy: string;
+    authorName: string | null;
+    title: string;
+    description: string | null;
+    fileId: string | null;
+    state: RequestStateInput;
+    vendor: {
+        id: string;
+        name: string;
+        trade: string;
+        phone: string | null;
+    } | null;
+    cost: number | null;
+    expense: {
+        id: string;
+        version: number;
+    } | null;
+    createdAt: string;
+    version: number;
+};
+
+export type RequestEventInput = {
+    id: number;
+    kind: 'raised' | 'state_changed' | 'updated';
+    state: RequestStateInput;
+    note: string | null;
+    vendorName: string | null;
+    cost: number | null;
+    actorName: string | null;
+    at: string;
+};
+
+export type RequestDetailInput = {
+    id: string;
+    flatId: string | null;
+    flatLabel: string | null;
+    source: RequestSourceInput;
+    raisedBy: string;
+    authorName: string | null;
+    title: string;
+    description: string | null;
+    fileId: string | null;
+    state: RequestStateInput;
+    vendor: {
+        id: string;
+        name: string;
+        trade: string;
+        phone: string | null;
+    } | null;
+    cost: number | null;
+    expense: {
+        id: string;
+        version: number;
+    } | null;
+    createdAt: string;
+    version: number;
+    /**
+     * Newest first
+     */
+    events: Array<RequestEventInput>;
+};
+
+export type RequestCountsInput = {
+    open: number;
+    in_progress: number;
+    done: number;
+    closed: number;
+};
+
 export type SettingsInput = {
     name: string;
     upiId: string | null;
@@ -1286,6 +1364,84 @@ export type Notification = {
     targetId: string | null;
     createdAt: string;
     readAt: string | null;
+};
+
+export type RequestState = 'open' | 'in_progress' | 'done' | 'closed';
+
+export type RequestSource = 'resident' | 'caretaker';
+
+export type MaintenanceRequest = {
+    id: string;
+    flatId: string | null;
+    flatLabel: string | null;
+    source: RequestSource;
+    raisedBy: string;
+    authorName: string | null;
+    title: string;
+    description: string | null;
+    fileId: string | null;
+    state: RequestState;
+    vendor: {
+        id: string;
+        name: string;
+        trade: string;
+        phone: string | null;
+    } | null;
+    cost: number | null;
+    expense: {
+        id: string;
+        version: number;
+    } | null;
+    createdAt: string;
+    version: number;
+};
+
+export type RequestEvent = {
+    id: number;
+    kind: 'raised' | 'state_changed' | 'updated';
+    state: RequestState;
+    note: string | null;
+    vendorName: string | null;
+    cost: number | null;
+    actorName: string | null;
+    at: string;
+};
+
+export type RequestDetail = {
+    id: string;
+    flatId: string | null;
+    flatLabel: string | null;
+    source: RequestSource;
+    raisedBy: string;
+    authorName: string | null;
+    title: string;
+    description: string | null;
+    fileId: string | null;
+    state: RequestState;
+    vendor: {
+        id: string;
+        name: string;
+        trade: string;
+        phone: string | null;
+    } | null;
+    cost: number | null;
+    expense: {
+        id: string;
+        version: number;
+    } | null;
+    createdAt: string;
+    version: number;
+    /**
+     * Newest first
+     */
+    events: Array<RequestEvent>;
+};
+
+export type RequestCounts = {
+    open: number;
+    in_progress: number;
+    done: number;
+    closed: number;
 };
 
 export type Settings = {
@@ -4197,6 +4353,187 @@ export type UpdateProfileResponses = {
 };
 
 export type UpdateProfileResponse = UpdateProfileResponses[keyof UpdateProfileResponses];
+
+export type ListRequestsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        state?: 'open' | 'in_progress' | 'done' | 'closed';
+        expenseId?: string;
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/requests';
+};
+
+export type ListRequestsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListRequestsError = ListRequestsErrors[keyof ListRequestsErrors];
+
+export type ListRequestsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<MaintenanceRequest>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListRequestsResponse = ListRequestsResponses[keyof ListRequestsResponses];
+
+export type CreateRequestData = {
+    body: {
+        /**
+         * A flat that the user owns or rents
+         */
+        flatId: string;
+        title: string;
+        description?: string | null;
+        /**
+         * The photo: an id from POST /files
+         */
+        fileId?: string | null;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/requests';
+};
+
+export type CreateRequestErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CreateRequestError = CreateRequestErrors[keyof CreateRequestErrors];
+
+export type CreateRequestResponses = {
+    /**
+     * Default Response
+     */
+    201: MaintenanceRequest;
+};
+
+export type CreateRequestResponse = CreateRequestResponses[keyof CreateRequestResponses];
+
+export type CountRequestsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/requests/counts';
+};
+
+export type CountRequestsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CountRequestsError = CountRequestsErrors[keyof CountRequestsErrors];
+
+export type CountRequestsResponses = {
+    /**
+     * Default Response
+     */
+    200: RequestCounts;
+};
+
+export type CountRequestsResponse = CountRequestsResponses[keyof CountRequestsResponses];
+
+export type GetRequestData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/requests/{id}';
+};
+
+export type GetRequestErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetRequestError = GetRequestErrors[keyof GetRequestErrors];
+
+export type GetRequestResponses = {
+    /**
+     * Default Response
+     */
+    200: RequestDetail;
+};
+
+export type GetRequestResponse = GetRequestResponses[keyof GetRequestResponses];
+
+export type UpdateRequestData = {
+    body: {
+        version: number;
+        state?: RequestStateInput;
+        note?: string | null;
+        vendorId?: string | null;
+        cost?: number | null;
+        /**
+         * Records the cost as a repair expense, unless the request already has one
+         */
+        expense?: {
+            date: string;
+            method?: PaymentMethodInput | null;
+            note?: string | null;
+        };
+        /**
+         * Checked when cost or vendorId is applied to the linked expense
+         */
+        expenseVersion?: number;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/requests/{id}';
+};
+
+export type UpdateRequestErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type UpdateRequestError = UpdateRequestErrors[keyof UpdateRequestErrors];
+
+export type UpdateRequestResponses = {
+    /**
+     * Default Response
+     */
+    200: MaintenanceRequest;
+};
+
+export type UpdateRequestResponse = UpdateRequestResponses[keyof UpdateRequestResponses];
 
 export type GetSettingsData = {
     body?: never;
