@@ -1,4 +1,11 @@
+import { ContractFormScreen } from './screens/ContractFormScreen';
 import { ContractScreen } from './screens/ContractScreen';
 import { ContractsScreen } from './screens/ContractsScreen';
 
-export const CONTRACT_SCREENS = { Contracts: ContractsScreen, Contract: ContractScreen };
+export { EndingContractRow } from './components/EndingContractRow';
+
+export const CONTRACT_SCREENS = {
+  Contracts: ContractsScreen,
+  Contract: ContractScreen,
+  ContractForm: ContractFormScreen,
+};

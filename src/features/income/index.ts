@@ -1,3 +1,9 @@
+import { IncomeEntryScreen } from './screens/IncomeEntryScreen';
+import { IncomeFormScreen } from './screens/IncomeFormScreen';
 import { OtherIncomeScreen } from './screens/OtherIncomeScreen';
 
-export const INCOME_SCREENS = { OtherIncome: OtherIncomeScreen };
+export const INCOME_SCREENS = {
+  OtherIncome: OtherIncomeScreen,
+  IncomeEntry: IncomeEntryScreen,
+  IncomeForm: IncomeFormScreen,
+};

@@ -1,3 +1,45 @@
-export function ExpensesScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MonthSelector } from '../../../shared/ui/components/MonthSelector';
+import { Screen } from '../../../shared/ui/layout/Screen';
+import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
+import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
+import { useLastUpdatedText } from '../../../shared/ui/states/useLastUpdatedText';
+import { ExpenseFilterBar } from '../components/ExpenseFilterBar';
+import { ExpenseList } from '../components/ExpenseList';
+import { NoExpensesState } from '../components/NoExpensesState';
+import { useExpensesScreen } from '../hooks/useExpensesScreen';
+
+export function ExpensesScreen(): ReactElement {
+  const { t } = useTranslation('expenses');
+  const viewModel = useExpensesScreen();
+  const { query, month, setMonth, isAdmin, isFiltered } = viewModel;
+  const lastUpdated = useLastUpdatedText(query);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('title')}
+          subtitle={lastUpdated}
+          action={<MonthSelector value={month} onChange={setMonth} />}
+        />
+      }
+    >
+      {viewModel.canFilter && <ExpenseFilterBar {...viewModel} />}
+      <QueryBoundary
+        query={{ ...query, refetch: viewModel.refetchMonth }}
+        skeleton={{ hasSummary: !isFiltered }}
+        offlineMessage={isAdmin ? t('offline') : undefined}
+      >
+        {expenses =>
+          expenses.length > 0 || isFiltered ? (
+            <ExpenseList {...viewModel} />
+          ) : (
+            <NoExpensesState {...viewModel} />
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
 }

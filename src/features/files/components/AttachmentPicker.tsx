@@ -11,6 +11,7 @@ import { Notice } from '../../../shared/ui/components/Notice';
 import { PillButton } from '../../../shared/ui/components/PillButton';
 import { ProgressBar } from '../../../shared/ui/components/ProgressBar';
 import { Text } from '../../../shared/ui/components/Text';
+import { TextButton } from '../../../shared/ui/components/TextButton';
 import { ErrorNotice } from '../../../shared/ui/states/ErrorNotice';
 import { PermissionNotice } from '../../../shared/ui/states/PermissionNotice';
 import type { AttachmentSource, AttachmentUpload } from '../hooks/useAttachmentUpload';
@@ -29,7 +30,12 @@ export function AttachmentPicker({ upload, sources }: AttachmentPickerProps): Re
     const label = t('uploading', { percentage: Math.round(upload.progress * 100) });
     return (
       <Card>
-        <Text color="muted-foreground">{label}</Text>
+        <View className="-my-2 flex-row items-center justify-between gap-3">
+          <Text color="muted-foreground" className="shrink">
+            {label}
+          </Text>
+          <TextButton label={t('remove')} onPress={upload.discardUpload} />
+        </View>
         <ProgressBar label={label} fraction={upload.progress} />
       </Card>
     );

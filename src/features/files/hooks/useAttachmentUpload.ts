@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDependencies } from '../../../shared/application/AppDependencies';
 import { useBuilding } from '../../../shared/application/buildingContext';
 import type { LocalFile } from '../../../shared/application/ports/FileStore';
@@ -16,6 +16,7 @@ export interface AttachmentUpload {
   error: ApiError | null;
   pickFile: (source: AttachmentSource) => void;
   retryUpload: () => void;
+  /** Aborts a pending upload, or dismisses a failed one. */
   discardUpload: () => void;
 }
 
@@ -26,12 +27,15 @@ export function useAttachmentUpload(onUploaded: (fileId: string) => void): Attac
   const query = { buildingId: useBuilding().id };
   const [pickResult, setPickResult] = useState<PickResult>();
   const [progress, setProgress] = useState(0);
+  const abortController = useRef<AbortController>(null);
 
   const mutation = useApiMutation({
     sendRequest: async (file: LocalFile) => {
       setProgress(0);
+      abortController.current = new AbortController();
       return api.uploadFile({
         query,
+        signal: abortController.current.signal,
         ...(await fileTransfer.buildUploadOptions(file, setProgress)),
       });
     },
@@ -43,6 +47,11 @@ export function useAttachmentUpload(onUploaded: (fileId: string) => void): Attac
     if (result?.status === 'picked') {
       mutation.submitInput(result.file);
     }
+  }
+
+  function discardUpload(): void {
+    abortController.current?.abort();
+    mutation.clearError();
   }
 
   return {
@@ -57,6 +66,6 @@ export function useAttachmentUpload(onUploaded: (fileId: string) => void): Attac
           : photoPicker.pickPhoto(source)),
       ),
     retryUpload: () => uploadIfPicked(pickResult),
-    discardUpload: mutation.clearError,
+    discardUpload,
   };
 }
