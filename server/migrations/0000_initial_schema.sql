@@ -372,6 +372,56 @@ CREATE TABLE "vendors" (
 	CONSTRAINT "vendors_building_key" UNIQUE("building_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "meter_readings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"building_id" uuid NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"reading" numeric(18, 3) NOT NULL,
+	"old_meter_final" numeric(18, 3),
+	"new_meter_first" numeric(18, 3),
+	"captured_at" timestamp with time zone NOT NULL,
+	"entered_by" uuid NOT NULL,
+	CONSTRAINT "meter_readings_month_key" UNIQUE("building_id","month","flat_id"),
+	CONSTRAINT "meter_readings_replacement_check" CHECK (("meter_readings"."old_meter_final" is null) = ("meter_readings"."new_meter_first" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "water_bills" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "water_bills_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"building_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"billing_month" text NOT NULL,
+	"due_date" date NOT NULL,
+	"total_cost" bigint NOT NULL,
+	"total_consumption" numeric(18, 3),
+	"flat_count" integer NOT NULL,
+	"reversed" boolean DEFAULT false NOT NULL,
+	"posted_by" uuid NOT NULL,
+	"posted_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "water_bills_building_key" UNIQUE("building_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "water_settings" (
+	"building_id" uuid PRIMARY KEY NOT NULL,
+	"has_meters" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "water_shares" (
+	"building_id" uuid NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"previous_reading" numeric(18, 3),
+	"reading" numeric(18, 3),
+	"old_meter_final" numeric(18, 3),
+	"new_meter_first" numeric(18, 3),
+	"consumption" numeric(18, 3),
+	"amount" bigint NOT NULL,
+	"due_id" uuid,
+	CONSTRAINT "water_shares_bill_id_flat_id_pk" PRIMARY KEY("bill_id","flat_id"),
+	CONSTRAINT "water_shares_amount_check" CHECK ("water_shares"."amount" >= 0)
+);
+--> statement-breakpoint
 ALTER TABLE "announcement_reads" ADD CONSTRAINT "announcement_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcement_reads" ADD CONSTRAINT "announcement_reads_announcement_fk" FOREIGN KEY ("building_id","announcement_id") REFERENCES "public"."announcements"("building_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -428,6 +478,14 @@ ALTER TABLE "splits" ADD CONSTRAINT "splits_building_id_buildings_id_fk" FOREIGN
 ALTER TABLE "splits" ADD CONSTRAINT "splits_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vendors" ADD CONSTRAINT "vendors_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meter_readings" ADD CONSTRAINT "meter_readings_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meter_readings" ADD CONSTRAINT "meter_readings_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "water_bills" ADD CONSTRAINT "water_bills_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "water_bills" ADD CONSTRAINT "water_bills_posted_by_users_id_fk" FOREIGN KEY ("posted_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "water_settings" ADD CONSTRAINT "water_settings_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "water_shares" ADD CONSTRAINT "water_shares_bill_fk" FOREIGN KEY ("building_id","bill_id") REFERENCES "public"."water_bills"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "water_shares" ADD CONSTRAINT "water_shares_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "water_shares" ADD CONSTRAINT "water_shares_due_fk" FOREIGN KEY ("building_id","due_id") REFERENCES "public"."dues"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "announcements_sequence_index" ON "announcements" USING btree ("building_id","sequence");--> statement-breakpoint
 CREATE INDEX "announcements_pinned_index" ON "announcements" USING btree ("building_id","pinned","sequence");--> statement-breakpoint
 CREATE INDEX "audit_entries_building_index" ON "audit_entries" USING btree ("building_id","id");--> statement-breakpoint
@@ -470,4 +528,8 @@ CREATE INDEX "split_shares_user_index" ON "split_shares" USING btree ("building_
 CREATE INDEX "split_shares_unsettled_index" ON "split_shares" USING btree ("building_id") WHERE not "split_shares"."settled";--> statement-breakpoint
 CREATE INDEX "splits_creator_index" ON "splits" USING btree ("building_id","created_by");--> statement-breakpoint
 CREATE INDEX "sessions_family_index" ON "sessions" USING btree ("family_id");--> statement-breakpoint
-CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "water_bills_month_index" ON "water_bills" USING btree ("building_id","month") WHERE not "water_bills"."reversed";--> statement-breakpoint
+CREATE INDEX "water_bills_sequence_index" ON "water_bills" USING btree ("building_id","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "water_shares_due_index" ON "water_shares" USING btree ("due_id");--> statement-breakpoint
+CREATE INDEX "water_shares_flat_index" ON "water_shares" USING btree ("flat_id");

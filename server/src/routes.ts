@@ -27,6 +27,7 @@ import { inboxRoutes } from './modules/notifications/inbox-routes.ts';
 import { paymentReadRoutes } from './modules/payments/read-routes.ts';
 import { paymentWriteRoutes } from './modules/payments/write-routes.ts';
 import { profileRoutes } from './modules/profile/routes.ts';
+import { readingRoutes } from './modules/readings/routes.ts';
 import { requestRoutes } from './modules/requests/routes.ts';
 import { settingsRoutes } from './modules/settings/routes.ts';
 import { splitReadRoutes } from './modules/splits/read-routes.ts';
@@ -63,6 +64,7 @@ export const ROUTE_PLUGINS = [
   paymentReadRoutes,
   paymentWriteRoutes,
   profileRoutes,
+  readingRoutes,
   requestRoutes,
   settingsRoutes,
   splitReadRoutes,

@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = '06ffb2a586d78a01';
+export const API_SCHEMA_HASH = '183b6dfcce75e21c';

@@ -5,7 +5,7 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
-export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
+export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponseInput = {
     code: ErrorCodeInput;
@@ -605,6 +605,27 @@ export type NotificationInput = {
     readAt: string | null;
 };
 
+export type WaterBlockReasonInput = 'reading_missing' | 'previous_reading_missing' | 'reading_decreased';
+
+export type FlatReadingInput = {
+    previousReading: number | null;
+    reading: number | null;
+    oldMeterFinal: number | null;
+    newMeterFirst: number | null;
+    consumption: number | null;
+    flatId: string;
+    flatLabel: string;
+    blockId: string | null;
+    blockName: string | null;
+    number: string;
+    archived: boolean;
+    usualConsumption: number | null;
+    isPossibleLeak: boolean;
+    blockReason: WaterBlockReasonInput | null;
+    isFrozen: boolean;
+    isPreviousFrozen: boolean;
+};
+
 export type RequestStateInput = 'open' | 'in_progress' | 'done' | 'closed';
 
 export type RequestSourceInput = 'resident' | 'caretaker';
@@ -766,7 +787,7 @@ export type VendorInput = {
     version: number;
 };
 
-export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked';
+export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponse = {
     code: ErrorCode;
@@ -1364,6 +1385,27 @@ export type Notification = {
     targetId: string | null;
     createdAt: string;
     readAt: string | null;
+};
+
+export type WaterBlockReason = 'reading_missing' | 'previous_reading_missing' | 'reading_decreased';
+
+export type FlatReading = {
+    previousReading: number | null;
+    reading: number | null;
+    oldMeterFinal: number | null;
+    newMeterFirst: number | null;
+    consumption: number | null;
+    flatId: string;
+    flatLabel: string;
+    blockId: string | null;
+    blockName: string | null;
+    number: string;
+    archived: boolean;
+    usualConsumption: number | null;
+    isPossibleLeak: boolean;
+    blockReason: WaterBlockReason | null;
+    isFrozen: boolean;
+    isPreviousFrozen: boolean;
 };
 
 export type RequestState = 'open' | 'in_progress' | 'done' | 'closed';
@@ -4353,6 +4395,84 @@ export type UpdateProfileResponses = {
 };
 
 export type UpdateProfileResponse = UpdateProfileResponses[keyof UpdateProfileResponses];
+
+export type SaveReadingsData = {
+    body: {
+        month: string;
+        items: Array<{
+            flatId: string;
+            reading: number;
+        }>;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/readings/bulk';
+};
+
+export type SaveReadingsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type SaveReadingsError = SaveReadingsErrors[keyof SaveReadingsErrors];
+
+export type SaveReadingsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        results: Array<{
+            flatId: string;
+            status: 'saved' | 'failed';
+            errorCode?: ErrorCode;
+        }>;
+    };
+};
+
+export type SaveReadingsResponse = SaveReadingsResponses[keyof SaveReadingsResponses];
+
+export type CorrectReadingData = {
+    body: {
+        flatId: string;
+        month: string;
+        reading?: number;
+        previousReading?: number;
+        replacement?: {
+            oldMeterFinal: number;
+            newMeterFirst: number;
+        } | null;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/readings';
+};
+
+export type CorrectReadingErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CorrectReadingError = CorrectReadingErrors[keyof CorrectReadingErrors];
+
+export type CorrectReadingResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type CorrectReadingResponse = CorrectReadingResponses[keyof CorrectReadingResponses];
 
 export type ListRequestsData = {
     body?: never;
