@@ -46,6 +46,13 @@ CREATE TABLE "buildings" (
 	"upi_id" text,
 	"due_amount" bigint NOT NULL,
 	"due_day" integer DEFAULT 10 NOT NULL,
+	"reminder_start_day" integer DEFAULT 5 NOT NULL,
+	"reminder_every_days" integer DEFAULT 3 NOT NULL,
+	"last_reminded_on" date,
+	"late_fee_enabled" boolean DEFAULT false NOT NULL,
+	"late_fee" bigint DEFAULT 0 NOT NULL,
+	"next_late_fee_date" date,
+	"last_assessed_month" text,
 	"corpus_opening" bigint NOT NULL,
 	"start_month" text NOT NULL,
 	"last_billed_month" text NOT NULL,
@@ -174,6 +181,8 @@ CREATE TABLE "dues" (
 	"waived" boolean DEFAULT false NOT NULL,
 	"remaining_amount" bigint GENERATED ALWAYS AS (case when waived then 0 else amount - paid_amount end) STORED NOT NULL,
 	"due_date" date NOT NULL,
+	"levy_id" uuid,
+	"assessed_on" date,
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "dues_building_key" UNIQUE("building_id","id"),
@@ -194,14 +203,16 @@ CREATE TABLE "payments" (
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"building_id" uuid NOT NULL,
 	"flat_id" uuid NOT NULL,
+	"kind" text DEFAULT 'payment' NOT NULL,
 	"month" text NOT NULL,
 	"amount" bigint NOT NULL,
 	"allocated_amount" bigint DEFAULT 0 NOT NULL,
+	"covered_months" text[] DEFAULT '{}' NOT NULL,
 	"advance_amount" bigint GENERATED ALWAYS AS (case when deleted then 0 else amount - allocated_amount end) STORED NOT NULL,
-	"method" text NOT NULL,
+	"method" text,
 	"ref" text,
 	"paid_on" date NOT NULL,
-	"receipt_number" integer NOT NULL,
+	"receipt_number" integer,
 	"deleted" boolean DEFAULT false NOT NULL,
 	"deletion_reason" text,
 	"version" integer DEFAULT 1 NOT NULL,
@@ -209,7 +220,19 @@ CREATE TABLE "payments" (
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "payments_building_key" UNIQUE("building_id","id"),
 	CONSTRAINT "payments_receipt_key" UNIQUE("receipt_number","building_id"),
-	CONSTRAINT "payments_allocated_amount_check" CHECK ("payments"."allocated_amount" between 0 and "payments"."amount")
+	CONSTRAINT "payments_allocated_amount_check" CHECK ("payments"."allocated_amount" between 0 and "payments"."amount"),
+	CONSTRAINT "payments_receipt_check" CHECK (num_nonnulls("payments"."method", "payments"."receipt_number") = case "payments"."kind" when 'payment' then 2 else 0 end)
+);
+--> statement-breakpoint
+CREATE TABLE "levies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "levies_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"building_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"due_date" date NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "levies_building_key" UNIQUE("building_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "join_codes" (
@@ -252,6 +275,15 @@ CREATE TABLE "notifications" (
 CREATE TABLE "push_devices" (
 	"token" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"building_id" uuid NOT NULL,
+	"flat_id" uuid,
+	"effective_month" text NOT NULL,
+	"amount" bigint,
+	CONSTRAINT "rates_month_key" UNIQUE NULLS NOT DISTINCT("building_id","flat_id","effective_month")
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
@@ -451,9 +483,11 @@ ALTER TABLE "income_entries" ADD CONSTRAINT "income_entries_created_by_users_id_
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_payment_fk" FOREIGN KEY ("building_id","payment_id") REFERENCES "public"."payments"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_due_fk" FOREIGN KEY ("building_id","due_id") REFERENCES "public"."dues"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dues" ADD CONSTRAINT "dues_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dues" ADD CONSTRAINT "dues_levy_fk" FOREIGN KEY ("building_id","levy_id") REFERENCES "public"."levies"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "monthly_totals" ADD CONSTRAINT "monthly_totals_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "levies" ADD CONSTRAINT "levies_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_issued_by_users_id_fk" FOREIGN KEY ("issued_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -463,6 +497,8 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_flat_fk" FOREIGN KEY ("bui
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rates" ADD CONSTRAINT "rates_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rates" ADD CONSTRAINT "rates_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "request_events" ADD CONSTRAINT "request_events_by_user_users_id_fk" FOREIGN KEY ("by_user") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "request_events" ADD CONSTRAINT "request_events_request_fk" FOREIGN KEY ("building_id","request_id") REFERENCES "public"."requests"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -506,13 +542,18 @@ CREATE INDEX "files_unattached_index" ON "files" USING btree ("updated_at") WHER
 CREATE INDEX "income_entries_date_index" ON "income_entries" USING btree ("building_id","date","sequence");--> statement-breakpoint
 CREATE INDEX "allocations_due_index" ON "allocations" USING btree ("due_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "dues_maintenance_index" ON "dues" USING btree ("flat_id","month") WHERE "dues"."kind" = 'maintenance';--> statement-breakpoint
+CREATE UNIQUE INDEX "dues_late_fee_index" ON "dues" USING btree ("flat_id","month") WHERE "dues"."kind" = 'late_fee';--> statement-breakpoint
+CREATE UNIQUE INDEX "dues_opening_balance_index" ON "dues" USING btree ("flat_id") WHERE "dues"."kind" = 'opening_balance';--> statement-breakpoint
+CREATE INDEX "dues_levy_index" ON "dues" USING btree ("levy_id") WHERE "dues"."levy_id" is not null;--> statement-breakpoint
 CREATE INDEX "dues_month_index" ON "dues" USING btree ("month","building_id");--> statement-breakpoint
 CREATE INDEX "dues_flat_index" ON "dues" USING btree ("flat_id","month");--> statement-breakpoint
 CREATE INDEX "dues_unpaid_index" ON "dues" USING btree ("building_id","flat_id") WHERE "dues"."remaining_amount" > 0;--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_opening_advance_index" ON "payments" USING btree ("flat_id") WHERE "payments"."kind" = 'opening_advance';--> statement-breakpoint
 CREATE INDEX "payments_sequence_index" ON "payments" USING btree ("building_id","sequence");--> statement-breakpoint
 CREATE INDEX "payments_flat_index" ON "payments" USING btree ("flat_id","sequence");--> statement-breakpoint
 CREATE INDEX "payments_ref_index" ON "payments" USING btree ("building_id",lower("ref")) WHERE "payments"."ref" is not null;--> statement-breakpoint
 CREATE INDEX "payments_unallocated_index" ON "payments" USING btree ("building_id","flat_id") WHERE "payments"."advance_amount" > 0;--> statement-breakpoint
+CREATE INDEX "levies_sequence_index" ON "levies" USING btree ("building_id","sequence");--> statement-breakpoint
 CREATE INDEX "join_codes_phone_index" ON "join_codes" USING btree ("phone","code");--> statement-breakpoint
 CREATE INDEX "join_codes_flat_index" ON "join_codes" USING btree ("building_id","flat_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint

@@ -19,19 +19,25 @@ import { healthRoutes } from './modules/health/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
 import { incomeRoutes } from './modules/income/routes.ts';
 import { joinCodeRoutes } from './modules/join-codes/routes.ts';
+import { levyRoutes } from './modules/levies/routes.ts';
 import { adminRoleRoutes } from './modules/members/admin-routes.ts';
 import { memberReadRoutes } from './modules/members/read-routes.ts';
 import { memberRemovalRoutes } from './modules/members/removal-routes.ts';
 import { deviceRoutes } from './modules/notifications/device-routes.ts';
 import { inboxRoutes } from './modules/notifications/inbox-routes.ts';
+import { openingBalanceRoutes } from './modules/opening-balances/routes.ts';
+import { overdueRoutes } from './modules/overdue/routes.ts';
 import { paymentReadRoutes } from './modules/payments/read-routes.ts';
 import { paymentWriteRoutes } from './modules/payments/write-routes.ts';
 import { profileRoutes } from './modules/profile/routes.ts';
+import { rateRoutes } from './modules/rates/routes.ts';
 import { readingRoutes } from './modules/readings/routes.ts';
+import { reminderRoutes } from './modules/reminders/routes.ts';
 import { requestRoutes } from './modules/requests/routes.ts';
 import { settingsRoutes } from './modules/settings/routes.ts';
 import { splitReadRoutes } from './modules/splits/read-routes.ts';
 import { splitWriteRoutes } from './modules/splits/write-routes.ts';
+import { flatStatementRoutes } from './modules/statements/routes.ts';
 import { vendorRoutes } from './modules/vendors/routes.ts';
 
 export const ROUTE_PLUGINS = [
@@ -54,17 +60,23 @@ export const ROUTE_PLUGINS = [
   fileRoutes,
   financeRoutes,
   flatRoutes,
+  flatStatementRoutes,
   healthRoutes,
   homeRoutes,
   inboxRoutes,
   incomeRoutes,
   joinCodeRoutes,
+  levyRoutes,
   memberReadRoutes,
   memberRemovalRoutes,
+  openingBalanceRoutes,
+  overdueRoutes,
   paymentReadRoutes,
   paymentWriteRoutes,
   profileRoutes,
+  rateRoutes,
   readingRoutes,
+  reminderRoutes,
   requestRoutes,
   settingsRoutes,
   splitReadRoutes,

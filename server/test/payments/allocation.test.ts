@@ -35,6 +35,15 @@ describe('allocation at ₹2,000 a month', () => {
     expect(await getStatuses(building, LAST_THREE_MONTHS)).toEqual(['partial', 'pending', 'paid']);
   });
 
+  it('names the months that a payment of arrears covers', async () => {
+    const building = await createTestBuilding(context, { startMonth: '2026-11' });
+    await recordPayment(building);
+
+    const payment = await recordPayment(building, { amount: 400_000 });
+
+    expect(payment.coveredMonths).toEqual(['2026-11', '2026-12']);
+  });
+
   it('holds the excess of ₹6,000 as an advance', async () => {
     const building = await createTestBuilding(context);
 
@@ -86,6 +95,6 @@ describe('GET /payments/preview', () => {
 
     const response = await admin.get('/payments/preview', { flatId, month: '2027-01', amount });
 
-    expect(response.json()).toEqual(expectedPreview);
+    expect(response.json()).toEqual({ ...expectedPreview, waivedLateFee: 0 });
   });
 });

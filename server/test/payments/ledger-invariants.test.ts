@@ -3,17 +3,35 @@ import { describe, expect, it } from 'vitest';
 import { readBody } from '../../dev/api-client.ts';
 import { sumBy } from '../../src/common/arrays.ts';
 import { addMonths } from '../../src/common/calendar.ts';
+import type { Due } from '../../src/modules/dues/schemas.ts';
 import type { Payment } from '../../src/modules/payments/schemas.ts';
-import { createTestBuilding, DUE_AMOUNT, type TestBuilding } from '../support/buildings.ts';
+import {
+  createTestBuilding,
+  DUE_AMOUNT,
+  listItems,
+  type TestBuilding,
+} from '../support/buildings.ts';
 import { runJobsOn, setUpTestContext, TODAY } from '../support/context.ts';
-import { insertWaterDue } from '../support/dues.ts';
+import { insertWaterDue, setOpeningBalance } from '../support/dues.ts';
 import { getBalance, getFinances, recordPayment } from '../support/ledger.ts';
 
 const context = setUpTestContext();
 const RANDOM_SEED = 20_270_112;
 
 const operationArbitrary = fc.record({
-  type: fc.constantFrom('pay', 'pay', 'pay', 'edit', 'delete', 'addDue', 'advanceMonth'),
+  type: fc.constantFrom(
+    'pay',
+    'pay',
+    'pay',
+    'edit',
+    'delete',
+    'addDue',
+    'advanceMonth',
+    'toggleWaiver',
+    'changeDue',
+    'setArrears',
+    'setAdvance',
+  ),
   flatIndex: fc.nat(),
   monthIndex: fc.nat(),
   paymentIndex: fc.nat(),
@@ -26,7 +44,31 @@ type Operation = typeof operationArbitrary extends fc.Arbitrary<infer Value> ? V
 interface Model {
   months: string[];
   extraDues: { flatId: string; amount: number }[];
+  /** By due id: the difference between the amount that now counts and the amount as issued. */
+  adjustments: Map<string, { flatId: string; amount: number; issuedAmount: number }>;
+  openingBalances: Map<string, number>;
   payments: Pick<Payment, 'id' | 'flatId' | 'amount' | 'version'>[];
+}
+
+async function applyDueChange(
+  building: TestBuilding,
+  model: Model,
+  flatId: string,
+  operation: Operation,
+) {
+  const flatDues = await listItems<Due>(building.admin, '/dues', { flatId });
+  const dues = flatDues.filter(({ kind }) => kind !== 'opening_balance');
+  const due = dues[operation.monthIndex % dues.length]!;
+  const amount = operation.type === 'changeDue' ? operation.amount : due.amount;
+  const waived = operation.type === 'toggleWaiver' ? !due.waived : due.waived;
+
+  await readBody(building.admin.patch(`/dues/${due.id}`, { version: due.version, amount, waived }));
+  const issuedAmount = model.adjustments.get(due.id)?.issuedAmount ?? due.amount;
+  model.adjustments.set(due.id, {
+    flatId,
+    issuedAmount,
+    amount: (waived ? 0 : amount) - issuedAmount,
+  });
 }
 
 async function applyOperation(building: TestBuilding, model: Model, operation: Operation) {
@@ -41,6 +83,11 @@ async function applyOperation(building: TestBuilding, model: Model, operation: O
   } else if (type === 'addDue') {
     await insertWaterDue(building, { flatId, month, amount });
     model.extraDues.push({ flatId, amount });
+  } else if (type === 'toggleWaiver' || type === 'changeDue') {
+    await applyDueChange(building, model, flatId, operation);
+  } else if (type === 'setArrears' || type === 'setAdvance') {
+    model.openingBalances.set(flatId, type === 'setArrears' ? amount : -amount);
+    await setOpeningBalance(building, model.openingBalances.get(flatId)!, flatId);
   } else if (type === 'advanceMonth') {
     model.months.push(addMonths(model.months.at(-1)!, 1));
     await runJobsOn(context, `${model.months.at(-1)}-01`);
@@ -61,7 +108,10 @@ async function assertInvariants(building: TestBuilding, model: Model) {
   for (const flatId of building.flatIds) {
     const sumFlatAmounts = (items: Model['extraDues']) =>
       sumBy(items, item => (item.flatId === flatId ? item.amount : 0));
-    const dueAmount = model.months.length * DUE_AMOUNT + sumFlatAmounts(model.extraDues);
+    const dueAmount =
+      model.months.length * DUE_AMOUNT +
+      sumFlatAmounts([...model.extraDues, ...model.adjustments.values()]) +
+      (model.openingBalances.get(flatId) ?? 0);
 
     const { unpaidAmount, advanceAmount } = await getBalance(building, flatId);
 
@@ -81,7 +131,13 @@ describe('ledger', () => {
       await runJobsOn(context, TODAY);
       const flats = [{ number: '101' }, { number: '102' }];
       const building = await createTestBuilding(context, { startMonth: '2026-12', flats });
-      const model: Model = { months: ['2026-12', '2027-01'], extraDues: [], payments: [] };
+      const model: Model = {
+        months: ['2026-12', '2027-01'],
+        extraDues: [],
+        adjustments: new Map(),
+        openingBalances: new Map(),
+        payments: [],
+      };
 
       for (const operation of operations) {
         await applyOperation(building, model, operation);

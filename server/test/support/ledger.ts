@@ -23,6 +23,15 @@ export function recordPayment(building: TestBuilding, overrides: object = {}) {
   return readBody<Payment>(building.admin.post('/payments', buildPayment(building, overrides)));
 }
 
+export function deletePayment(
+  building: TestBuilding,
+  { id, version }: Pick<Payment, 'id' | 'version'>,
+) {
+  return readBody<Payment>(
+    building.admin.delete(`/payments/${id}`, { version, reason: 'Cheque bounced' }),
+  );
+}
+
 export async function getCollection(
   building: TestBuilding,
   month: string,

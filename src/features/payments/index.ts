@@ -8,6 +8,7 @@ export { PaymentMethodField } from './components/PaymentMethodField';
 export { PaymentRow } from './components/PaymentRow';
 export { RecentFlatPayments } from './components/RecentFlatPayments';
 export { useFlatBalanceQuery } from './hooks/queries';
+export { useDueLabel } from './hooks/useDueLabel';
 export { useDueLines } from './hooks/useDueLines';
 
 export const PAYMENT_READ_SCREENS = {

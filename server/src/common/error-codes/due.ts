@@ -1,1 +1,8 @@
-export const DUE_ERROR_CODES = [] as const;
+export const DUE_ERROR_CODES = [
+  'effective_month_out_of_range',
+  'due_date_in_past',
+  'levy_without_flats',
+  'reminder_nothing_due',
+  'reminder_claim_pending',
+  'reminder_no_resident',
+] as const;

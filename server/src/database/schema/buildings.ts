@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { boolean, integer, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  integer,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, paise } from '../columns.ts';
 import { referenceInBuilding } from '../references.ts';
 
@@ -7,8 +16,17 @@ export const buildings = pgTable('buildings', {
   id: uuid('id').primaryKey().defaultRandom(),
   name: text('name').notNull(),
   upiId: text('upi_id'),
+  /** The latest rate, which can start in a future month. `rates` has the rate of each month. */
   dueAmount: paise('due_amount').notNull(),
   dueDay: integer('due_day').notNull().default(10),
+  reminderStartDay: integer('reminder_start_day').notNull().default(5),
+  reminderEveryDays: integer('reminder_every_days').notNull().default(3),
+  lastRemindedOn: date('last_reminded_on'),
+  lateFeeEnabled: boolean('late_fee_enabled').notNull().default(false),
+  lateFee: paise('late_fee').notNull().default(0),
+  /** The date of the next late fee assessment. Null while the fee is disabled. */
+  nextLateFeeDate: date('next_late_fee_date'),
+  lastAssessedMonth: text('last_assessed_month'),
   corpusOpening: paise('corpus_opening').notNull(),
   startMonth: text('start_month').notNull(),
   /** The latest month whose maintenance dues have been issued. */

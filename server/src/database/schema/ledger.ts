@@ -16,9 +16,11 @@ import {
 import { instant, paise } from '../columns.ts';
 import { referenceInBuilding } from '../references.ts';
 import { buildings, flats } from './buildings.ts';
+import { levies } from './levies.ts';
 import { users } from './users.ts';
 
 export const DUE_KINDS = ['maintenance', 'water', 'late_fee', 'opening_balance', 'levy'] as const;
+export const PAYMENT_KINDS = ['payment', 'opening_advance'] as const;
 export const PAYMENT_METHODS = ['upi', 'cash', 'bank', 'cheque'] as const;
 
 export const dues = pgTable(
@@ -37,17 +39,30 @@ export const dues = pgTable(
       .notNull()
       .generatedAlwaysAs(sql`case when waived then 0 else amount - paid_amount end`),
     dueDate: date('due_date').notNull(),
+    levyId: uuid('levy_id'),
+    /** Set on a late fee that is waived and restored automatically, by the payments dated earlier. */
+    assessedOn: date('assessed_on'),
     version: integer('version').notNull().default(1),
     createdAt: instant('created_at').notNull(),
   },
   table => [
     unique('dues_building_key').on(table.buildingId, table.id),
     referenceInBuilding('dues_flat_fk', [table.buildingId, table.flatId], flats),
+    referenceInBuilding('dues_levy_fk', [table.buildingId, table.levyId], levies),
     check('dues_paid_amount_check', sql`${table.paidAmount} between 0 and ${table.amount}`),
     check('dues_waived_check', sql`not ${table.waived} or ${table.paidAmount} = 0`),
     uniqueIndex('dues_maintenance_index')
       .on(table.flatId, table.month)
       .where(sql`${table.kind} = 'maintenance'`),
+    uniqueIndex('dues_late_fee_index')
+      .on(table.flatId, table.month)
+      .where(sql`${table.kind} = 'late_fee'`),
+    uniqueIndex('dues_opening_balance_index')
+      .on(table.flatId)
+      .where(sql`${table.kind} = 'opening_balance'`),
+    index('dues_levy_index')
+      .on(table.levyId)
+      .where(sql`${table.levyId} is not null`),
     index('dues_month_index').on(table.month, table.buildingId),
     index('dues_flat_index').on(table.flatId, table.month),
     index('dues_unpaid_index')
@@ -64,17 +79,21 @@ export const payments = pgTable(
     sequence: bigint('sequence', { mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
     buildingId: uuid('building_id').notNull(),
     flatId: uuid('flat_id').notNull(),
+    /** An opening advance has no method or receipt, and is not income. */
+    kind: text('kind', { enum: PAYMENT_KINDS }).notNull().default('payment'),
     month: text('month').notNull(),
     amount: paise('amount').notNull(),
     /** The sum of this payment's allocations. */
     allocatedAmount: paise('allocated_amount').notNull().default(0),
+    /** The months of the dues that this payment is allocated to, oldest first. */
+    coveredMonths: text('covered_months').array().notNull().default([]),
     advanceAmount: paise('advance_amount')
       .notNull()
       .generatedAlwaysAs(sql`case when deleted then 0 else amount - allocated_amount end`),
-    method: text('method', { enum: PAYMENT_METHODS }).notNull(),
+    method: text('method', { enum: PAYMENT_METHODS }),
     ref: text('ref'),
     paidOn: date('paid_on').notNull(),
-    receiptNumber: integer('receipt_number').notNull(),
+    receiptNumber: integer('receipt_number'),
     deleted: boolean('deleted').notNull().default(false),
     deletionReason: text('deletion_reason'),
     version: integer('version').notNull().default(1),
@@ -91,6 +110,13 @@ export const payments = pgTable(
       'payments_allocated_amount_check',
       sql`${table.allocatedAmount} between 0 and ${table.amount}`,
     ),
+    check(
+      'payments_receipt_check',
+      sql`num_nonnulls(${table.method}, ${table.receiptNumber}) = case ${table.kind} when 'payment' then 2 else 0 end`,
+    ),
+    uniqueIndex('payments_opening_advance_index')
+      .on(table.flatId)
+      .where(sql`${table.kind} = 'opening_advance'`),
     index('payments_sequence_index').on(table.buildingId, table.sequence),
     index('payments_flat_index').on(table.flatId, table.sequence),
     index('payments_ref_index')

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { WriteContext } from '../../database/building-transaction.ts';
 import { allocations } from '../../database/schema/ledger.ts';
+import { equalsAny } from '../../database/sql.ts';
 import { listUnpaidDues } from '../dues/queries.ts';
 import { calculateAllocations, type Allocation } from './calculate-allocations.ts';
 import { listUnallocatedPayments } from './queries.ts';
@@ -12,7 +13,7 @@ function selectAllocationRows(rows: Allocation[]): SQL {
   `;
 }
 
-/** Adds each signed amount to `dues.paidAmount` and `payments.allocatedAmount`. */
+/** Updates the columns of dues and payments that summarize `allocations`, after its signed `changes`. */
 async function adjustStoredSums(
   { transaction }: WriteContext,
   changes: Allocation[],
@@ -24,10 +25,27 @@ async function adjustStoredSums(
       from (select "dueId", sum(amount) as amount from changes group by 1) as totals
       where dues.id = totals."dueId"
     )
-    update payments set allocated_amount = allocated_amount + totals.amount
+    update payments set allocated_amount = allocated_amount + totals.amount,
+      covered_months = array(
+        select distinct dues.month from allocations join dues on dues.id = allocations.due_id
+        where allocations.payment_id = payments.id order by dues.month
+      )
     from (select "paymentId", sum(amount) as amount from changes group by 1) as totals
     where payments.id = totals."paymentId"
   `);
+}
+
+async function storeAllocations(
+  context: WriteContext,
+  newAllocations: Allocation[],
+): Promise<void> {
+  const { transaction, building } = context;
+  await transaction.execute(sql`
+    insert into allocations (building_id, payment_id, due_id, amount)
+    select ${building.id}::uuid, * from (${selectAllocationRows(newAllocations)}) as new_allocations
+    on conflict (payment_id, due_id) do update set amount = allocations.amount + excluded.amount
+  `);
+  await adjustStoredSums(context, newAllocations);
 }
 
 /**
@@ -44,14 +62,7 @@ export async function allocatePayments(context: WriteContext, flatIds?: string[]
 
   const payingFlatIds = payments.map(payment => payment.flatId);
   const dues = await listUnpaidDues(transaction, building.id, payingFlatIds);
-  const newAllocations = calculateAllocations(payments, dues);
-
-  await transaction.execute(sql`
-    insert into allocations (building_id, payment_id, due_id, amount)
-    select ${building.id}::uuid, * from (${selectAllocationRows(newAllocations)}) as new_allocations
-    on conflict (payment_id, due_id) do update set amount = allocations.amount + excluded.amount
-  `);
-  await adjustStoredSums(context, newAllocations);
+  await storeAllocations(context, calculateAllocations(payments, dues));
 }
 
 /** Deletes the allocations that match `filter`. Follow it with `allocatePayments`. */
@@ -65,4 +76,33 @@ export async function releaseAllocations(context: WriteContext, filter: SQL): Pr
     context,
     releasedAllocations.map(allocation => ({ ...allocation, amount: -allocation.amount })),
   );
+}
+
+/**
+ * Reduces each due's allocations to `maxAmount`, releasing the latest payments first. Follow it with
+ * `allocatePayments`.
+ */
+export async function trimAllocations(
+  context: WriteContext,
+  limits: { dueId: string; maxAmount: number }[],
+): Promise<void> {
+  const { rows: keptAllocations } = await context.transaction.execute<
+    Allocation & Record<string, unknown>
+  >(sql`
+    select * from (
+      select payment_id as "paymentId", "dueId", least(
+        allocations.amount,
+        "maxAmount" + allocations.amount
+          - sum(allocations.amount) over (partition by due_id order by paid_on, sequence)
+      )::float8 as amount
+      from json_to_recordset(${JSON.stringify(limits)}) as source ("dueId" uuid, "maxAmount" bigint)
+      join allocations on allocations.due_id = source."dueId"
+      join payments on payments.id = allocations.payment_id
+    ) as trimmed
+    where amount > 0
+  `);
+
+  const dueIds = limits.map(limit => limit.dueId);
+  await releaseAllocations(context, equalsAny(allocations.dueId, dueIds));
+  await storeAllocations(context, keptAllocations);
 }

@@ -2,6 +2,7 @@ import { addMonths, getCalendarMonth } from '../../common/calendar.ts';
 import { LIMITS } from '../../common/limits.ts';
 import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { buildings } from '../../database/schema/buildings.ts';
+import { rates } from '../../database/schema/rates.ts';
 import { getOnlyRow } from '../../database/sql.ts';
 import { addFlats } from '../flats/add-flats.ts';
 import { assertStartMonth } from '../flats/rules.ts';
@@ -23,6 +24,9 @@ export async function createBuilding(
       .values({ ...fields, startMonth, lastBilledMonth: currentMonth, createdAt: now })
       .returning(),
   );
+  await transaction
+    .insert(rates)
+    .values({ buildingId: building.id, effectiveMonth: startMonth, amount: building.dueAmount });
 
   const context = { transaction, building, actorId, now };
   await addMembership(context, { userId: actorId, role: 'admin', flatId: null });

@@ -4,6 +4,7 @@ import type { WriteContext } from '../../database/building-transaction.ts';
 import { buildings, flats } from '../../database/schema/buildings.ts';
 import { equalsAny } from '../../database/sql.ts';
 import { allocatePayments } from '../allocations/allocate-payments.ts';
+import { buildFlatRate } from '../rates/queries.ts';
 
 /**
  * Issues the missing maintenance dues from `firstMonth` through the current month, and allocates
@@ -23,7 +24,7 @@ export async function issueMaintenanceDues(
 
   await transaction.execute(sql`
     insert into dues (building_id, flat_id, month, kind, amount, due_date, created_at)
-    select flats.building_id, flats.id, month, 'maintenance', ${building.dueAmount},
+    select flats.building_id, flats.id, month, 'maintenance', ${buildFlatRate(sql`month`)},
       to_date(month || '-' || ${building.dueDay}, 'YYYY-MM-DD'), ${now}
     from unnest(${sql.param(months)}::text[]) as month
     join flats on flats.start_month <= month

@@ -1,7 +1,10 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { sumBy } from '../../common/arrays.ts';
+import type { Instant } from '../../common/calendar.ts';
+import { NotFoundError } from '../../common/errors.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { dues } from '../../database/schema/ledger.ts';
+import { levies } from '../../database/schema/levies.ts';
 import { equalsAny } from '../../database/sql.ts';
 import { listUnallocatedPayments } from '../allocations/queries.ts';
 import { getFlat } from '../flats/queries.ts';
@@ -10,23 +13,37 @@ import type { Due, DuesQuery, FlatBalance } from './schemas.ts';
 /** A literal, not a parameter, so that prepared statements can use `dues_unpaid_index`. */
 export const unpaidDueFilter = sql`${dues.remainingAmount} > 0`;
 
-const oldestFirst = [dues.month, dues.dueDate, dues.createdAt, dues.id];
+/** Open dues, dues created from `historyStart` on, and dues that a payment since then went to. */
+export function buildVisibleDueFilter(historyStart: Instant): SQL {
+  return sql`(${unpaidDueFilter} or ${dues.createdAt} >= ${historyStart} or exists (
+    select from allocations join payments on payments.id = allocations.payment_id
+    where allocations.due_id = ${dues.id} and payments.created_at >= ${historyStart}
+  ))`;
+}
+
+function selectOldestDues(
+  executor: QueryExecutor,
+  buildingId: string,
+  filter: SQL | undefined,
+): Promise<Due[]> {
+  return executor
+    .select({ ...getTableColumns(dues), levyName: levies.name })
+    .from(dues)
+    .leftJoin(levies, eq(levies.id, dues.levyId))
+    .where(and(eq(dues.buildingId, buildingId), filter))
+    .orderBy(dues.month, dues.dueDate, dues.createdAt, dues.id);
+}
 
 export function listDues(
   executor: QueryExecutor,
-  { buildingId, flatId, month }: DuesQuery,
+  { buildingId, flatId, month, historyStart }: DuesQuery & { historyStart?: Instant },
 ): Promise<Due[]> {
-  return executor
-    .select()
-    .from(dues)
-    .where(
-      and(
-        eq(dues.buildingId, buildingId),
-        eq(dues.flatId, flatId),
-        month ? eq(dues.month, month) : undefined,
-      ),
-    )
-    .orderBy(...oldestFirst);
+  const filter = and(
+    eq(dues.flatId, flatId),
+    month ? eq(dues.month, month) : undefined,
+    historyStart ? buildVisibleDueFilter(historyStart) : undefined,
+  );
+  return selectOldestDues(executor, buildingId, filter);
 }
 
 export function listUnpaidDues(
@@ -34,11 +51,20 @@ export function listUnpaidDues(
   buildingId: string,
   flatIds: string[],
 ): Promise<Due[]> {
-  return executor
-    .select()
-    .from(dues)
-    .where(and(eq(dues.buildingId, buildingId), equalsAny(dues.flatId, flatIds), unpaidDueFilter))
-    .orderBy(...oldestFirst);
+  const filter = and(equalsAny(dues.flatId, flatIds), unpaidDueFilter);
+  return selectOldestDues(executor, buildingId, filter);
+}
+
+export async function getDue(
+  executor: QueryExecutor,
+  buildingId: string,
+  dueId: string,
+): Promise<Due> {
+  const [due] = await selectOldestDues(executor, buildingId, eq(dues.id, dueId));
+  if (!due) {
+    throw new NotFoundError('Due', dueId);
+  }
+  return due;
 }
 
 export async function getFlatBalance(

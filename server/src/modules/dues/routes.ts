@@ -1,9 +1,16 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
-import { buildingQuerySchema, createListSchema, idParamsSchema } from '../../common/schemas.ts';
+import {
+  buildingQuerySchema,
+  createListSchema,
+  idempotencyHeadersSchema,
+  idParamsSchema,
+} from '../../common/schemas.ts';
+import { runBuildingWrite } from '../../plugins/building-write.ts';
 import { getFlat } from '../flats/queries.ts';
-import { assertCanReadFlat } from '../members/access.ts';
+import { assertCanReadFlat, getFlatHistoryStart } from '../members/access.ts';
+import { updateDue } from './change-dues.ts';
 import { getFlatBalance, listDues } from './queries.ts';
-import { dueSchema, duesQuerySchema, flatBalanceSchema } from './schemas.ts';
+import { dueChangesSchema, dueSchema, duesQuerySchema, flatBalanceSchema } from './schemas.ts';
 
 const tags = ['dues'];
 
@@ -22,10 +29,28 @@ export const dueRoutes: FastifyPluginCallbackZod = app => {
       },
     },
     async ({ member, query }) => {
-      assertCanReadFlat(member, query.flatId);
+      const historyStart = getFlatHistoryStart(member, query.flatId);
       await getFlat(database, query.buildingId, query.flatId);
-      return { items: await listDues(database, query) };
+      return { items: await listDues(database, { ...query, historyStart }) };
     },
+  );
+
+  app.patch(
+    '/dues/:id',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        operationId: 'updateDue',
+        tags,
+        params: idParamsSchema,
+        querystring: buildingQuerySchema,
+        headers: idempotencyHeadersSchema,
+        body: dueChangesSchema,
+        response: { 200: dueSchema },
+      },
+    },
+    request =>
+      runBuildingWrite(request, context => updateDue(context, request.params.id, request.body)),
   );
 
   app.get(

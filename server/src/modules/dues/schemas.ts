@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { LIMITS } from '../../common/limits.ts';
 import {
   buildingQuerySchema,
   dateSchema,
   idSchema,
   monthSchema,
+  nonNegativeAmountSchema,
   paiseSchema,
   versionSchema,
 } from '../../common/schemas.ts';
@@ -22,6 +24,7 @@ export const dueSchema = z
     flatId: idSchema,
     month: monthSchema,
     kind: dueKindSchema,
+    levyName: z.string().nullable(),
     amount: paiseSchema,
     paidAmount: paiseSchema,
     remainingAmount: paiseSchema,
@@ -30,6 +33,26 @@ export const dueSchema = z
     version: versionSchema,
   })
   .meta({ id: 'Due' });
+
+export const dueChangesSchema = z.object({
+  version: versionSchema,
+  waived: z.boolean().optional(),
+  amount: nonNegativeAmountSchema.optional(),
+});
+
+/** The items of a bulk write that takes each flat once. */
+export function createFlatItemsSchema<Item extends z.ZodType<{ flatId: string }>>(
+  itemSchema: Item,
+): z.ZodArray<Item> {
+  return z
+    .array(itemSchema)
+    .min(1)
+    .max(LIMITS.maxBulkItems)
+    .refine(
+      items => new Set(items.map(item => item.flatId)).size === items.length,
+      'Expected each flatId once',
+    );
+}
 
 export const flatBalanceSchema = z
   .object({
@@ -45,3 +68,4 @@ export const flatBalanceSchema = z
 export type DuesQuery = z.infer<typeof duesQuerySchema>;
 export type Due = z.infer<typeof dueSchema>;
 export type FlatBalance = z.infer<typeof flatBalanceSchema>;
+export type DueChanges = z.infer<typeof dueChangesSchema>;

@@ -1,13 +1,12 @@
 import { assertVersion, ConflictError } from '../../common/errors.ts';
 import type { WriteContext } from '../../database/building-transaction.ts';
-import { getPayment } from './queries.ts';
-import type { Payment } from './schemas.ts';
+import { getPayment, type StoredPayment } from './queries.ts';
 
 export async function getEditablePayment(
   { transaction, building }: WriteContext,
   paymentId: string,
   version: number,
-): Promise<Payment> {
+): Promise<StoredPayment> {
   const payment = await getPayment(transaction, building.id, paymentId);
   if (payment.deleted) {
     throw new ConflictError('payment_deleted', `Payment ${paymentId} is deleted`);

@@ -6,13 +6,14 @@ import { getOnlyRow, insertRows } from '../../database/sql.ts';
 import { allocatePayments } from '../allocations/allocate-payments.ts';
 import { recordAuditEntries } from '../audit/record-audit-entries.ts';
 import { adjustMonthlyTotals } from '../finances/adjust-monthly-totals.ts';
+import { reconcileLateFees } from '../late-fees/reconcile-late-fees.ts';
 import { notifyFlatResidents } from '../notifications/notify.ts';
 import { buildPaymentSnapshot } from './audit-snapshot.ts';
 import { buildPaymentMessage } from './messages.ts';
-import type { Payment } from './schemas.ts';
+import type { PaymentDetail } from './schemas.ts';
 
 export type ValidatedPayment = Pick<
-  Payment,
+  PaymentDetail,
   'id' | 'flatId' | 'flatLabel' | 'month' | 'amount' | 'method' | 'paidOn' | 'ref'
 > & {
   /** A resident whom the caller notifies itself. */
@@ -47,12 +48,11 @@ export async function insertPayments(
     createdBy: context.actorId,
     createdAt: context.now,
   }));
+  const flatIds = rows.map(row => row.flatId);
 
   await insertRows(context.transaction, payments, rows);
-  await allocatePayments(
-    context,
-    rows.map(row => row.flatId),
-  );
+  await allocatePayments(context, flatIds);
+  await reconcileLateFees(context, flatIds);
   await adjustMonthlyTotals(
     context,
     rows.map(row => ({ date: row.paidOn, incomeAmount: row.amount })),

@@ -1,6 +1,6 @@
 import { formatAmount } from '../../common/formatting.ts';
 import type { Message } from '../notifications/notify.ts';
-import type { Payment } from './schemas.ts';
+import type { PaymentDetail } from './schemas.ts';
 
 const TITLES = {
   recorded: { en: 'Payment received', hi: 'भुगतान मिल गया', te: 'చెల్లింపు అందింది' },
@@ -10,7 +10,7 @@ const TITLES = {
 
 export function buildPaymentMessage(
   change: keyof typeof TITLES,
-  payment: Pick<Payment, 'id' | 'flatId' | 'flatLabel' | 'amount' | 'receiptNumber'>,
+  payment: Pick<PaymentDetail, 'id' | 'flatId' | 'flatLabel' | 'amount' | 'receiptNumber'>,
 ): Message & { flatId: string } {
   const { id, flatId, flatLabel, amount, receiptNumber } = payment;
   const titles = TITLES[change];

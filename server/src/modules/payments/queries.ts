@@ -1,22 +1,43 @@
-import { and, desc, eq, getTableColumns, lt, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, lt, not, sql, type SQL } from 'drizzle-orm';
+import type { Instant } from '../../common/calendar.ts';
 import { NotFoundError } from '../../common/errors.ts';
 import { buildPage, type Page } from '../../common/pagination.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { blocks, flats } from '../../database/schema/buildings.ts';
 import { allocations, dues, payments } from '../../database/schema/ledger.ts';
+import { levies } from '../../database/schema/levies.ts';
 import { flatLabel } from '../flats/queries.ts';
-import type { CoveredDue, Payment, PaymentsQuery } from './schemas.ts';
+import type {
+  CoveredDue,
+  Payment,
+  PaymentDetail,
+  PaymentMethod,
+  PaymentsQuery,
+} from './schemas.ts';
+
+export type StoredPayment = Omit<PaymentDetail, 'coveredDues'> & {
+  sequence: number;
+  createdAt: Instant;
+};
+
+/** `method` and `receiptNumber` are null only on opening advances, which these queries exclude. */
+const paymentFields = {
+  ...getTableColumns(payments),
+  flatLabel,
+  method: sql<PaymentMethod>`${payments.method}`,
+  receiptNumber: sql<number>`${payments.receiptNumber}`,
+};
 
 function selectNewestPayments(
   executor: QueryExecutor,
   { buildingId, filter, limit }: { buildingId: string; filter?: SQL; limit: number },
-): Promise<(Payment & { sequence: number })[]> {
+): Promise<StoredPayment[]> {
   return executor
-    .select({ ...getTableColumns(payments), flatLabel })
+    .select(paymentFields)
     .from(payments)
     .innerJoin(flats, eq(flats.id, payments.flatId))
     .leftJoin(blocks, eq(blocks.id, flats.blockId))
-    .where(and(eq(payments.buildingId, buildingId), filter))
+    .where(and(eq(payments.buildingId, buildingId), eq(payments.kind, 'payment'), filter))
     .orderBy(desc(payments.sequence))
     .limit(limit);
 }
@@ -24,10 +45,11 @@ function selectNewestPayments(
 /** Includes deleted payments, so that every receipt number is accounted for. */
 export async function listPayments(
   executor: QueryExecutor,
-  { buildingId, flatId, cursor, limit }: PaymentsQuery,
+  { buildingId, flatId, cursor, limit, historyStart }: PaymentsQuery & { historyStart?: Instant },
 ): Promise<Page<Payment>> {
   const filter = and(
     flatId ? eq(payments.flatId, flatId) : undefined,
+    historyStart ? gte(payments.createdAt, historyStart) : undefined,
     cursor ? lt(payments.sequence, cursor) : undefined,
   );
   const rows = await selectNewestPayments(executor, { buildingId, filter, limit: limit + 1 });
@@ -38,7 +60,7 @@ export async function getPayment(
   executor: QueryExecutor,
   buildingId: string,
   paymentId: string,
-): Promise<Payment> {
+): Promise<StoredPayment> {
   const filter = eq(payments.id, paymentId);
   const [payment] = await selectNewestPayments(executor, { buildingId, filter, limit: 1 });
   if (!payment) {
@@ -51,7 +73,7 @@ export async function findPaymentByRef(
   executor: QueryExecutor,
   buildingId: string,
   ref: string,
-): Promise<Payment | undefined> {
+): Promise<StoredPayment | undefined> {
   const filter = and(sql`lower(${payments.ref}) = lower(${ref})`, not(payments.deleted));
   const [payment] = await selectNewestPayments(executor, { buildingId, filter, limit: 1 });
   return payment;
@@ -59,9 +81,16 @@ export async function findPaymentByRef(
 
 export function listCoveredDues(executor: QueryExecutor, paymentId: string): Promise<CoveredDue[]> {
   return executor
-    .select({ dueId: dues.id, month: dues.month, kind: dues.kind, amount: allocations.amount })
+    .select({
+      dueId: dues.id,
+      month: dues.month,
+      kind: dues.kind,
+      levyName: levies.name,
+      amount: allocations.amount,
+    })
     .from(allocations)
     .innerJoin(dues, eq(dues.id, allocations.dueId))
+    .leftJoin(levies, eq(levies.id, dues.levyId))
     .where(eq(allocations.paymentId, paymentId))
     .orderBy(dues.month, dues.dueDate);
 }

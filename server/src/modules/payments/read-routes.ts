@@ -2,7 +2,7 @@ import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { ForbiddenError, NotFoundError } from '../../common/errors.ts';
 import { createPageSchema } from '../../common/pagination.ts';
 import { buildingQuerySchema, idParamsSchema } from '../../common/schemas.ts';
-import { assertCanReadFlat, canReadFlat } from '../members/access.ts';
+import { canReadFlat, getFlatHistoryStart } from '../members/access.ts';
 import { previewPayment } from './preview-payment.ts';
 import { getPayment, listCoveredDues, listPayments } from './queries.ts';
 import {
@@ -30,12 +30,11 @@ export const paymentReadRoutes: FastifyPluginCallbackZod = app => {
       },
     },
     ({ member, query }) => {
-      if (query.flatId) {
-        assertCanReadFlat(member, query.flatId);
-      } else if (member.role !== 'admin') {
+      if (!query.flatId && member.role !== 'admin') {
         throw new ForbiddenError('Listing payments without flatId requires role admin');
       }
-      return listPayments(database, query);
+      const historyStart = query.flatId && getFlatHistoryStart(member, query.flatId);
+      return listPayments(database, { ...query, historyStart });
     },
   );
 
@@ -67,7 +66,8 @@ export const paymentReadRoutes: FastifyPluginCallbackZod = app => {
     },
     async ({ member, params }) => {
       const payment = await getPayment(database, member.buildingId, params.id);
-      if (!canReadFlat(member, payment.flatId)) {
+      const { flatId, createdAt } = payment;
+      if (!canReadFlat(member, flatId) || createdAt < getFlatHistoryStart(member, flatId)) {
         throw new NotFoundError('Payment', params.id);
       }
       return { ...payment, coveredDues: await listCoveredDues(database, payment.id) };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { getFlat } from '../flats/queries.ts';
+import { setLateFee } from '../late-fees/set-late-fee.ts';
 import { insertPayments } from './insert-payments.ts';
 import { getPayment } from './queries.ts';
 import { assertPaymentPeriod, assertUnusedRef } from './rules.ts';
@@ -8,7 +9,7 @@ import type { NewPayment, Payment } from './schemas.ts';
 
 export async function recordPayment(
   context: UserWriteContext,
-  { allowDuplicateRef, ref = null, ...fields }: NewPayment,
+  { allowDuplicateRef, lateFee, ref = null, ...fields }: NewPayment,
 ): Promise<Payment> {
   const { transaction, building } = context;
 
@@ -16,6 +17,10 @@ export async function recordPayment(
   assertPaymentPeriod(context, fields);
   if (ref && !allowDuplicateRef) {
     await assertUnusedRef(context, ref);
+  }
+
+  if (lateFee !== undefined) {
+    await setLateFee(context, flat, { month: fields.month, amount: lateFee });
   }
 
   const id = randomUUID();

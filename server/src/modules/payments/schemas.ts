@@ -8,6 +8,7 @@ import {
   idSchema,
   monthSchema,
   nameSchema,
+  nonNegativeAmountSchema,
   noteSchema,
   paiseSchema,
   positiveAmountSchema,
@@ -27,7 +28,12 @@ const editableFieldsSchema = z.object({
   allowDuplicateRef: z.boolean().optional().describe('Confirms a ref that is already recorded'),
 });
 
-export const newPaymentSchema = editableFieldsSchema.extend({ flatId: idSchema });
+export const newPaymentSchema = editableFieldsSchema.extend({
+  flatId: idSchema,
+  lateFee: nonNegativeAmountSchema
+    .optional()
+    .describe("Sets the flat's late fee for the month; 0 waives it. It is not added to amount."),
+});
 
 export const paymentChangesSchema = editableFieldsSchema
   .partial()
@@ -68,10 +74,11 @@ export const paymentSchema = z
     month: monthSchema,
     amount: paiseSchema,
     advanceAmount: paiseSchema,
-    method: paymentMethodSchema,
+    coveredMonths: z.array(monthSchema).describe('The months of the dues that it is allocated to'),
+    method: paymentMethodSchema.nullable().describe('Null for an opening advance'),
     ref: z.string().nullable(),
     paidOn: dateSchema,
-    receiptNumber: z.int(),
+    receiptNumber: z.int().nullable().describe('Null for an opening advance'),
     deleted: z.boolean(),
     deletionReason: z.string().nullable(),
     version: versionSchema,
@@ -79,17 +86,30 @@ export const paymentSchema = z
   .meta({ id: 'Payment' });
 
 const coveredDueSchema = z
-  .object({ dueId: idSchema, month: monthSchema, kind: dueKindSchema, amount: paiseSchema })
+  .object({
+    dueId: idSchema,
+    month: monthSchema,
+    kind: dueKindSchema,
+    levyName: z.string().nullable(),
+    amount: paiseSchema,
+  })
   .meta({ id: 'CoveredDue' });
 
 export const paymentDetailSchema = z
-  .object({ ...paymentSchema.shape, coveredDues: z.array(coveredDueSchema) })
+  .object({
+    ...paymentSchema.shape,
+    method: paymentMethodSchema,
+    receiptNumber: z.int(),
+    coveredDues: z.array(coveredDueSchema),
+  })
   .meta({ id: 'PaymentDetail' });
 
 export const previewQuerySchema = buildingQuerySchema.extend({
   flatId: idSchema,
   month: monthSchema,
   amount: z.coerce.number().pipe(positiveAmountSchema),
+  paidOn: dateSchema.optional(),
+  lateFee: z.coerce.number().pipe(nonNegativeAmountSchema).optional(),
 });
 
 export const paymentPreviewSchema = z
@@ -97,6 +117,7 @@ export const paymentPreviewSchema = z
     clearedMonths: z.array(monthSchema),
     unpaidAmount: paiseSchema,
     advanceAmount: paiseSchema,
+    waivedLateFee: paiseSchema.describe('The late fees that a payment dated paidOn cancels'),
   })
   .meta({ id: 'PaymentPreview' });
 
@@ -108,6 +129,7 @@ export type BulkPayment = z.infer<typeof bulkPaymentSchema>;
 export type BulkPaymentResult = z.infer<typeof bulkPaymentResultSchema>;
 export type PaymentsQuery = z.infer<typeof paymentsQuerySchema>;
 export type Payment = z.infer<typeof paymentSchema>;
+export type PaymentDetail = z.infer<typeof paymentDetailSchema>;
 export type CoveredDue = z.infer<typeof coveredDueSchema>;
 export type PreviewQuery = z.infer<typeof previewQuerySchema>;
 export type PaymentPreview = z.infer<typeof paymentPreviewSchema>;

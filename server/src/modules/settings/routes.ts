@@ -1,13 +1,22 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import { getCalendarMonth, getDateInMonth } from '../../common/calendar.ts';
 import { buildingQuerySchema } from '../../common/schemas.ts';
 import { runBuildingWrite } from '../../plugins/building-write.ts';
-import { getBuilding } from '../buildings/queries.ts';
-import { settingsChangesSchema, settingsSchema } from './schemas.ts';
+import { listReminderDates } from '../reminders/schedule.ts';
+import { getSettings } from './queries.ts';
+import {
+  schedulePreviewSchema,
+  scheduleQuerySchema,
+  settingsChangesSchema,
+  settingsSchema,
+} from './schemas.ts';
 import { updateSettings } from './update-settings.ts';
 
 const tags = ['settings'];
 
 export const settingsRoutes: FastifyPluginCallbackZod = app => {
+  const { database, clock } = app.dependencies;
+
   app.get(
     '/settings',
     {
@@ -19,7 +28,28 @@ export const settingsRoutes: FastifyPluginCallbackZod = app => {
         response: { 200: settingsSchema },
       },
     },
-    request => getBuilding(app.dependencies.database, request.query.buildingId),
+    ({ query }) => getSettings(database, query.buildingId, getCalendarMonth(clock.getNow())),
+  );
+
+  app.get(
+    '/settings/schedule-preview',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        operationId: 'previewSchedule',
+        tags,
+        querystring: scheduleQuerySchema,
+        response: { 200: schedulePreviewSchema },
+      },
+    },
+    ({ query }) => {
+      const month = getCalendarMonth(clock.getNow());
+      return {
+        month,
+        dueDate: getDateInMonth(month, query.dueDay),
+        reminderDates: listReminderDates(month, query),
+      };
+    },
   );
 
   app.patch(

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAmount } from '../../../shared/domain/money';
@@ -20,22 +21,40 @@ interface PaymentRowProps {
 export function PaymentRow({ payment, titleField }: PaymentRowProps): ReactElement {
   const { t } = useTranslation('payments');
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
-  const { deleted, method, receiptNumber } = payment;
+  const { formatDate, formatMonths } = useFormatters();
+  const { deleted, method, receiptNumber, coveredMonths } = payment;
+  const isOpeningAdvance = method === null;
+  const [firstMonth] = coveredMonths;
+
+  function formatCoverage(): string {
+    if (!firstMonth) {
+      return deleted ? formatDate(payment.month, 'monthYear') : t('advance');
+    }
+    return coveredMonths.length > 1
+      ? formatMonths(coveredMonths)
+      : formatDate(firstMonth, 'monthYear');
+  }
 
   return (
     <ListRow
-      title={titleField === 'flat' ? payment.flatLabel : formatDate(payment.month, 'monthYear')}
-      subtitle={joinDetails(
-        deleted ? t('void') : t(`methods.${method}`),
-        formatDate(payment.paidOn, 'dayMonth'),
-        t('receipt', { receiptNumber }),
-      )}
+      title={titleField === 'flat' ? payment.flatLabel : formatCoverage()}
+      subtitle={
+        isOpeningAdvance
+          ? t('openingAdvance')
+          : joinDetails(
+              deleted ? t('void') : t(`methods.${method}`),
+              formatDate(payment.paidOn, 'dayMonth'),
+              t('receipt', { receiptNumber }),
+            )
+      }
       leading={
         deleted ? (
           <IconTile icon={Ban} />
         ) : (
-          <IconTile icon={PAYMENT_METHOD_ICONS[method]} tone="success" />
+          <IconTile
+            icon={isOpeningAdvance ? BookOpen : PAYMENT_METHOD_ICONS[method]}
+            tone="success"
+          />
         )
       }
       trailing={
@@ -48,7 +67,11 @@ export function PaymentRow({ payment, titleField }: PaymentRowProps): ReactEleme
           {formatAmount(payment.amount)}
         </Text>
       }
-      onPress={() => navigation.navigate('Payment', { paymentId: payment.id })}
+      onPress={
+        isOpeningAdvance
+          ? undefined
+          : () => navigation.navigate('Payment', { paymentId: payment.id })
+      }
     />
   );
 }

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { formatAmount } from '../../../shared/domain/money';
 import { joinDetails } from '../../../shared/domain/text';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
-import type { Payment } from '../../../shared/infrastructure/api/generated';
+import type { PaymentDetail } from '../../../shared/infrastructure/api/generated';
 import { DetailRow } from '../../../shared/ui/components/DetailRow';
 import { StatusChip } from '../../../shared/ui/components/StatusChip';
 import { SummaryCard } from '../../../shared/ui/components/SummaryCard';
 import { PAYMENT_METHOD_ICONS } from './paymentMethodIcons';
 
-export function PaymentSummaryCard({ payment }: { payment: Payment }): ReactElement {
+export function PaymentSummaryCard({ payment }: { payment: PaymentDetail }): ReactElement {
   const { t } = useTranslation('payments');
   const { formatDate } = useFormatters();
   const { deleted, method, receiptNumber } = payment;

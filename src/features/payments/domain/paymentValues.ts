@@ -1,7 +1,11 @@
 import type { CalendarDate, Month } from '../../../shared/domain/calendar';
 import { formatRupees, parseValidAmount, sumAmounts } from '../../../shared/domain/money';
 import { trimToNull } from '../../../shared/domain/text';
-import type { Due, Payment, PaymentMethod } from '../../../shared/infrastructure/api/generated';
+import type {
+  Due,
+  PaymentDetail,
+  PaymentMethod,
+} from '../../../shared/infrastructure/api/generated';
 
 export interface PaymentValues {
   month: Month;
@@ -12,7 +16,7 @@ export interface PaymentValues {
   allowDuplicateRef?: boolean;
 }
 
-type PaymentFields = Pick<Payment, 'month' | 'amount' | 'method' | 'paidOn' | 'ref'>;
+type PaymentFields = Pick<PaymentDetail, 'month' | 'amount' | 'method' | 'paidOn' | 'ref'>;
 
 export function buildPaymentValues({
   month,

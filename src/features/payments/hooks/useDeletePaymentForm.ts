@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useBuilding } from '../../../shared/application/buildingContext';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
-import type { Payment } from '../../../shared/infrastructure/api/generated';
+import type { PaymentDetail } from '../../../shared/infrastructure/api/generated';
 import { useApiMutation } from '../../../shared/infrastructure/query/useApiMutation';
 import { buildFormModel, type FormModel } from '../../../shared/ui/forms/FormModel';
 import { useCloseWithToast } from '../../../shared/ui/hooks/useCloseWithToast';
@@ -19,7 +19,7 @@ export function useDeletePaymentForm({
   id,
   version,
   receiptNumber,
-}: Payment): DeletePaymentFormModel {
+}: PaymentDetail): DeletePaymentFormModel {
   const { t } = useTranslation('payments');
   const api = useApi();
   const query = { buildingId: useBuilding().id };

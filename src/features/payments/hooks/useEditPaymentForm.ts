@@ -2,13 +2,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useBuilding } from '../../../shared/application/buildingContext';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
-import type { Payment } from '../../../shared/infrastructure/api/generated';
+import type { PaymentDetail } from '../../../shared/infrastructure/api/generated';
 import { buildFormModel, type FormModel } from '../../../shared/ui/forms/FormModel';
 import { useCloseWithToast } from '../../../shared/ui/hooks/useCloseWithToast';
 import { buildPaymentBody, buildPaymentValues, type PaymentValues } from '../domain/paymentValues';
 import { usePaymentMutation } from './usePaymentMutation';
 
-export function useEditPaymentForm(payment: Payment): FormModel<PaymentValues> {
+export function useEditPaymentForm(payment: PaymentDetail): FormModel<PaymentValues> {
   const { t } = useTranslation('payments');
   const api = useApi();
   const query = { buildingId: useBuilding().id };

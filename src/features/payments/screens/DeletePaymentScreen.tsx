@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatAmount } from '../../../shared/domain/money';
-import type { Payment } from '../../../shared/infrastructure/api/generated';
+import type { PaymentDetail } from '../../../shared/infrastructure/api/generated';
 import { LIMITS } from '../../../shared/infrastructure/api/generated/constants.gen';
 import { Notice } from '../../../shared/ui/components/Notice';
 import { PillButton } from '../../../shared/ui/components/PillButton';
@@ -17,7 +17,7 @@ const COMMON_REASONS = ['bounced', 'duplicate', 'wrongFlat'] as const;
 
 export function DeletePaymentScreen({
   route,
-}: StaticScreenProps<{ payment: Payment }>): ReactElement {
+}: StaticScreenProps<{ payment: PaymentDetail }>): ReactElement {
   const { t } = useTranslation('payments');
   const { payment } = route.params;
   const form = useDeletePaymentForm(payment);

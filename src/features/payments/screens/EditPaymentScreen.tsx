@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBuilding } from '../../../shared/application/buildingContext';
 import { joinDetails } from '../../../shared/domain/text';
-import type { Payment } from '../../../shared/infrastructure/api/generated';
+import type { PaymentDetail } from '../../../shared/infrastructure/api/generated';
 import { FormScreen } from '../../../shared/ui/forms/FormScreen';
 import { MonthField } from '../../../shared/ui/forms/MonthField';
 import { PaymentFields } from '../components/PaymentFields';
@@ -11,7 +11,7 @@ import { useEditPaymentForm } from '../hooks/useEditPaymentForm';
 
 export function EditPaymentScreen({
   route,
-}: StaticScreenProps<{ payment: Payment }>): ReactElement {
+}: StaticScreenProps<{ payment: PaymentDetail }>): ReactElement {
   const { t } = useTranslation(['payments', 'common']);
   const { startMonth } = useBuilding();
   const form = useEditPaymentForm(route.params.payment);

@@ -65,4 +65,5 @@ export const payments = {
     emptyTitle: 'No payments yet',
     emptyMessage: 'Each payment will show here with its receipt number.',
   },
+  openingAdvance: 'Advance from the old books',
 };

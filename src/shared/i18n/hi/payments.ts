@@ -65,4 +65,5 @@ export const payments = {
     emptyTitle: 'अभी कोई भुगतान नहीं',
     emptyMessage: 'हर भुगतान यहाँ रसीद नंबर के साथ दिखेगा।',
   },
+  openingAdvance: 'पुराने हिसाब का एडवांस',
 };

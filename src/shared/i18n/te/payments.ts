@@ -65,4 +65,5 @@ export const payments = {
     emptyTitle: 'ఇంకా చెల్లింపులు లేవు',
     emptyMessage: 'ప్రతి చెల్లింపు రసీదు నంబర్‌తో ఇక్కడ కనిపిస్తుంది.',
   },
+  openingAdvance: 'పాత లెక్కల అడ్వాన్స్',
 };

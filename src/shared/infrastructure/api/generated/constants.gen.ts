@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = '183b6dfcce75e21c';
+export const API_SCHEMA_HASH = '1350457285d55cc5';

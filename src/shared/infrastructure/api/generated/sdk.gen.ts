@@ -3,7 +3,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AddFlatsData, AddFlatsErrors, AddFlatsResponses, ArchiveVendorData, ArchiveVendorErrors, ArchiveVendorResponses, CollectPaymentsData, CollectPaymentsErrors, CollectPaymentsResponses, ConfirmClaimsData, ConfirmClaimsErrors, ConfirmClaimsResponses, CorrectReadingData, CorrectReadingErrors, CorrectReadingResponses, CountRequestsData, CountRequestsErrors, CountRequestsResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBlockData, CreateBlockErrors, CreateBlockResponses, CreateBuildingData, CreateBuildingErrors, CreateBuildingResponses, CreateContractData, CreateContractErrors, CreateContractResponses, CreateExpenseData, CreateExpenseErrors, CreateExpenseResponses, CreateExpensesInBulkData, CreateExpensesInBulkErrors, CreateExpensesInBulkResponses, CreateIncomeEntryData, CreateIncomeEntryErrors, CreateIncomeEntryResponses, CreateJoinCodeData, CreateJoinCodeErrors, CreateJoinCodeResponses, CreateRequestData, CreateRequestErrors, CreateRequestResponses, CreateSplitData, CreateSplitErrors, CreateSplitResponses, CreateVendorData, CreateVendorErrors, CreateVendorResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteAnnouncementData, DeleteAnnouncementErrors, DeleteAnnouncementResponses, DeleteContractData, DeleteContractErrors, DeleteContractResponses, DeleteExpenseData, DeleteExpenseErrors, DeleteExpenseResponses, DeleteIncomeEntryData, DeleteIncomeEntryErrors, DeleteIncomeEntryResponses, DeletePaymentData, DeletePaymentErrors, DeletePaymentResponses, DeleteSplitData, DeleteSplitErrors, DeleteSplitResponses, DownloadFileData, DownloadFileErrors, DownloadFileResponses, GetAdminHomeData, GetAdminHomeErrors, GetAdminHomeResponses, GetAnnouncementData, GetAnnouncementErrors, GetAnnouncementResponses, GetContractData, GetContractErrors, GetContractResponses, GetExpenseData, GetExpenseErrors, GetExpenseResponses, GetExpenseSummaryData, GetExpenseSummaryErrors, GetExpenseSummaryResponses, GetFileMetadataData, GetFileMetadataErrors, GetFileMetadataResponses, GetFinancesData, GetFinancesErrors, GetFinancesResponses, GetFlatBalanceData, GetFlatBalanceErrors, GetFlatBalanceResponses, GetFlatData, GetFlatErrors, GetFlatResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetHouseholdData, GetHouseholdErrors, GetHouseholdResponses, GetIncomeEntryData, GetIncomeEntryErrors, GetIncomeEntryResponses, GetLatestAnnouncementData, GetLatestAnnouncementErrors, GetLatestAnnouncementResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetRequestData, GetRequestErrors, GetRequestResponses, GetResidentHomeData, GetResidentHomeErrors, GetResidentHomeResponses, GetSettingsData, GetSettingsErrors, GetSettingsResponses, GetSplitData, GetSplitErrors, GetSplitResponses, GetSplitTotalsData, GetSplitTotalsErrors, GetSplitTotalsResponses, GetVendorData, GetVendorErrors, GetVendorResponses, GetYearlyFinancesData, GetYearlyFinancesErrors, GetYearlyFinancesResponses, GrantAdminRoleData, GrantAdminRoleErrors, GrantAdminRoleResponses, JoinBuildingData, JoinBuildingErrors, JoinBuildingResponses, LeaveBuildingData, LeaveBuildingErrors, LeaveBuildingResponses, ListAnnouncementsData, ListAnnouncementsErrors, ListAnnouncementsResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlocksData, ListBlocksErrors, ListBlocksResponses, ListBuildingsData, ListBuildingsErrors, ListBuildingsResponses, ListClaimsData, ListClaimsErrors, ListClaimsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListContactsData, ListContactsErrors, ListContactsResponses, ListContractsData, ListContractsErrors, ListContractsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListExpensesData, ListExpensesErrors, ListExpensesResponses, ListFlatsData, ListFlatsErrors, ListFlatsResponses, ListHouseholdsData, ListHouseholdsErrors, ListHouseholdsResponses, ListIncomeEntriesData, ListIncomeEntriesErrors, ListIncomeEntriesResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOwnTenantsData, ListOwnTenantsErrors, ListOwnTenantsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListPendingClaimsData, ListPendingClaimsErrors, ListPendingClaimsResponses, ListRepeatCandidatesData, ListRepeatCandidatesErrors, ListRepeatCandidatesResponses, ListRequestsData, ListRequestsErrors, ListRequestsResponses, ListSplitParticipantsData, ListSplitParticipantsErrors, ListSplitParticipantsResponses, ListSplitsData, ListSplitsErrors, ListSplitsResponses, ListVendorsData, ListVendorsErrors, ListVendorsResponses, MarkAnnouncementReadData, MarkAnnouncementReadErrors, MarkAnnouncementReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, PollNotificationsData, PollNotificationsErrors, PollNotificationsResponses, PreviewEqualSharesData, PreviewEqualSharesErrors, PreviewEqualSharesResponses, PreviewPaymentData, PreviewPaymentErrors, PreviewPaymentResponses, PublishAnnouncementData, PublishAnnouncementErrors, PublishAnnouncementResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RejectClaimsData, RejectClaimsErrors, RejectClaimsResponses, RemoveBlockData, RemoveBlockErrors, RemoveBlockResponses, RemoveFlatData, RemoveFlatErrors, RemoveFlatResidentData, RemoveFlatResidentErrors, RemoveFlatResidentResponses, RemoveFlatResponses, RemoveMemberData, RemoveMemberErrors, RemoveMemberResponses, RenameBlockData, RenameBlockErrors, RenameBlockResponses, RequestSmsCodeData, RequestSmsCodeErrors, RequestSmsCodeResponses, RestoreFlatData, RestoreFlatErrors, RestoreFlatResponses, RevokeAdminRoleData, RevokeAdminRoleErrors, RevokeAdminRoleResponses, RevokeJoinCodeData, RevokeJoinCodeErrors, RevokeJoinCodeResponses, RevokeSessionData, RevokeSessionErrors, RevokeSessionResponses, SaveReadingsData, SaveReadingsErrors, SaveReadingsResponses, SetAnnouncementPinnedData, SetAnnouncementPinnedErrors, SetAnnouncementPinnedResponses, SetShareSettledData, SetShareSettledErrors, SetShareSettledResponses, SubmitClaimData, SubmitClaimErrors, SubmitClaimResponses, UpdateAnnouncementData, UpdateAnnouncementErrors, UpdateAnnouncementResponses, UpdateContractData, UpdateContractErrors, UpdateContractResponses, UpdateExpenseData, UpdateExpenseErrors, UpdateExpenseResponses, UpdateFlatData, UpdateFlatErrors, UpdateFlatResponses, UpdateIncomeEntryData, UpdateIncomeEntryErrors, UpdateIncomeEntryResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateRequestData, UpdateRequestErrors, UpdateRequestResponses, UpdateSettingsData, UpdateSettingsErrors, UpdateSettingsResponses, UpdateSplitData, UpdateSplitErrors, UpdateSplitResponses, UpdateVendorData, UpdateVendorErrors, UpdateVendorResponses, UploadFileData, UploadFileErrors, UploadFileResponses, VerifySmsCodeData, VerifySmsCodeErrors, VerifySmsCodeResponses, WithdrawClaimData, WithdrawClaimErrors, WithdrawClaimResponses } from './types.gen';
+import type { AddFlatsData, AddFlatsErrors, AddFlatsResponses, ArchiveVendorData, ArchiveVendorErrors, ArchiveVendorResponses, CancelLevyData, CancelLevyErrors, CancelLevyResponses, CollectPaymentsData, CollectPaymentsErrors, CollectPaymentsResponses, ConfirmClaimsData, ConfirmClaimsErrors, ConfirmClaimsResponses, CorrectReadingData, CorrectReadingErrors, CorrectReadingResponses, CountRequestsData, CountRequestsErrors, CountRequestsResponses, CountUnreadNotificationsData, CountUnreadNotificationsErrors, CountUnreadNotificationsResponses, CreateBlockData, CreateBlockErrors, CreateBlockResponses, CreateBuildingData, CreateBuildingErrors, CreateBuildingResponses, CreateContractData, CreateContractErrors, CreateContractResponses, CreateExpenseData, CreateExpenseErrors, CreateExpenseResponses, CreateExpensesInBulkData, CreateExpensesInBulkErrors, CreateExpensesInBulkResponses, CreateIncomeEntryData, CreateIncomeEntryErrors, CreateIncomeEntryResponses, CreateJoinCodeData, CreateJoinCodeErrors, CreateJoinCodeResponses, CreateLevyData, CreateLevyErrors, CreateLevyResponses, CreateRequestData, CreateRequestErrors, CreateRequestResponses, CreateSplitData, CreateSplitErrors, CreateSplitResponses, CreateVendorData, CreateVendorErrors, CreateVendorResponses, DeleteAccountData, DeleteAccountErrors, DeleteAccountResponses, DeleteAnnouncementData, DeleteAnnouncementErrors, DeleteAnnouncementResponses, DeleteContractData, DeleteContractErrors, DeleteContractResponses, DeleteExpenseData, DeleteExpenseErrors, DeleteExpenseResponses, DeleteIncomeEntryData, DeleteIncomeEntryErrors, DeleteIncomeEntryResponses, DeletePaymentData, DeletePaymentErrors, DeletePaymentResponses, DeleteSplitData, DeleteSplitErrors, DeleteSplitResponses, DownloadFileData, DownloadFileErrors, DownloadFileResponses, GetAdminHomeData, GetAdminHomeErrors, GetAdminHomeResponses, GetAnnouncementData, GetAnnouncementErrors, GetAnnouncementResponses, GetContractData, GetContractErrors, GetContractResponses, GetExpenseData, GetExpenseErrors, GetExpenseResponses, GetExpenseSummaryData, GetExpenseSummaryErrors, GetExpenseSummaryResponses, GetFileMetadataData, GetFileMetadataErrors, GetFileMetadataResponses, GetFinancesData, GetFinancesErrors, GetFinancesResponses, GetFlatBalanceData, GetFlatBalanceErrors, GetFlatBalanceResponses, GetFlatData, GetFlatErrors, GetFlatResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetHouseholdData, GetHouseholdErrors, GetHouseholdResponses, GetIncomeEntryData, GetIncomeEntryErrors, GetIncomeEntryResponses, GetLatestAnnouncementData, GetLatestAnnouncementErrors, GetLatestAnnouncementResponses, GetLevyData, GetLevyErrors, GetLevyResponses, GetPaymentData, GetPaymentErrors, GetPaymentResponses, GetProfileData, GetProfileErrors, GetProfileResponses, GetRequestData, GetRequestErrors, GetRequestResponses, GetResidentHomeData, GetResidentHomeErrors, GetResidentHomeResponses, GetSettingsData, GetSettingsErrors, GetSettingsResponses, GetSplitData, GetSplitErrors, GetSplitResponses, GetSplitTotalsData, GetSplitTotalsErrors, GetSplitTotalsResponses, GetVendorData, GetVendorErrors, GetVendorResponses, GetYearlyFinancesData, GetYearlyFinancesErrors, GetYearlyFinancesResponses, GrantAdminRoleData, GrantAdminRoleErrors, GrantAdminRoleResponses, JoinBuildingData, JoinBuildingErrors, JoinBuildingResponses, LeaveBuildingData, LeaveBuildingErrors, LeaveBuildingResponses, ListAnnouncementsData, ListAnnouncementsErrors, ListAnnouncementsResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBlocksData, ListBlocksErrors, ListBlocksResponses, ListBuildingsData, ListBuildingsErrors, ListBuildingsResponses, ListClaimsData, ListClaimsErrors, ListClaimsResponses, ListCollectionsData, ListCollectionsErrors, ListCollectionsResponses, ListContactsData, ListContactsErrors, ListContactsResponses, ListContractsData, ListContractsErrors, ListContractsResponses, ListDuesData, ListDuesErrors, ListDuesResponses, ListExpensesData, ListExpensesErrors, ListExpensesResponses, ListFlatRatesData, ListFlatRatesErrors, ListFlatRatesResponses, ListFlatsData, ListFlatsErrors, ListFlatsResponses, ListHouseholdsData, ListHouseholdsErrors, ListHouseholdsResponses, ListIncomeEntriesData, ListIncomeEntriesErrors, ListIncomeEntriesResponses, ListLeviesData, ListLeviesErrors, ListLeviesResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListOpeningBalancesData, ListOpeningBalancesErrors, ListOpeningBalancesResponses, ListOverdueFlatsData, ListOverdueFlatsErrors, ListOverdueFlatsResponses, ListOwnTenantsData, ListOwnTenantsErrors, ListOwnTenantsResponses, ListPaymentsData, ListPaymentsErrors, ListPaymentsResponses, ListPendingClaimsData, ListPendingClaimsErrors, ListPendingClaimsResponses, ListRepeatCandidatesData, ListRepeatCandidatesErrors, ListRepeatCandidatesResponses, ListRequestsData, ListRequestsErrors, ListRequestsResponses, ListSplitParticipantsData, ListSplitParticipantsErrors, ListSplitParticipantsResponses, ListSplitsData, ListSplitsErrors, ListSplitsResponses, ListStatementEntriesData, ListStatementEntriesErrors, ListStatementEntriesResponses, ListVendorsData, ListVendorsErrors, ListVendorsResponses, MarkAnnouncementReadData, MarkAnnouncementReadErrors, MarkAnnouncementReadResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, PollNotificationsData, PollNotificationsErrors, PollNotificationsResponses, PreviewEqualSharesData, PreviewEqualSharesErrors, PreviewEqualSharesResponses, PreviewPaymentData, PreviewPaymentErrors, PreviewPaymentResponses, PreviewScheduleData, PreviewScheduleErrors, PreviewScheduleResponses, PublishAnnouncementData, PublishAnnouncementErrors, PublishAnnouncementResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RefreshSessionData, RefreshSessionErrors, RefreshSessionResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RejectClaimsData, RejectClaimsErrors, RejectClaimsResponses, RemoveBlockData, RemoveBlockErrors, RemoveBlockResponses, RemoveFlatData, RemoveFlatErrors, RemoveFlatResidentData, RemoveFlatResidentErrors, RemoveFlatResidentResponses, RemoveFlatResponses, RemoveMemberData, RemoveMemberErrors, RemoveMemberResponses, RenameBlockData, RenameBlockErrors, RenameBlockResponses, RequestSmsCodeData, RequestSmsCodeErrors, RequestSmsCodeResponses, RestoreFlatData, RestoreFlatErrors, RestoreFlatResponses, RevokeAdminRoleData, RevokeAdminRoleErrors, RevokeAdminRoleResponses, RevokeJoinCodeData, RevokeJoinCodeErrors, RevokeJoinCodeResponses, RevokeSessionData, RevokeSessionErrors, RevokeSessionResponses, SaveReadingsData, SaveReadingsErrors, SaveReadingsResponses, SendRemindersData, SendRemindersErrors, SendRemindersResponses, SetAnnouncementPinnedData, SetAnnouncementPinnedErrors, SetAnnouncementPinnedResponses, SetFlatRatesData, SetFlatRatesErrors, SetFlatRatesResponses, SetOpeningBalancesData, SetOpeningBalancesErrors, SetOpeningBalancesResponses, SetShareSettledData, SetShareSettledErrors, SetShareSettledResponses, SubmitClaimData, SubmitClaimErrors, SubmitClaimResponses, UpdateAnnouncementData, UpdateAnnouncementErrors, UpdateAnnouncementResponses, UpdateContractData, UpdateContractErrors, UpdateContractResponses, UpdateDueData, UpdateDueErrors, UpdateDueResponses, UpdateExpenseData, UpdateExpenseErrors, UpdateExpenseResponses, UpdateFlatData, UpdateFlatErrors, UpdateFlatResponses, UpdateIncomeEntryData, UpdateIncomeEntryErrors, UpdateIncomeEntryResponses, UpdatePaymentData, UpdatePaymentErrors, UpdatePaymentResponses, UpdateProfileData, UpdateProfileErrors, UpdateProfileResponses, UpdateRequestData, UpdateRequestErrors, UpdateRequestResponses, UpdateSettingsData, UpdateSettingsErrors, UpdateSettingsResponses, UpdateSplitData, UpdateSplitErrors, UpdateSplitResponses, UpdateVendorData, UpdateVendorErrors, UpdateVendorResponses, UploadFileData, UploadFileErrors, UploadFileResponses, VerifySmsCodeData, VerifySmsCodeErrors, VerifySmsCodeResponses, WithdrawClaimData, WithdrawClaimErrors, WithdrawClaimResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -404,6 +404,18 @@ export class NilayamApi extends HeyApiClient {
         });
     }
     
+    public updateDue<ThrowOnError extends boolean = true>(options: Options<UpdateDueData, ThrowOnError>) {
+        return (options.client ?? this.client).patch<UpdateDueResponses, UpdateDueErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/dues/{id}',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
     public getFlatBalance<ThrowOnError extends boolean = true>(options: Options<GetFlatBalanceData, ThrowOnError>) {
         return (options.client ?? this.client).get<GetFlatBalanceResponses, GetFlatBalanceErrors, ThrowOnError>({
             responseType: 'json',
@@ -593,6 +605,14 @@ export class NilayamApi extends HeyApiClient {
         });
     }
     
+    public listStatementEntries<ThrowOnError extends boolean = true>(options: Options<ListStatementEntriesData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListStatementEntriesResponses, ListStatementEntriesErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/flats/{id}/statement',
+            ...options
+        });
+    }
+    
     public getHealth<ThrowOnError extends boolean = true>(options?: Options<GetHealthData, ThrowOnError>) {
         return (options?.client ?? this.client).get<GetHealthResponses, GetHealthErrors, ThrowOnError>({
             responseType: 'json',
@@ -724,6 +744,38 @@ export class NilayamApi extends HeyApiClient {
         return (options.client ?? this.client).delete<RevokeJoinCodeResponses, RevokeJoinCodeErrors, ThrowOnError>({ url: '/join-codes/{id}', ...options });
     }
     
+    public listLevies<ThrowOnError extends boolean = true>(options: Options<ListLeviesData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListLeviesResponses, ListLeviesErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/levies',
+            ...options
+        });
+    }
+    
+    public createLevy<ThrowOnError extends boolean = true>(options: Options<CreateLevyData, ThrowOnError>) {
+        return (options.client ?? this.client).post<CreateLevyResponses, CreateLevyErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/levies',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public cancelLevy<ThrowOnError extends boolean = true>(options: Options<CancelLevyData, ThrowOnError>) {
+        return (options.client ?? this.client).delete<CancelLevyResponses, CancelLevyErrors, ThrowOnError>({ url: '/levies/{id}', ...options });
+    }
+    
+    public getLevy<ThrowOnError extends boolean = true>(options: Options<GetLevyData, ThrowOnError>) {
+        return (options.client ?? this.client).get<GetLevyResponses, GetLevyErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/levies/{id}',
+            ...options
+        });
+    }
+    
     public listMembers<ThrowOnError extends boolean = true>(options: Options<ListMembersData, ThrowOnError>) {
         return (options.client ?? this.client).get<ListMembersResponses, ListMembersErrors, ThrowOnError>({
             responseType: 'json',
@@ -766,6 +818,33 @@ export class NilayamApi extends HeyApiClient {
     
     public leaveBuilding<ThrowOnError extends boolean = true>(options: Options<LeaveBuildingData, ThrowOnError>) {
         return (options.client ?? this.client).post<LeaveBuildingResponses, LeaveBuildingErrors, ThrowOnError>({ url: '/leave', ...options });
+    }
+    
+    public listOpeningBalances<ThrowOnError extends boolean = true>(options: Options<ListOpeningBalancesData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListOpeningBalancesResponses, ListOpeningBalancesErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/opening-balances',
+            ...options
+        });
+    }
+    
+    public setOpeningBalances<ThrowOnError extends boolean = true>(options: Options<SetOpeningBalancesData, ThrowOnError>) {
+        return (options.client ?? this.client).patch<SetOpeningBalancesResponses, SetOpeningBalancesErrors, ThrowOnError>({
+            url: '/opening-balances',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public listOverdueFlats<ThrowOnError extends boolean = true>(options: Options<ListOverdueFlatsData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListOverdueFlatsResponses, ListOverdueFlatsErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/overdue',
+            ...options
+        });
     }
     
     public listPayments<ThrowOnError extends boolean = true>(options: Options<ListPaymentsData, ThrowOnError>) {
@@ -864,6 +943,25 @@ export class NilayamApi extends HeyApiClient {
         });
     }
     
+    public listFlatRates<ThrowOnError extends boolean = true>(options: Options<ListFlatRatesData, ThrowOnError>) {
+        return (options.client ?? this.client).get<ListFlatRatesResponses, ListFlatRatesErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/rates',
+            ...options
+        });
+    }
+    
+    public setFlatRates<ThrowOnError extends boolean = true>(options: Options<SetFlatRatesData, ThrowOnError>) {
+        return (options.client ?? this.client).patch<SetFlatRatesResponses, SetFlatRatesErrors, ThrowOnError>({
+            url: '/rates',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
     public saveReadings<ThrowOnError extends boolean = true>(options: Options<SaveReadingsData, ThrowOnError>) {
         return (options.client ?? this.client).post<SaveReadingsResponses, SaveReadingsErrors, ThrowOnError>({
             responseType: 'json',
@@ -879,6 +977,18 @@ export class NilayamApi extends HeyApiClient {
     public correctReading<ThrowOnError extends boolean = true>(options: Options<CorrectReadingData, ThrowOnError>) {
         return (options.client ?? this.client).patch<CorrectReadingResponses, CorrectReadingErrors, ThrowOnError>({
             url: '/readings',
+            ...options,
+            headers: {
+                'Content-Type': 'application/json',
+                ...options.headers
+            }
+        });
+    }
+    
+    public sendReminders<ThrowOnError extends boolean = true>(options: Options<SendRemindersData, ThrowOnError>) {
+        return (options.client ?? this.client).post<SendRemindersResponses, SendRemindersErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/reminders',
             ...options,
             headers: {
                 'Content-Type': 'application/json',
@@ -952,6 +1062,14 @@ export class NilayamApi extends HeyApiClient {
                 'Content-Type': 'application/json',
                 ...options.headers
             }
+        });
+    }
+    
+    public previewSchedule<ThrowOnError extends boolean = true>(options: Options<PreviewScheduleData, ThrowOnError>) {
+        return (options.client ?? this.client).get<PreviewScheduleResponses, PreviewScheduleErrors, ThrowOnError>({
+            responseType: 'json',
+            url: '/settings/schedule-preview',
+            ...options
         });
     }
     

@@ -5,7 +5,7 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
-export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
+export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponseInput = {
     code: ErrorCodeInput;
@@ -279,6 +279,7 @@ export type DueInput = {
     flatId: string;
     month: string;
     kind: DueKindInput;
+    levyName: string | null;
     amount: number;
     paidAmount: number;
     remainingAmount: number;
@@ -312,10 +313,20 @@ export type PaymentInput = {
     month: string;
     amount: number;
     advanceAmount: number;
-    method: PaymentMethodInput;
+    /**
+     * The months of the dues that it is allocated to
+     */
+    coveredMonths: Array<string>;
+    /**
+     * Null for an opening advance
+     */
+    method: PaymentMethodInput | null;
     ref: string | null;
     paidOn: string;
-    receiptNumber: number;
+    /**
+     * Null for an opening advance
+     */
+    receiptNumber: number | null;
     deleted: boolean;
     deletionReason: string | null;
     version: number;
@@ -325,6 +336,7 @@ export type CoveredDueInput = {
     dueId: string;
     month: string;
     kind: DueKindInput;
+    levyName: string | null;
     amount: number;
 };
 
@@ -335,6 +347,10 @@ export type PaymentDetailInput = {
     month: string;
     amount: number;
     advanceAmount: number;
+    /**
+     * The months of the dues that it is allocated to
+     */
+    coveredMonths: Array<string>;
     method: PaymentMethodInput;
     ref: string | null;
     paidOn: string;
@@ -349,6 +365,10 @@ export type PaymentPreviewInput = {
     clearedMonths: Array<string>;
     unpaidAmount: number;
     advanceAmount: number;
+    /**
+     * The late fees that a payment dated paidOn cancels
+     */
+    waivedLateFee: number;
 };
 
 export type PaymentStatusInput = 'paid' | 'partial' | 'pending';
@@ -591,6 +611,52 @@ export type IncomeEntryInput = {
     version: number;
 };
 
+export type LevyInput = {
+    id: string;
+    name: string;
+    amount: number;
+    dueDate: string;
+    /**
+     * The sum of its unwaived dues
+     */
+    raisedAmount: number;
+    collectedAmount: number;
+    /**
+     * The number of its unwaived dues
+     */
+    flatCount: number;
+    paidFlatCount: number;
+};
+
+export type LevyFlatInput = {
+    dueId: string;
+    flatId: string;
+    flatLabel: string;
+    ownerName: string | null;
+    amount: number;
+    paidAmount: number;
+    remainingAmount: number;
+    waived: boolean;
+};
+
+export type LevyDetailInput = {
+    id: string;
+    name: string;
+    amount: number;
+    dueDate: string;
+    /**
+     * The sum of its unwaived dues
+     */
+    raisedAmount: number;
+    collectedAmount: number;
+    /**
+     * The number of its unwaived dues
+     */
+    flatCount: number;
+    paidFlatCount: number;
+    flats: Array<LevyFlatInput>;
+};
+
 export type NotificationTargetInput = 'announcement' | 'claims' | 'contract' | 'dues' | 'home' | 'payment' | 'request' | 'split' | 'visitors' | 'water';
 
 export type NotificationInput = {
@@ -603,6 +669,57 @@ export type NotificationInput = {
     targetId: string | null;
     createdAt: string;
     readAt: string | null;
+};
+
+export type FlatOpeningBalanceInput = {
+    flatId: string;
+    /**
+     * Positive for arrears, negative for an advance, 0 for neither
+     */
+    amount: number;
+    flatLabel: string;
+    blockName: string | null;
+    ownerName: string | null;
+};
+
+export type UnpaidFlatInput = {
+    flatId: string;
+    flatLabel: string;
+    ownerName: string | null;
+    unpaidAmount: number;
+    /**
+     * The part of unpaidAmount that is past its due date
+     */
+    overdueAmount: number;
+    oldestDueDate: string;
+    overdueDayCount: number;
+    /**
+     * An owner or tenant has joined
+     */
+    hasResident: boolean;
+    /**
+     * Pending claims add up to unpaidAmount or more
+     */
+    isCoveredByClaims: boolean;
+};
+
+export type FlatRateInput = {
+    flatId: string;
+    flatLabel: string;
+    blockName: string | null;
+    ownerName: string | null;
+    /**
+     * The flat's rate in the current month
+     */
+    currentAmount: number;
+    /**
+     * The flat's latest own rate
+     */
+    ownAmount: number | null;
+    /**
+     * The first month of ownAmount
+     */
+    effectiveMonth: string | null;
 };
 
 export type WaterBlockReasonInput = 'reading_missing' | 'previous_reading_missing' | 'reading_decreased';
@@ -624,6 +741,12 @@ export type FlatReadingInput = {
     blockReason: WaterBlockReasonInput | null;
     isFrozen: boolean;
     isPreviousFrozen: boolean;
+};
+
+export type ReminderResultInput = {
+    flatId: string;
+    status: 'reminded' | 'failed';
+    errorCode?: ErrorCodeInput;
 };
 
 export type RequestStateInput = 'open' | 'in_progress' | 'done' | 'closed';
@@ -707,6 +830,32 @@ export type RequestCountsInput = {
 export type SettingsInput = {
     name: string;
     upiId: string | null;
+    dueAmount: number;
+    corpusOpening: number;
+    lateFeeEnabled: boolean;
+    lateFee: number;
+    dueDay: number;
+    reminderStartDay: number;
+    reminderEveryDays: number;
+    /**
+     * The first month of dueAmount
+     */
+    effectiveMonth: string;
+    /**
+     * The latest month from which a new rate can apply
+     */
+    maxEffectiveMonth: string;
+    /**
+     * The building's rate in the current month
+     */
+    currentDueAmount: number;
+    nextLateFeeDate: string | null;
+};
+
+export type SchedulePreviewInput = {
+    month: string;
+    dueDate: string;
+    reminderDates: Array<string>;
 };
 
 export type EqualSharesInput = {
@@ -778,6 +927,29 @@ export type SplitTotalsInput = {
     receivableAmount: number;
 };
 
+export type StatementEntryInput = {
+    /**
+     * The id of the due or payment
+     */
+    id: string;
+    kind: 'maintenance' | 'water' | 'late_fee' | 'opening_balance' | 'levy' | 'payment' | 'opening_advance';
+    date: string;
+    month: string;
+    amount: number;
+    /**
+     * A waived due or a deleted payment
+     */
+    isCancelled: boolean;
+    previousBalance: number;
+    /**
+     * What the flat owes after this entry; negative for an advance
+     */
+    balance: number;
+    levyName: string | null;
+    method: PaymentMethodInput | null;
+    receiptNumber: number | null;
+};
+
 export type VendorInput = {
     id: string;
     name: string;
@@ -787,7 +959,7 @@ export type VendorInput = {
     version: number;
 };
 
-export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
+export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponse = {
     code: ErrorCode;
@@ -1061,6 +1233,7 @@ export type Due = {
     flatId: string;
     month: string;
     kind: DueKind;
+    levyName: string | null;
     amount: number;
     paidAmount: number;
     remainingAmount: number;
@@ -1094,10 +1267,20 @@ export type Payment = {
     month: string;
     amount: number;
     advanceAmount: number;
-    method: PaymentMethod;
+    /**
+     * The months of the dues that it is allocated to
+     */
+    coveredMonths: Array<string>;
+    /**
+     * Null for an opening advance
+     */
+    method: PaymentMethod | null;
     ref: string | null;
     paidOn: string;
-    receiptNumber: number;
+    /**
+     * Null for an opening advance
+     */
+    receiptNumber: number | null;
     deleted: boolean;
     deletionReason: string | null;
     version: number;
@@ -1107,6 +1290,7 @@ export type CoveredDue = {
     dueId: string;
     month: string;
     kind: DueKind;
+    levyName: string | null;
     amount: number;
 };
 
@@ -1117,6 +1301,10 @@ export type PaymentDetail = {
     month: string;
     amount: number;
     advanceAmount: number;
+    /**
+     * The months of the dues that it is allocated to
+     */
+    coveredMonths: Array<string>;
     method: PaymentMethod;
     ref: string | null;
     paidOn: string;
@@ -1131,6 +1319,10 @@ export type PaymentPreview = {
     clearedMonths: Array<string>;
     unpaidAmount: number;
     advanceAmount: number;
+    /**
+     * The late fees that a payment dated paidOn cancels
+     */
+    waivedLateFee: number;
 };
 
 export type PaymentStatus = 'paid' | 'partial' | 'pending';
@@ -1373,6 +1565,52 @@ export type IncomeEntry = {
     version: number;
 };
 
+export type Levy = {
+    id: string;
+    name: string;
+    amount: number;
+    dueDate: string;
+    /**
+     * The sum of its unwaived dues
+     */
+    raisedAmount: number;
+    collectedAmount: number;
+    /**
+     * The number of its unwaived dues
+     */
+    flatCount: number;
+    paidFlatCount: number;
+};
+
+export type LevyFlat = {
+    dueId: string;
+    flatId: string;
+    flatLabel: string;
+    ownerName: string | null;
+    amount: number;
+    paidAmount: number;
+    remainingAmount: number;
+    waived: boolean;
+};
+
+export type LevyDetail = {
+    id: string;
+    name: string;
+    amount: number;
+    dueDate: string;
+    /**
+     * The sum of its unwaived dues
+     */
+    raisedAmount: number;
+    collectedAmount: number;
+    /**
+     * The number of its unwaived dues
+     */
+    flatCount: number;
+    paidFlatCount: number;
+    flats: Array<LevyFlat>;
+};
+
 export type NotificationTarget = 'announcement' | 'claims' | 'contract' | 'dues' | 'home' | 'payment' | 'request' | 'split' | 'visitors' | 'water';
 
 export type Notification = {
@@ -1385,6 +1623,57 @@ export type Notification = {
     targetId: string | null;
     createdAt: string;
     readAt: string | null;
+};
+
+export type FlatOpeningBalance = {
+    flatId: string;
+    /**
+     * Positive for arrears, negative for an advance, 0 for neither
+     */
+    amount: number;
+    flatLabel: string;
+    blockName: string | null;
+    ownerName: string | null;
+};
+
+export type UnpaidFlat = {
+    flatId: string;
+    flatLabel: string;
+    ownerName: string | null;
+    unpaidAmount: number;
+    /**
+     * The part of unpaidAmount that is past its due date
+     */
+    overdueAmount: number;
+    oldestDueDate: string;
+    overdueDayCount: number;
+    /**
+     * An owner or tenant has joined
+     */
+    hasResident: boolean;
+    /**
+     * Pending claims add up to unpaidAmount or more
+     */
+    isCoveredByClaims: boolean;
+};
+
+export type FlatRate = {
+    flatId: string;
+    flatLabel: string;
+    blockName: string | null;
+    ownerName: string | null;
+    /**
+     * The flat's rate in the current month
+     */
+    currentAmount: number;
+    /**
+     * The flat's latest own rate
+     */
+    ownAmount: number | null;
+    /**
+     * The first month of ownAmount
+     */
+    effectiveMonth: string | null;
 };
 
 export type WaterBlockReason = 'reading_missing' | 'previous_reading_missing' | 'reading_decreased';
@@ -1406,6 +1695,12 @@ export type FlatReading = {
     blockReason: WaterBlockReason | null;
     isFrozen: boolean;
     isPreviousFrozen: boolean;
+};
+
+export type ReminderResult = {
+    flatId: string;
+    status: 'reminded' | 'failed';
+    errorCode?: ErrorCode;
 };
 
 export type RequestState = 'open' | 'in_progress' | 'done' | 'closed';
@@ -1489,6 +1784,32 @@ export type RequestCounts = {
 export type Settings = {
     name: string;
     upiId: string | null;
+    dueAmount: number;
+    corpusOpening: number;
+    lateFeeEnabled: boolean;
+    lateFee: number;
+    dueDay: number;
+    reminderStartDay: number;
+    reminderEveryDays: number;
+    /**
+     * The first month of dueAmount
+     */
+    effectiveMonth: string;
+    /**
+     * The latest month from which a new rate can apply
+     */
+    maxEffectiveMonth: string;
+    /**
+     * The building's rate in the current month
+     */
+    currentDueAmount: number;
+    nextLateFeeDate: string | null;
+};
+
+export type SchedulePreview = {
+    month: string;
+    dueDate: string;
+    reminderDates: Array<string>;
 };
 
 export type EqualShares = {
@@ -1558,6 +1879,29 @@ export type SplitDetail = {
 export type SplitTotals = {
     payableAmount: number;
     receivableAmount: number;
+};
+
+export type StatementEntry = {
+    /**
+     * The id of the due or payment
+     */
+    id: string;
+    kind: 'maintenance' | 'water' | 'late_fee' | 'opening_balance' | 'levy' | 'payment' | 'opening_advance';
+    date: string;
+    month: string;
+    amount: number;
+    /**
+     * A waived due or a deleted payment
+     */
+    isCancelled: boolean;
+    previousBalance: number;
+    /**
+     * What the flat owes after this entry; negative for an advance
+     */
+    balance: number;
+    levyName: string | null;
+    method: PaymentMethod | null;
+    receiptNumber: number | null;
 };
 
 export type Vendor = {
@@ -2763,6 +3107,42 @@ export type ListDuesResponses = {
 
 export type ListDuesResponse = ListDuesResponses[keyof ListDuesResponses];
 
+export type UpdateDueData = {
+    body: {
+        version: number;
+        waived?: boolean;
+        amount?: number;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/dues/{id}';
+};
+
+export type UpdateDueErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type UpdateDueError = UpdateDueErrors[keyof UpdateDueErrors];
+
+export type UpdateDueResponses = {
+    /**
+     * Default Response
+     */
+    200: Due;
+};
+
+export type UpdateDueResponse = UpdateDueResponses[keyof UpdateDueResponses];
+
 export type GetFlatBalanceData = {
     body?: never;
     path: {
@@ -3431,6 +3811,40 @@ export type RestoreFlatResponses = {
 
 export type RestoreFlatResponse = RestoreFlatResponses[keyof RestoreFlatResponses];
 
+export type ListStatementEntriesData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/flats/{id}/statement';
+};
+
+export type ListStatementEntriesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListStatementEntriesError = ListStatementEntriesErrors[keyof ListStatementEntriesErrors];
+
+export type ListStatementEntriesResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<StatementEntry>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListStatementEntriesResponse = ListStatementEntriesResponses[keyof ListStatementEntriesResponses];
+
 export type GetHealthData = {
     body?: never;
     path?: never;
@@ -3864,6 +4278,135 @@ export type RevokeJoinCodeResponses = {
 
 export type RevokeJoinCodeResponse = RevokeJoinCodeResponses[keyof RevokeJoinCodeResponses];
 
+export type ListLeviesData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/levies';
+};
+
+export type ListLeviesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListLeviesError = ListLeviesErrors[keyof ListLeviesErrors];
+
+export type ListLeviesResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Levy>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListLeviesResponse = ListLeviesResponses[keyof ListLeviesResponses];
+
+export type CreateLevyData = {
+    body: {
+        name: string;
+        /**
+         * The charge per flat
+         */
+        amount: number;
+        dueDate: string;
+        blockId?: string;
+        flatIds?: Array<string>;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/levies';
+};
+
+export type CreateLevyErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CreateLevyError = CreateLevyErrors[keyof CreateLevyErrors];
+
+export type CreateLevyResponses = {
+    /**
+     * Default Response
+     */
+    201: Levy;
+};
+
+export type CreateLevyResponse = CreateLevyResponses[keyof CreateLevyResponses];
+
+export type CancelLevyData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/levies/{id}';
+};
+
+export type CancelLevyErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CancelLevyError = CancelLevyErrors[keyof CancelLevyErrors];
+
+export type CancelLevyResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type CancelLevyResponse = CancelLevyResponses[keyof CancelLevyResponses];
+
+export type GetLevyData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/levies/{id}';
+};
+
+export type GetLevyErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetLevyError = GetLevyErrors[keyof GetLevyErrors];
+
+export type GetLevyResponses = {
+    /**
+     * Default Response
+     */
+    200: LevyDetail;
+};
+
+export type GetLevyResponse = GetLevyResponses[keyof GetLevyResponses];
+
 export type ListMembersData = {
     body?: never;
     path?: never;
@@ -4062,6 +4605,99 @@ export type LeaveBuildingResponses = {
 
 export type LeaveBuildingResponse = LeaveBuildingResponses[keyof LeaveBuildingResponses];
 
+export type ListOpeningBalancesData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/opening-balances';
+};
+
+export type ListOpeningBalancesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListOpeningBalancesError = ListOpeningBalancesErrors[keyof ListOpeningBalancesErrors];
+
+export type ListOpeningBalancesResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<FlatOpeningBalance>;
+    };
+};
+
+export type ListOpeningBalancesResponse = ListOpeningBalancesResponses[keyof ListOpeningBalancesResponses];
+
+export type SetOpeningBalancesData = {
+    body: {
+        items: Array<{
+            flatId: string;
+            /**
+             * Positive for arrears, negative for an advance, 0 for neither
+             */
+            amount: number;
+        }>;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/opening-balances';
+};
+
+export type SetOpeningBalancesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type SetOpeningBalancesError = SetOpeningBalancesErrors[keyof SetOpeningBalancesErrors];
+
+export type SetOpeningBalancesResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type SetOpeningBalancesResponse = SetOpeningBalancesResponses[keyof SetOpeningBalancesResponses];
+
+export type ListOverdueFlatsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/overdue';
+};
+
+export type ListOverdueFlatsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListOverdueFlatsError = ListOverdueFlatsErrors[keyof ListOverdueFlatsErrors];
+
+export type ListOverdueFlatsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<UnpaidFlat>;
+    };
+};
+
+export type ListOverdueFlatsResponse = ListOverdueFlatsResponses[keyof ListOverdueFlatsResponses];
+
 export type ListPaymentsData = {
     body?: never;
     path?: never;
@@ -4110,6 +4746,10 @@ export type RecordPaymentData = {
          */
         allowDuplicateRef?: boolean;
         flatId: string;
+        /**
+         * Sets the flat's late fee for the month; 0 waives it. It is not added to amount.
+         */
+        lateFee?: number;
     };
     headers?: {
         'idempotency-key'?: string;
@@ -4147,6 +4787,8 @@ export type PreviewPaymentData = {
         flatId: string;
         month: string;
         amount: number;
+        paidOn?: string;
+        lateFee?: number;
     };
     url: '/payments/preview';
 };
@@ -4396,6 +5038,74 @@ export type UpdateProfileResponses = {
 
 export type UpdateProfileResponse = UpdateProfileResponses[keyof UpdateProfileResponses];
 
+export type ListFlatRatesData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/rates';
+};
+
+export type ListFlatRatesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListFlatRatesError = ListFlatRatesErrors[keyof ListFlatRatesErrors];
+
+export type ListFlatRatesResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<FlatRate>;
+    };
+};
+
+export type ListFlatRatesResponse = ListFlatRatesResponses[keyof ListFlatRatesResponses];
+
+export type SetFlatRatesData = {
+    body: {
+        /**
+         * Defaults to next month. An earlier month reprices the dues issued since.
+         */
+        effectiveMonth?: string;
+        items: Array<{
+            flatId: string;
+            /**
+             * Null returns the flat to the building's rate
+             */
+            amount: number | null;
+        }>;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/rates';
+};
+
+export type SetFlatRatesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type SetFlatRatesError = SetFlatRatesErrors[keyof SetFlatRatesErrors];
+
+export type SetFlatRatesResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type SetFlatRatesResponse = SetFlatRatesResponses[keyof SetFlatRatesResponses];
+
 export type SaveReadingsData = {
     body: {
         month: string;
@@ -4473,6 +5183,40 @@ export type CorrectReadingResponses = {
 };
 
 export type CorrectReadingResponse = CorrectReadingResponses[keyof CorrectReadingResponses];
+
+export type SendRemindersData = {
+    body: {
+        flatIds: Array<string>;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/reminders';
+};
+
+export type SendRemindersErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type SendRemindersError = SendRemindersErrors[keyof SendRemindersErrors];
+
+export type SendRemindersResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        results: Array<ReminderResult>;
+    };
+};
+
+export type SendRemindersResponse = SendRemindersResponses[keyof SendRemindersResponses];
 
 export type ListRequestsData = {
     body?: never;
@@ -4686,6 +5430,17 @@ export type UpdateSettingsData = {
     body: {
         name?: string;
         upiId?: string | null;
+        dueAmount?: number;
+        corpusOpening?: number;
+        lateFeeEnabled?: boolean;
+        lateFee?: number;
+        dueDay?: number;
+        reminderStartDay?: number;
+        reminderEveryDays?: number;
+        /**
+         * Defaults to next month. An earlier month reprices the dues issued since.
+         */
+        effectiveMonth?: string;
     };
     path?: never;
     query: {
@@ -4711,6 +5466,36 @@ export type UpdateSettingsResponses = {
 };
 
 export type UpdateSettingsResponse = UpdateSettingsResponses[keyof UpdateSettingsResponses];
+
+export type PreviewScheduleData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        dueDay: number;
+        reminderStartDay: number;
+        reminderEveryDays: number;
+    };
+    url: '/settings/schedule-preview';
+};
+
+export type PreviewScheduleErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type PreviewScheduleError = PreviewScheduleErrors[keyof PreviewScheduleErrors];
+
+export type PreviewScheduleResponses = {
+    /**
+     * Default Response
+     */
+    200: SchedulePreview;
+};
+
+export type PreviewScheduleResponse = PreviewScheduleResponses[keyof PreviewScheduleResponses];
 
 export type ListSplitsData = {
     body?: never;

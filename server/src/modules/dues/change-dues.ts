@@ -1,0 +1,41 @@
+import { eq } from 'drizzle-orm';
+import { assertVersion } from '../../common/errors.ts';
+import type { UserWriteContext, WriteContext } from '../../database/building-transaction.ts';
+import { dues } from '../../database/schema/ledger.ts';
+import { reconcileLateFees } from '../late-fees/reconcile-late-fees.ts';
+import { getDue } from './queries.ts';
+import type { Due, DueChanges } from './schemas.ts';
+import { storeDueChanges, type DueChange } from './store-due-changes.ts';
+
+export async function changeDues(context: WriteContext, changes: DueChange[]): Promise<void> {
+  await storeDueChanges(context, changes);
+  await reconcileLateFees(
+    context,
+    changes.map(({ due }) => due.flatId),
+  );
+}
+
+/** An admin's change. A late fee that an admin waives or restores is no longer automatic. */
+export async function overrideDue(context: UserWriteContext, change: DueChange): Promise<void> {
+  const isRestored = change.due.waived && change.waived === false;
+  if (change.waived || isRestored) {
+    await context.transaction
+      .update(dues)
+      .set({ assessedOn: null })
+      .where(eq(dues.id, change.due.id));
+  }
+  await changeDues(context, [change]);
+}
+
+export async function updateDue(
+  context: UserWriteContext,
+  dueId: string,
+  { version, ...changes }: DueChanges,
+): Promise<Due> {
+  const { transaction, building } = context;
+  const due = await getDue(transaction, building.id, dueId);
+  assertVersion('Due', due, version);
+
+  await overrideDue(context, { due, ...changes });
+  return getDue(transaction, building.id, dueId);
+}

@@ -1,0 +1,23 @@
+import type { WriteContext } from '../../database/building-transaction.ts';
+import { storeDueChanges } from '../dues/store-due-changes.ts';
+import { listOutdatedLateFees } from './queries.ts';
+
+/**
+ * Waives each automatic late fee whose dues were paid on time, and restores each whose dues no
+ * longer are. Repeats, because the money that a waiver releases can cover a later month.
+ */
+export async function reconcileLateFees(context: WriteContext, flatIds: string[]): Promise<void> {
+  const outdatedFees = await listOutdatedLateFees(context.transaction, flatIds);
+  if (outdatedFees.length === 0) {
+    return;
+  }
+
+  await storeDueChanges(
+    { ...context, actorId: null },
+    outdatedFees.map(due => ({ due, waived: !due.waived })),
+  );
+  await reconcileLateFees(
+    context,
+    outdatedFees.map(due => due.flatId),
+  );
+}

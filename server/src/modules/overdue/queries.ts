@@ -1,0 +1,48 @@
+import { sql } from 'drizzle-orm';
+import type { CalendarDate } from '../../common/calendar.ts';
+import type { QueryExecutor } from '../../database/connection.ts';
+import { unpaidDueFilter } from '../dues/queries.ts';
+import { flatLabel, flatOrder } from '../flats/queries.ts';
+import type { UnpaidFlat } from './schemas.ts';
+
+/** The flat with the oldest unpaid due comes first. */
+export async function listUnpaidFlats(
+  executor: QueryExecutor,
+  buildingId: string,
+  today: CalendarDate,
+): Promise<UnpaidFlat[]> {
+  const { rows } = await executor.execute<UnpaidFlat>(sql`
+    with unpaid as (
+      select flat_id, sum(remaining_amount) as amount, min(due_date) as oldest_due_date,
+        sum(remaining_amount) filter (where due_date < ${today}) as overdue_amount
+      from dues
+      where building_id = ${buildingId} and ${unpaidDueFilter}
+      group by flat_id
+    ),
+    claimed as (
+      select flat_id, sum(amount) as amount from claims
+      where building_id = ${buildingId} and state = 'pending'
+      group by flat_id
+    ),
+    occupied as (
+      select distinct flat_id from memberships where building_id = ${buildingId} and active
+    )
+    select
+      flats.id as "flatId",
+      ${flatLabel} as "flatLabel",
+      flats.owner_name as "ownerName",
+      unpaid.amount::float8 as "unpaidAmount",
+      coalesce(unpaid.overdue_amount, 0)::float8 as "overdueAmount",
+      unpaid.oldest_due_date as "oldestDueDate",
+      greatest(${today}::date - unpaid.oldest_due_date, 0) as "overdueDayCount",
+      occupied.flat_id is not null as "hasResident",
+      coalesce(claimed.amount, 0) >= unpaid.amount as "isCoveredByClaims"
+    from unpaid
+    join flats on flats.id = unpaid.flat_id
+    left join blocks on blocks.id = flats.block_id
+    left join claimed on claimed.flat_id = flats.id
+    left join occupied on occupied.flat_id = flats.id
+    order by unpaid.oldest_due_date, ${flatOrder}
+  `);
+  return rows;
+}

@@ -1,0 +1,96 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { readBody } from '../../dev/api-client.ts';
+import {
+  addTestMember,
+  createTestBuilding,
+  listItems,
+  type TestBuilding,
+} from '../support/buildings.ts';
+import { setUpTestContext } from '../support/context.ts';
+import { buildLevy, changeDue, createLevy } from '../support/dues.ts';
+import { getBalance, recordPayment } from '../support/ledger.ts';
+import { listInbox } from '../support/notifications.ts';
+
+const context = setUpTestContext();
+const FLATS = [
+  { blockName: 'A', number: '1' },
+  { blockName: 'A', number: '2' },
+  { blockName: 'B', number: '1' },
+];
+let building: TestBuilding;
+
+beforeEach(async () => {
+  building = await createTestBuilding(context, { flats: FLATS });
+});
+
+async function listChargedLabels(scope: object) {
+  const { id } = await createLevy(building, scope);
+  const { flats } = await readBody<{ flats: { flatLabel: string }[] }>(
+    building.admin.get(`/levies/${id}`),
+  );
+  return flats.map(flat => flat.flatLabel);
+}
+
+describe('levies', () => {
+  it('charges all flats', async () => {
+    expect(await listChargedLabels({})).toEqual(['A-1', 'A-2', 'B-1']);
+  });
+
+  it('charges one block', async () => {
+    expect(await listChargedLabels({ blockId: building.flats[0]!.blockId })).toEqual([
+      'A-1',
+      'A-2',
+    ]);
+  });
+
+  it('charges chosen flats', async () => {
+    expect(await listChargedLabels({ flatIds: building.flatIds.slice(1) })).toEqual(['A-2', 'B-1']);
+  });
+
+  it('totals what was raised and collected, without waived dues', async () => {
+    await createLevy(building);
+    await changeDue(building, 'levy', { waived: true });
+    await recordPayment(building, { flatId: building.flatIds[1], amount: 350_000 });
+    await recordPayment(building, { flatId: building.flatIds[2], amount: 250_000 });
+
+    expect(await listItems(building.admin, '/levies')).toMatchObject([
+      { raisedAmount: 300_000, collectedAmount: 200_000, flatCount: 2, paidFlatCount: 1 },
+    ]);
+  });
+
+  it("notifies the flat's residents", async () => {
+    const owner = await addTestMember(building, 'owner');
+
+    await createLevy(building);
+
+    expect(await listInbox(owner)).toMatchObject([
+      { title: 'New charge: Painting', body: '₹1,500.00 for A-1. Pay by 31 Jan 2027.' },
+    ]);
+  });
+
+  it('turns the money of a cancelled levy into an advance', async () => {
+    const { id } = await createLevy(building);
+    await recordPayment(building, { amount: 350_000 });
+
+    await readBody(building.admin.delete(`/levies/${id}`));
+
+    expect(await getBalance(building)).toMatchObject({ unpaidAmount: 0, advanceAmount: 150_000 });
+  });
+
+  it('refuses a due date in the past', async () => {
+    const response = await building.admin.post('/levies', buildLevy({ dueDate: '2027-01-11' }));
+
+    expect(response.json()).toMatchObject({ code: 'due_date_in_past' });
+  });
+
+  it('returns 404 for a block of another building', async () => {
+    const { admin } = await createTestBuilding(context);
+
+    const response = await admin.post(
+      '/levies',
+      buildLevy({ blockId: building.flats[0]!.blockId }),
+    );
+
+    expect(response.statusCode).toBe(404);
+  });
+});
