@@ -39,6 +39,8 @@ import { splitReadRoutes } from './modules/splits/read-routes.ts';
 import { splitWriteRoutes } from './modules/splits/write-routes.ts';
 import { flatStatementRoutes } from './modules/statements/routes.ts';
 import { vendorRoutes } from './modules/vendors/routes.ts';
+import { waterReadRoutes } from './modules/water/read-routes.ts';
+import { waterWriteRoutes } from './modules/water/write-routes.ts';
 
 export const ROUTE_PLUGINS = [
   adminRoleRoutes,
@@ -82,4 +84,6 @@ export const ROUTE_PLUGINS = [
   splitReadRoutes,
   splitWriteRoutes,
   vendorRoutes,
+  waterReadRoutes,
+  waterWriteRoutes,
 ];

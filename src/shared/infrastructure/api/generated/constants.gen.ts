@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = '1350457285d55cc5';
+export const API_SCHEMA_HASH = '120fbe83685a1b1a';

@@ -959,6 +959,100 @@ export type VendorInput = {
     version: number;
 };
 
+export type WaterShareInput = {
+    previousReading: number | null;
+    reading: number | null;
+    oldMeterFinal: number | null;
+    newMeterFirst: number | null;
+    consumption: number | null;
+    flatId: string;
+    flatLabel: string;
+    amount: number;
+};
+
+export type WaterPreviewInput = {
+    shares: Array<{
+        previousReading: number | null;
+        reading: number | null;
+        oldMeterFinal: number | null;
+        newMeterFirst: number | null;
+        consumption: number | null;
+        flatId: string;
+        flatLabel: string;
+        amount: number;
+        isPossibleLeak: boolean;
+    }>;
+    blockedFlats: Array<{
+        flatId: string;
+        flatLabel: string;
+        reason: WaterBlockReasonInput;
+    }>;
+    totalConsumption: number | null;
+    dueDate: string;
+    previewHash: string;
+};
+
+export type WaterBillInput = {
+    id: string;
+    month: string;
+    billingMonth: string;
+    dueDate: string;
+    totalCost: number;
+    totalConsumption: number | null;
+    flatCount: number;
+    reversed: boolean;
+    postedAt: string;
+    postedByName: string | null;
+};
+
+export type WaterBillDetailInput = {
+    id: string;
+    month: string;
+    billingMonth: string;
+    dueDate: string;
+    totalCost: number;
+    totalConsumption: number | null;
+    flatCount: number;
+    reversed: boolean;
+    postedAt: string;
+    postedByName: string | null;
+    shares: Array<WaterShareInput>;
+};
+
+export type FlatWaterShareInput = {
+    previousReading: number | null;
+    reading: number | null;
+    oldMeterFinal: number | null;
+    newMeterFirst: number | null;
+    consumption: number | null;
+    amount: number;
+    bill: {
+        id: string;
+        month: string;
+        billingMonth: string;
+        dueDate: string;
+        totalCost: number;
+        totalConsumption: number | null;
+        flatCount: number;
+        reversed: boolean;
+        postedAt: string;
+    };
+    due: {
+        amount: number;
+        remainingAmount: number;
+        waived: boolean;
+    } | null;
+};
+
+export type WaterMonthInput = {
+    hasMeters: boolean;
+    month: string;
+    expenseAmount: number;
+    expenseCount: number;
+    bill: WaterBillInput | null;
+    flats: Array<FlatReadingInput>;
+};
+
 export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponse = {
@@ -1911,6 +2005,100 @@ export type Vendor = {
     phone: string | null;
     archived: boolean;
     version: number;
+};
+
+export type WaterShare = {
+    previousReading: number | null;
+    reading: number | null;
+    oldMeterFinal: number | null;
+    newMeterFirst: number | null;
+    consumption: number | null;
+    flatId: string;
+    flatLabel: string;
+    amount: number;
+};
+
+export type WaterPreview = {
+    shares: Array<{
+        previousReading: number | null;
+        reading: number | null;
+        oldMeterFinal: number | null;
+        newMeterFirst: number | null;
+        consumption: number | null;
+        flatId: string;
+        flatLabel: string;
+        amount: number;
+        isPossibleLeak: boolean;
+    }>;
+    blockedFlats: Array<{
+        flatId: string;
+        flatLabel: string;
+        reason: WaterBlockReason;
+    }>;
+    totalConsumption: number | null;
+    dueDate: string;
+    previewHash: string;
+};
+
+export type WaterBill = {
+    id: string;
+    month: string;
+    billingMonth: string;
+    dueDate: string;
+    totalCost: number;
+    totalConsumption: number | null;
+    flatCount: number;
+    reversed: boolean;
+    postedAt: string;
+    postedByName: string | null;
+};
+
+export type WaterBillDetail = {
+    id: string;
+    month: string;
+    billingMonth: string;
+    dueDate: string;
+    totalCost: number;
+    totalConsumption: number | null;
+    flatCount: number;
+    reversed: boolean;
+    postedAt: string;
+    postedByName: string | null;
+    shares: Array<WaterShare>;
+};
+
+export type FlatWaterShare = {
+    previousReading: number | null;
+    reading: number | null;
+    oldMeterFinal: number | null;
+    newMeterFirst: number | null;
+    consumption: number | null;
+    amount: number;
+    bill: {
+        id: string;
+        month: string;
+        billingMonth: string;
+        dueDate: string;
+        totalCost: number;
+        totalConsumption: number | null;
+        flatCount: number;
+        reversed: boolean;
+        postedAt: string;
+    };
+    due: {
+        amount: number;
+        remainingAmount: number;
+        waived: boolean;
+    } | null;
+};
+
+export type WaterMonth = {
+    hasMeters: boolean;
+    month: string;
+    expenseAmount: number;
+    expenseCount: number;
+    bill: WaterBill | null;
+    flats: Array<FlatReading>;
 };
 
 export type RevokeAdminRoleData = {
@@ -5962,3 +6150,253 @@ export type UpdateVendorResponses = {
 };
 
 export type UpdateVendorResponse = UpdateVendorResponses[keyof UpdateVendorResponses];
+
+export type GetWaterMonthData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        month?: string;
+    };
+    url: '/water';
+};
+
+export type GetWaterMonthErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetWaterMonthError = GetWaterMonthErrors[keyof GetWaterMonthErrors];
+
+export type GetWaterMonthResponses = {
+    /**
+     * Default Response
+     */
+    200: WaterMonth;
+};
+
+export type GetWaterMonthResponse = GetWaterMonthResponses[keyof GetWaterMonthResponses];
+
+export type PreviewWaterBillData = {
+    body: {
+        month: string;
+        totalCost: number;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/water/preview';
+};
+
+export type PreviewWaterBillErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type PreviewWaterBillError = PreviewWaterBillErrors[keyof PreviewWaterBillErrors];
+
+export type PreviewWaterBillResponses = {
+    /**
+     * Default Response
+     */
+    200: WaterPreview;
+};
+
+export type PreviewWaterBillResponse = PreviewWaterBillResponses[keyof PreviewWaterBillResponses];
+
+export type ListWaterBillsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/water/bills';
+};
+
+export type ListWaterBillsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListWaterBillsError = ListWaterBillsErrors[keyof ListWaterBillsErrors];
+
+export type ListWaterBillsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<WaterBill>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListWaterBillsResponse = ListWaterBillsResponses[keyof ListWaterBillsResponses];
+
+export type GetWaterBillData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/water/bills/{id}';
+};
+
+export type GetWaterBillErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetWaterBillError = GetWaterBillErrors[keyof GetWaterBillErrors];
+
+export type GetWaterBillResponses = {
+    /**
+     * Default Response
+     */
+    200: WaterBillDetail;
+};
+
+export type GetWaterBillResponse = GetWaterBillResponses[keyof GetWaterBillResponses];
+
+export type ListFlatWaterSharesData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        cursor?: string;
+        limit?: number;
+        flatId: string;
+    };
+    url: '/water/shares';
+};
+
+export type ListFlatWaterSharesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListFlatWaterSharesError = ListFlatWaterSharesErrors[keyof ListFlatWaterSharesErrors];
+
+export type ListFlatWaterSharesResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<FlatWaterShare>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListFlatWaterSharesResponse = ListFlatWaterSharesResponses[keyof ListFlatWaterSharesResponses];
+
+export type PostWaterBillData = {
+    body: {
+        month: string;
+        totalCost: number;
+        previewHash: string;
+        billingMonth?: string;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/water/post';
+};
+
+export type PostWaterBillErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type PostWaterBillError = PostWaterBillErrors[keyof PostWaterBillErrors];
+
+export type PostWaterBillResponses = {
+    /**
+     * Default Response
+     */
+    201: WaterBillDetail;
+};
+
+export type PostWaterBillResponse = PostWaterBillResponses[keyof PostWaterBillResponses];
+
+export type ReverseWaterBillData = {
+    body?: never;
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/water/bills/{id}/reverse';
+};
+
+export type ReverseWaterBillErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ReverseWaterBillError = ReverseWaterBillErrors[keyof ReverseWaterBillErrors];
+
+export type ReverseWaterBillResponses = {
+    /**
+     * Default Response
+     */
+    200: WaterBill;
+};
+
+export type ReverseWaterBillResponse = ReverseWaterBillResponses[keyof ReverseWaterBillResponses];
+
+export type UpdateWaterSettingsData = {
+    body: {
+        hasMeters: boolean;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/water/settings';
+};
+
+export type UpdateWaterSettingsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type UpdateWaterSettingsError = UpdateWaterSettingsErrors[keyof UpdateWaterSettingsErrors];
+
+export type UpdateWaterSettingsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        hasMeters: boolean;
+    };
+};
+
+export type UpdateWaterSettingsResponse = UpdateWaterSettingsResponses[keyof UpdateWaterSettingsResponses];
