@@ -74,6 +74,35 @@ CREATE TABLE "flats" (
 	CONSTRAINT "flats_building_key" UNIQUE("building_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "applied_sync_items" (
+	"building_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"applied_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "applied_sync_items_building_id_user_id_client_id_pk" PRIMARY KEY("building_id","user_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "job_ticks" (
+	"building_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"job" text NOT NULL,
+	"by_user" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "job_ticks_building_id_date_job_by_user_pk" PRIMARY KEY("building_id","date","job","by_user")
+);
+--> statement-breakpoint
+CREATE TABLE "visitors" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "visitors_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"building_id" uuid NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"name" text,
+	"purpose" text NOT NULL,
+	"occupant_role" text NOT NULL,
+	"by_user" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "claims" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "claims_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -463,6 +492,12 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_by_user_users_id_fk" F
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flats" ADD CONSTRAINT "flats_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flats" ADD CONSTRAINT "flats_block_fk" FOREIGN KEY ("building_id","block_id") REFERENCES "public"."blocks"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_sync_items" ADD CONSTRAINT "applied_sync_items_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_sync_items" ADD CONSTRAINT "applied_sync_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_ticks" ADD CONSTRAINT "job_ticks_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_ticks" ADD CONSTRAINT "job_ticks_by_user_users_id_fk" FOREIGN KEY ("by_user") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visitors" ADD CONSTRAINT "visitors_by_user_users_id_fk" FOREIGN KEY ("by_user") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visitors" ADD CONSTRAINT "visitors_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_resolved_by_users_id_fk" FOREIGN KEY ("resolved_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -528,6 +563,8 @@ CREATE INDEX "audit_entries_building_index" ON "audit_entries" USING btree ("bui
 CREATE INDEX "audit_entries_entity_index" ON "audit_entries" USING btree ("entity_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "blocks_name_index" ON "blocks" USING btree ("building_id",lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "flats_number_index" ON "flats" USING btree (coalesce("block_id", "building_id"),lower("number"));--> statement-breakpoint
+CREATE INDEX "visitors_building_index" ON "visitors" USING btree ("building_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "visitors_flat_index" ON "visitors" USING btree ("flat_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "claims_sequence_index" ON "claims" USING btree ("building_id","sequence");--> statement-breakpoint
 CREATE INDEX "claims_flat_index" ON "claims" USING btree ("flat_id","sequence");--> statement-breakpoint
 CREATE INDEX "claims_resolved_index" ON "claims" USING btree ("flat_id","resolved_at");--> statement-breakpoint

@@ -4,6 +4,7 @@ import { auditRoutes } from './modules/audit/routes.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { blockRoutes } from './modules/blocks/routes.ts';
 import { buildingRoutes } from './modules/buildings/routes.ts';
+import { caretakerRoutes } from './modules/caretaker/routes.ts';
 import { claimReadRoutes } from './modules/claims/read-routes.ts';
 import { claimWriteRoutes } from './modules/claims/write-routes.ts';
 import { collectionRoutes } from './modules/collections/routes.ts';
@@ -18,6 +19,7 @@ import { flatRoutes } from './modules/flats/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
 import { incomeRoutes } from './modules/income/routes.ts';
+import { jobTickRoutes } from './modules/job-ticks/routes.ts';
 import { joinCodeRoutes } from './modules/join-codes/routes.ts';
 import { levyRoutes } from './modules/levies/routes.ts';
 import { adminRoleRoutes } from './modules/members/admin-routes.ts';
@@ -39,6 +41,7 @@ import { splitReadRoutes } from './modules/splits/read-routes.ts';
 import { splitWriteRoutes } from './modules/splits/write-routes.ts';
 import { flatStatementRoutes } from './modules/statements/routes.ts';
 import { vendorRoutes } from './modules/vendors/routes.ts';
+import { visitorRoutes } from './modules/visitors/routes.ts';
 import { waterReadRoutes } from './modules/water/read-routes.ts';
 import { waterWriteRoutes } from './modules/water/write-routes.ts';
 
@@ -50,6 +53,7 @@ export const ROUTE_PLUGINS = [
   authRoutes,
   blockRoutes,
   buildingRoutes,
+  caretakerRoutes,
   claimReadRoutes,
   claimWriteRoutes,
   collectionRoutes,
@@ -67,6 +71,7 @@ export const ROUTE_PLUGINS = [
   homeRoutes,
   inboxRoutes,
   incomeRoutes,
+  jobTickRoutes,
   joinCodeRoutes,
   levyRoutes,
   memberReadRoutes,
@@ -84,6 +89,7 @@ export const ROUTE_PLUGINS = [
   splitReadRoutes,
   splitWriteRoutes,
   vendorRoutes,
+  visitorRoutes,
   waterReadRoutes,
   waterWriteRoutes,
 ];

@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = '120fbe83685a1b1a';
+export const API_SCHEMA_HASH = 'd13383448982ea57';

@@ -5,7 +5,7 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
-export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
+export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponseInput = {
     code: ErrorCodeInput;
@@ -216,60 +216,22 @@ export type BuildingInput = {
     flats: Array<MemberFlatInput>;
 };
 
-export type ClaimStateInput = 'pending' | 'confirmed' | 'rejected' | 'withdrawn';
+export type CaretakerJobInput = 'sweeping' | 'water_tank' | 'dustbins' | 'plants' | 'tank_cleaning';
 
-export type ClaimInput = {
-    id: string;
-    flatId: string;
-    flatLabel: string;
-    userId: string;
-    userName: string | null;
-    month: string;
-    amount: number;
-    ref: string | null;
-    paidOn: string;
-    state: ClaimStateInput;
-    paymentId: string | null;
-    rejectionReason: string | null;
-    createdAt: string;
-    resolvedAt: string | null;
+export type JobTickInput = {
+    job: CaretakerJobInput;
+    date: string;
+    byUser: string;
+    byUserName: string | null;
+    at: string;
 };
 
-export type PendingClaimInput = {
-    id: string;
-    flatId: string;
-    flatLabel: string;
-    userId: string;
-    userName: string | null;
-    month: string;
-    amount: number;
-    ref: string | null;
-    paidOn: string;
-    state: ClaimStateInput;
-    paymentId: string | null;
-    rejectionReason: string | null;
-    createdAt: string;
-    resolvedAt: string | null;
+export type JobDayInput = {
+    date: string;
     /**
-     * A payment of the flat was recorded after the claim
+     * Distinct jobs that have a tick
      */
-    isPaidSince: boolean;
-    /**
-     * The ref is on a payment of the flat, so confirming fails
-     */
-    isRefRecorded: boolean;
-};
-
-export type PendingClaimSummaryInput = {
-    claimCount: number;
-    amount: number;
-};
-
-export type ClaimResultInput = {
-    claimId: string;
-    status: 'confirmed' | 'rejected' | 'failed';
-    paymentId?: string;
-    errorCode?: ErrorCodeInput;
+    jobCount: number;
 };
 
 export type DueKindInput = 'maintenance' | 'water' | 'late_fee' | 'opening_balance' | 'levy';
@@ -371,6 +333,318 @@ export type PaymentPreviewInput = {
     waivedLateFee: number;
 };
 
+export type ExpenseCategoryInput = 'salary' | 'electricity' | 'repair' | 'amc' | 'water' | 'other';
+
+export type BulkExpenseResultInput = {
+    status: 'recorded' | 'failed';
+    expenseId?: string;
+    errorCode?: ErrorCodeInput;
+};
+
+export type ExpenseInput = {
+    id: string;
+    category: ExpenseCategoryInput;
+    amount: number;
+    date: string;
+    vendorId: string | null;
+    vendorName: string | null;
+    method: PaymentMethodInput | null;
+    note: string | null;
+    fileId: string | null;
+    repeatedFromId: string | null;
+    deleted: boolean;
+    version: number;
+};
+
+export type ExpenseCategoryTotalInput = {
+    category: ExpenseCategoryInput;
+    amount: number;
+    expenseCount: number;
+};
+
+export type ExpenseSummaryInput = {
+    totalAmount: number;
+    expenseCount: number;
+    deletedCount: number;
+    /**
+     * Largest amount first
+     */
+    categories: Array<ExpenseCategoryTotalInput>;
+};
+
+export type RepeatStatusInput = 'regular' | 'occasional' | 'similar_recorded' | 'repeated';
+
+export type RepeatCandidateInput = {
+    expense: ExpenseInput;
+    status: RepeatStatusInput;
+    suggestedDate: string;
+};
+
+export type RequestStateInput = 'open' | 'in_progress' | 'done' | 'closed';
+
+export type RequestSourceInput = 'resident' | 'caretaker';
+
+export type MaintenanceRequestInput = {
+    id: string;
+    flatId: string | null;
+    flatLabel: string | null;
+    source: RequestSourceInput;
+    raisedBy: string;
+    authorName: string | null;
+    title: string;
+    description: string | null;
+    fileId: string | null;
+    state: RequestStateInput;
+    vendor: {
+        id: string;
+        name: string;
+        trade: string;
+        phone: string | null;
+    } | null;
+    cost: number | null;
+    expense: {
+        id: string;
+        version: number;
+    } | null;
+    createdAt: string;
+    version: number;
+};
+
+export type RequestEventInput = {
+    id: number;
+    kind: 'raised' | 'state_changed' | 'updated';
+    state: RequestStateInput;
+    note: string | null;
+    vendorName: string | null;
+    cost: number | null;
+    actorName: string | null;
+    at: string;
+};
+
+export type RequestDetailInput = {
+    id: string;
+    flatId: string | null;
+    flatLabel: string | null;
+    source: RequestSourceInput;
+    raisedBy: string;
+    authorName: string | null;
+    title: string;
+    description: string | null;
+    fileId: string | null;
+    state: RequestStateInput;
+    vendor: {
+        id: string;
+        name: string;
+        trade: string;
+        phone: string | null;
+    } | null;
+    cost: number | null;
+    expense: {
+        id: string;
+        version: number;
+    } | null;
+    createdAt: string;
+    version: number;
+    /**
+     * Newest first
+     */
+    events: Array<RequestEventInput>;
+};
+
+export type RequestCountsInput = {
+    open: number;
+    in_progress: number;
+    done: number;
+    closed: number;
+};
+
+export type VisitorPurposeInput = 'delivery' | 'guest' | 'house_help' | 'repair' | 'cab' | 'other';
+
+export type VisitorInput = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    name: string | null;
+    purpose: VisitorPurposeInput;
+    at: string;
+};
+
+export type CaretakerFlatInput = {
+    id: string;
+    label: string;
+    blockName: string | null;
+    startMonth: string;
+    /**
+     * By month, for the last three months
+     */
+    readings: {
+        [key: string]: number;
+    };
+    usualConsumption: number | null;
+};
+
+export type CaretakerVisitorInput = {
+    id: string;
+    flatLabel: string;
+    name: string | null;
+    purpose: VisitorPurposeInput;
+    at: string;
+};
+
+export type CaretakerProblemInput = {
+    id: string;
+    /**
+     * The start of the caretaker's own note
+     */
+    title: string;
+    state: RequestStateInput;
+    createdAt: string;
+};
+
+export type CaretakerSnapshotInput = {
+    generatedAt: string;
+    /**
+     * The caretaker's own ticks of today
+     */
+    doneJobs: Array<CaretakerJobInput>;
+    /**
+     * Today's, newest first
+     */
+    visitors: Array<CaretakerVisitorInput>;
+    recentVisitors: Array<{
+        name: string;
+        purpose: VisitorPurposeInput;
+    }>;
+    flats: Array<CaretakerFlatInput>;
+    hasMeters: boolean;
+    /**
+     * Of this month and the previous one
+     */
+    postedMonths: Array<string>;
+    /**
+     * The caretaker's own, newest first
+     */
+    problems: Array<CaretakerProblemInput>;
+};
+
+export type WaterBlockReasonInput = 'reading_missing' | 'previous_reading_missing' | 'reading_decreased';
+
+export type FlatReadingInput = {
+    previousReading: number | null;
+    reading: number | null;
+    oldMeterFinal: number | null;
+    newMeterFirst: number | null;
+    consumption: number | null;
+    flatId: string;
+    flatLabel: string;
+    blockId: string | null;
+    blockName: string | null;
+    number: string;
+    archived: boolean;
+    usualConsumption: number | null;
+    isPossibleLeak: boolean;
+    blockReason: WaterBlockReasonInput | null;
+    isFrozen: boolean;
+    isPreviousFrozen: boolean;
+};
+
+export type SyncItemInput = {
+    clientId: string;
+    capturedAt: string;
+    type: 'tick';
+    job: CaretakerJobInput;
+} | {
+    clientId: string;
+    capturedAt: string;
+    type: 'tick_undo';
+    job: CaretakerJobInput;
+} | {
+    clientId: string;
+    capturedAt: string;
+    type: 'visitor';
+    flatId: string;
+    name?: string | null;
+    purpose: VisitorPurposeInput;
+} | {
+    clientId: string;
+    capturedAt: string;
+    type: 'reading';
+    flatId: string;
+    month: string;
+    reading: number;
+} | {
+    clientId: string;
+    capturedAt: string;
+    type: 'problem';
+    note: string;
+    /**
+     * The photo: an id from POST /files
+     */
+    fileId?: string | null;
+};
+
+export type SyncResultInput = {
+    clientId: string;
+    status: 'applied' | 'duplicate' | 'rejected';
+    errorCode?: ErrorCodeInput;
+};
+
+export type ClaimStateInput = 'pending' | 'confirmed' | 'rejected' | 'withdrawn';
+
+export type ClaimInput = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    userId: string;
+    userName: string | null;
+    month: string;
+    amount: number;
+    ref: string | null;
+    paidOn: string;
+    state: ClaimStateInput;
+    paymentId: string | null;
+    rejectionReason: string | null;
+    createdAt: string;
+    resolvedAt: string | null;
+};
+
+export type PendingClaimInput = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    userId: string;
+    userName: string | null;
+    month: string;
+    amount: number;
+    ref: string | null;
+    paidOn: string;
+    state: ClaimStateInput;
+    paymentId: string | null;
+    rejectionReason: string | null;
+    createdAt: string;
+    resolvedAt: string | null;
+    /**
+     * A payment of the flat was recorded after the claim
+     */
+    isPaidSince: boolean;
+    /**
+     * The ref is on a payment of the flat, so confirming fails
+     */
+    isRefRecorded: boolean;
+};
+
+export type PendingClaimSummaryInput = {
+    claimCount: number;
+    amount: number;
+};
+
+export type ClaimResultInput = {
+    claimId: string;
+    status: 'confirmed' | 'rejected' | 'failed';
+    paymentId?: string;
+    errorCode?: ErrorCodeInput;
+};
+
 export type PaymentStatusInput = 'paid' | 'partial' | 'pending';
 
 export type FlatCollectionInput = {
@@ -446,53 +720,6 @@ export type ContractInput = {
     fileId: string | null;
     renewalId: string | null;
     version: number;
-};
-
-export type ExpenseCategoryInput = 'salary' | 'electricity' | 'repair' | 'amc' | 'water' | 'other';
-
-export type BulkExpenseResultInput = {
-    status: 'recorded' | 'failed';
-    expenseId?: string;
-    errorCode?: ErrorCodeInput;
-};
-
-export type ExpenseInput = {
-    id: string;
-    category: ExpenseCategoryInput;
-    amount: number;
-    date: string;
-    vendorId: string | null;
-    vendorName: string | null;
-    method: PaymentMethodInput | null;
-    note: string | null;
-    fileId: string | null;
-    repeatedFromId: string | null;
-    deleted: boolean;
-    version: number;
-};
-
-export type ExpenseCategoryTotalInput = {
-    category: ExpenseCategoryInput;
-    amount: number;
-    expenseCount: number;
-};
-
-export type ExpenseSummaryInput = {
-    totalAmount: number;
-    expenseCount: number;
-    deletedCount: number;
-    /**
-     * Largest amount first
-     */
-    categories: Array<ExpenseCategoryTotalInput>;
-};
-
-export type RepeatStatusInput = 'regular' | 'occasional' | 'similar_recorded' | 'repeated';
-
-export type RepeatCandidateInput = {
-    expense: ExpenseInput;
-    status: RepeatStatusInput;
-    suggestedDate: string;
 };
 
 export type StoredFileInput = {
@@ -722,109 +949,10 @@ export type FlatRateInput = {
     effectiveMonth: string | null;
 };
 
-export type WaterBlockReasonInput = 'reading_missing' | 'previous_reading_missing' | 'reading_decreased';
-
-export type FlatReadingInput = {
-    previousReading: number | null;
-    reading: number | null;
-    oldMeterFinal: number | null;
-    newMeterFirst: number | null;
-    consumption: number | null;
-    flatId: string;
-    flatLabel: string;
-    blockId: string | null;
-    blockName: string | null;
-    number: string;
-    archived: boolean;
-    usualConsumption: number | null;
-    isPossibleLeak: boolean;
-    blockReason: WaterBlockReasonInput | null;
-    isFrozen: boolean;
-    isPreviousFrozen: boolean;
-};
-
 export type ReminderResultInput = {
     flatId: string;
     status: 'reminded' | 'failed';
     errorCode?: ErrorCodeInput;
-};
-
-export type RequestStateInput = 'open' | 'in_progress' | 'done' | 'closed';
-
-export type RequestSourceInput = 'resident' | 'caretaker';
-
-export type MaintenanceRequestInput = {
-    id: string;
-    flatId: string | null;
-    flatLabel: string | null;
-    source: RequestSourceInput;
-    raisedBy: string;
-    authorName: string | null;
-    title: string;
-    description: string | null;
-    fileId: string | null;
-    state: RequestStateInput;
-    vendor: {
-        id: string;
-        name: string;
-        trade: string;
-        phone: string | null;
-    } | null;
-    cost: number | null;
-    expense: {
-        id: string;
-        version: number;
-    } | null;
-    createdAt: string;
-    version: number;
-};
-
-export type RequestEventInput = {
-    id: number;
-    kind: 'raised' | 'state_changed' | 'updated';
-    state: RequestStateInput;
-    note: string | null;
-    vendorName: string | null;
-    cost: number | null;
-    actorName: string | null;
-    at: string;
-};
-
-export type RequestDetailInput = {
-    id: string;
-    flatId: string | null;
-    flatLabel: string | null;
-    source: RequestSourceInput;
-    raisedBy: string;
-    authorName: string | null;
-    title: string;
-    description: string | null;
-    fileId: string | null;
-    state: RequestStateInput;
-    vendor: {
-        id: string;
-        name: string;
-        trade: string;
-        phone: string | null;
-    } | null;
-    cost: number | null;
-    expense: {
-        id: string;
-        version: number;
-    } | null;
-    createdAt: string;
-    version: number;
-    /**
-     * Newest first
-     */
-    events: Array<RequestEventInput>;
-};
-
-export type RequestCountsInput = {
-    open: number;
-    in_progress: number;
-    done: number;
-    closed: number;
 };
 
 export type SettingsInput = {
@@ -1053,7 +1181,7 @@ export type WaterMonthInput = {
     flats: Array<FlatReadingInput>;
 };
 
-export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
+export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponse = {
     code: ErrorCode;
@@ -1264,60 +1392,22 @@ export type Building = {
     flats: Array<MemberFlat>;
 };
 
-export type ClaimState = 'pending' | 'confirmed' | 'rejected' | 'withdrawn';
+export type CaretakerJob = 'sweeping' | 'water_tank' | 'dustbins' | 'plants' | 'tank_cleaning';
 
-export type Claim = {
-    id: string;
-    flatId: string;
-    flatLabel: string;
-    userId: string;
-    userName: string | null;
-    month: string;
-    amount: number;
-    ref: string | null;
-    paidOn: string;
-    state: ClaimState;
-    paymentId: string | null;
-    rejectionReason: string | null;
-    createdAt: string;
-    resolvedAt: string | null;
+export type JobTick = {
+    job: CaretakerJob;
+    date: string;
+    byUser: string;
+    byUserName: string | null;
+    at: string;
 };
 
-export type PendingClaim = {
-    id: string;
-    flatId: string;
-    flatLabel: string;
-    userId: string;
-    userName: string | null;
-    month: string;
-    amount: number;
-    ref: string | null;
-    paidOn: string;
-    state: ClaimState;
-    paymentId: string | null;
-    rejectionReason: string | null;
-    createdAt: string;
-    resolvedAt: string | null;
+export type JobDay = {
+    date: string;
     /**
-     * A payment of the flat was recorded after the claim
+     * Distinct jobs that have a tick
      */
-    isPaidSince: boolean;
-    /**
-     * The ref is on a payment of the flat, so confirming fails
-     */
-    isRefRecorded: boolean;
-};
-
-export type PendingClaimSummary = {
-    claimCount: number;
-    amount: number;
-};
-
-export type ClaimResult = {
-    claimId: string;
-    status: 'confirmed' | 'rejected' | 'failed';
-    paymentId?: string;
-    errorCode?: ErrorCode;
+    jobCount: number;
 };
 
 export type DueKind = 'maintenance' | 'water' | 'late_fee' | 'opening_balance' | 'levy';
@@ -1419,6 +1509,318 @@ export type PaymentPreview = {
     waivedLateFee: number;
 };
 
+export type ExpenseCategory = 'salary' | 'electricity' | 'repair' | 'amc' | 'water' | 'other';
+
+export type BulkExpenseResult = {
+    status: 'recorded' | 'failed';
+    expenseId?: string;
+    errorCode?: ErrorCode;
+};
+
+export type Expense = {
+    id: string;
+    category: ExpenseCategory;
+    amount: number;
+    date: string;
+    vendorId: string | null;
+    vendorName: string | null;
+    method: PaymentMethod | null;
+    note: string | null;
+    fileId: string | null;
+    repeatedFromId: string | null;
+    deleted: boolean;
+    version: number;
+};
+
+export type ExpenseCategoryTotal = {
+    category: ExpenseCategory;
+    amount: number;
+    expenseCount: number;
+};
+
+export type ExpenseSummary = {
+    totalAmount: number;
+    expenseCount: number;
+    deletedCount: number;
+    /**
+     * Largest amount first
+     */
+    categories: Array<ExpenseCategoryTotal>;
+};
+
+export type RepeatStatus = 'regular' | 'occasional' | 'similar_recorded' | 'repeated';
+
+export type RepeatCandidate = {
+    expense: Expense;
+    status: RepeatStatus;
+    suggestedDate: string;
+};
+
+export type RequestState = 'open' | 'in_progress' | 'done' | 'closed';
+
+export type RequestSource = 'resident' | 'caretaker';
+
+export type MaintenanceRequest = {
+    id: string;
+    flatId: string | null;
+    flatLabel: string | null;
+    source: RequestSource;
+    raisedBy: string;
+    authorName: string | null;
+    title: string;
+    description: string | null;
+    fileId: string | null;
+    state: RequestState;
+    vendor: {
+        id: string;
+        name: string;
+        trade: string;
+        phone: string | null;
+    } | null;
+    cost: number | null;
+    expense: {
+        id: string;
+        version: number;
+    } | null;
+    createdAt: string;
+    version: number;
+};
+
+export type RequestEvent = {
+    id: number;
+    kind: 'raised' | 'state_changed' | 'updated';
+    state: RequestState;
+    note: string | null;
+    vendorName: string | null;
+    cost: number | null;
+    actorName: string | null;
+    at: string;
+};
+
+export type RequestDetail = {
+    id: string;
+    flatId: string | null;
+    flatLabel: string | null;
+    source: RequestSource;
+    raisedBy: string;
+    authorName: string | null;
+    title: string;
+    description: string | null;
+    fileId: string | null;
+    state: RequestState;
+    vendor: {
+        id: string;
+        name: string;
+        trade: string;
+        phone: string | null;
+    } | null;
+    cost: number | null;
+    expense: {
+        id: string;
+        version: number;
+    } | null;
+    createdAt: string;
+    version: number;
+    /**
+     * Newest first
+     */
+    events: Array<RequestEvent>;
+};
+
+export type RequestCounts = {
+    open: number;
+    in_progress: number;
+    done: number;
+    closed: number;
+};
+
+export type VisitorPurpose = 'delivery' | 'guest' | 'house_help' | 'repair' | 'cab' | 'other';
+
+export type Visitor = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    name: string | null;
+    purpose: VisitorPurpose;
+    at: string;
+};
+
+export type CaretakerFlat = {
+    id: string;
+    label: string;
+    blockName: string | null;
+    startMonth: string;
+    /**
+     * By month, for the last three months
+     */
+    readings: {
+        [key: string]: number;
+    };
+    usualConsumption: number | null;
+};
+
+export type CaretakerVisitor = {
+    id: string;
+    flatLabel: string;
+    name: string | null;
+    purpose: VisitorPurpose;
+    at: string;
+};
+
+export type CaretakerProblem = {
+    id: string;
+    /**
+     * The start of the caretaker's own note
+     */
+    title: string;
+    state: RequestState;
+    createdAt: string;
+};
+
+export type CaretakerSnapshot = {
+    generatedAt: string;
+    /**
+     * The caretaker's own ticks of today
+     */
+    doneJobs: Array<CaretakerJob>;
+    /**
+     * Today's, newest first
+     */
+    visitors: Array<CaretakerVisitor>;
+    recentVisitors: Array<{
+        name: string;
+        purpose: VisitorPurpose;
+    }>;
+    flats: Array<CaretakerFlat>;
+    hasMeters: boolean;
+    /**
+     * Of this month and the previous one
+     */
+    postedMonths: Array<string>;
+    /**
+     * The caretaker's own, newest first
+     */
+    problems: Array<CaretakerProblem>;
+};
+
+export type WaterBlockReason = 'reading_missing' | 'previous_reading_missing' | 'reading_decreased';
+
+export type FlatReading = {
+    previousReading: number | null;
+    reading: number | null;
+    oldMeterFinal: number | null;
+    newMeterFirst: number | null;
+    consumption: number | null;
+    flatId: string;
+    flatLabel: string;
+    blockId: string | null;
+    blockName: string | null;
+    number: string;
+    archived: boolean;
+    usualConsumption: number | null;
+    isPossibleLeak: boolean;
+    blockReason: WaterBlockReason | null;
+    isFrozen: boolean;
+    isPreviousFrozen: boolean;
+};
+
+export type SyncItem = {
+    clientId: string;
+    capturedAt: string;
+    type: 'tick';
+    job: CaretakerJob;
+} | {
+    clientId: string;
+    capturedAt: string;
+    type: 'tick_undo';
+    job: CaretakerJob;
+} | {
+    clientId: string;
+    capturedAt: string;
+    type: 'visitor';
+    flatId: string;
+    name?: string | null;
+    purpose: VisitorPurpose;
+} | {
+    clientId: string;
+    capturedAt: string;
+    type: 'reading';
+    flatId: string;
+    month: string;
+    reading: number;
+} | {
+    clientId: string;
+    capturedAt: string;
+    type: 'problem';
+    note: string;
+    /**
+     * The photo: an id from POST /files
+     */
+    fileId?: string | null;
+};
+
+export type SyncResult = {
+    clientId: string;
+    status: 'applied' | 'duplicate' | 'rejected';
+    errorCode?: ErrorCode;
+};
+
+export type ClaimState = 'pending' | 'confirmed' | 'rejected' | 'withdrawn';
+
+export type Claim = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    userId: string;
+    userName: string | null;
+    month: string;
+    amount: number;
+    ref: string | null;
+    paidOn: string;
+    state: ClaimState;
+    paymentId: string | null;
+    rejectionReason: string | null;
+    createdAt: string;
+    resolvedAt: string | null;
+};
+
+export type PendingClaim = {
+    id: string;
+    flatId: string;
+    flatLabel: string;
+    userId: string;
+    userName: string | null;
+    month: string;
+    amount: number;
+    ref: string | null;
+    paidOn: string;
+    state: ClaimState;
+    paymentId: string | null;
+    rejectionReason: string | null;
+    createdAt: string;
+    resolvedAt: string | null;
+    /**
+     * A payment of the flat was recorded after the claim
+     */
+    isPaidSince: boolean;
+    /**
+     * The ref is on a payment of the flat, so confirming fails
+     */
+    isRefRecorded: boolean;
+};
+
+export type PendingClaimSummary = {
+    claimCount: number;
+    amount: number;
+};
+
+export type ClaimResult = {
+    claimId: string;
+    status: 'confirmed' | 'rejected' | 'failed';
+    paymentId?: string;
+    errorCode?: ErrorCode;
+};
+
 export type PaymentStatus = 'paid' | 'partial' | 'pending';
 
 export type FlatCollection = {
@@ -1494,53 +1896,6 @@ export type Contract = {
     fileId: string | null;
     renewalId: string | null;
     version: number;
-};
-
-export type ExpenseCategory = 'salary' | 'electricity' | 'repair' | 'amc' | 'water' | 'other';
-
-export type BulkExpenseResult = {
-    status: 'recorded' | 'failed';
-    expenseId?: string;
-    errorCode?: ErrorCode;
-};
-
-export type Expense = {
-    id: string;
-    category: ExpenseCategory;
-    amount: number;
-    date: string;
-    vendorId: string | null;
-    vendorName: string | null;
-    method: PaymentMethod | null;
-    note: string | null;
-    fileId: string | null;
-    repeatedFromId: string | null;
-    deleted: boolean;
-    version: number;
-};
-
-export type ExpenseCategoryTotal = {
-    category: ExpenseCategory;
-    amount: number;
-    expenseCount: number;
-};
-
-export type ExpenseSummary = {
-    totalAmount: number;
-    expenseCount: number;
-    deletedCount: number;
-    /**
-     * Largest amount first
-     */
-    categories: Array<ExpenseCategoryTotal>;
-};
-
-export type RepeatStatus = 'regular' | 'occasional' | 'similar_recorded' | 'repeated';
-
-export type RepeatCandidate = {
-    expense: Expense;
-    status: RepeatStatus;
-    suggestedDate: string;
 };
 
 export type StoredFile = {
@@ -1770,109 +2125,10 @@ export type FlatRate = {
     effectiveMonth: string | null;
 };
 
-export type WaterBlockReason = 'reading_missing' | 'previous_reading_missing' | 'reading_decreased';
-
-export type FlatReading = {
-    previousReading: number | null;
-    reading: number | null;
-    oldMeterFinal: number | null;
-    newMeterFirst: number | null;
-    consumption: number | null;
-    flatId: string;
-    flatLabel: string;
-    blockId: string | null;
-    blockName: string | null;
-    number: string;
-    archived: boolean;
-    usualConsumption: number | null;
-    isPossibleLeak: boolean;
-    blockReason: WaterBlockReason | null;
-    isFrozen: boolean;
-    isPreviousFrozen: boolean;
-};
-
 export type ReminderResult = {
     flatId: string;
     status: 'reminded' | 'failed';
     errorCode?: ErrorCode;
-};
-
-export type RequestState = 'open' | 'in_progress' | 'done' | 'closed';
-
-export type RequestSource = 'resident' | 'caretaker';
-
-export type MaintenanceRequest = {
-    id: string;
-    flatId: string | null;
-    flatLabel: string | null;
-    source: RequestSource;
-    raisedBy: string;
-    authorName: string | null;
-    title: string;
-    description: string | null;
-    fileId: string | null;
-    state: RequestState;
-    vendor: {
-        id: string;
-        name: string;
-        trade: string;
-        phone: string | null;
-    } | null;
-    cost: number | null;
-    expense: {
-        id: string;
-        version: number;
-    } | null;
-    createdAt: string;
-    version: number;
-};
-
-export type RequestEvent = {
-    id: number;
-    kind: 'raised' | 'state_changed' | 'updated';
-    state: RequestState;
-    note: string | null;
-    vendorName: string | null;
-    cost: number | null;
-    actorName: string | null;
-    at: string;
-};
-
-export type RequestDetail = {
-    id: string;
-    flatId: string | null;
-    flatLabel: string | null;
-    source: RequestSource;
-    raisedBy: string;
-    authorName: string | null;
-    title: string;
-    description: string | null;
-    fileId: string | null;
-    state: RequestState;
-    vendor: {
-        id: string;
-        name: string;
-        trade: string;
-        phone: string | null;
-    } | null;
-    cost: number | null;
-    expense: {
-        id: string;
-        version: number;
-    } | null;
-    createdAt: string;
-    version: number;
-    /**
-     * Newest first
-     */
-    events: Array<RequestEvent>;
-};
-
-export type RequestCounts = {
-    open: number;
-    in_progress: number;
-    done: number;
-    closed: number;
 };
 
 export type Settings = {
@@ -2749,6 +3005,66 @@ export type CreateBuildingResponses = {
 };
 
 export type CreateBuildingResponse = CreateBuildingResponses[keyof CreateBuildingResponses];
+
+export type GetCaretakerSnapshotData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/caretaker/snapshot';
+};
+
+export type GetCaretakerSnapshotErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetCaretakerSnapshotError = GetCaretakerSnapshotErrors[keyof GetCaretakerSnapshotErrors];
+
+export type GetCaretakerSnapshotResponses = {
+    /**
+     * Default Response
+     */
+    200: CaretakerSnapshot;
+};
+
+export type GetCaretakerSnapshotResponse = GetCaretakerSnapshotResponses[keyof GetCaretakerSnapshotResponses];
+
+export type SyncCaretakerItemsData = {
+    body: {
+        items: Array<SyncItemInput | {
+            clientId: string;
+        }>;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/caretaker/sync';
+};
+
+export type SyncCaretakerItemsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type SyncCaretakerItemsError = SyncCaretakerItemsErrors[keyof SyncCaretakerItemsErrors];
+
+export type SyncCaretakerItemsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        results: Array<SyncResult>;
+    };
+};
+
+export type SyncCaretakerItemsResponse = SyncCaretakerItemsResponses[keyof SyncCaretakerItemsResponses];
 
 export type ListClaimsData = {
     body?: never;
@@ -4369,6 +4685,66 @@ export type UpdateIncomeEntryResponses = {
 };
 
 export type UpdateIncomeEntryResponse = UpdateIncomeEntryResponses[keyof UpdateIncomeEntryResponses];
+
+export type ListJobTicksData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        date: string;
+    };
+    url: '/job-ticks';
+};
+
+export type ListJobTicksErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListJobTicksError = ListJobTicksErrors[keyof ListJobTicksErrors];
+
+export type ListJobTicksResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<JobTick>;
+    };
+};
+
+export type ListJobTicksResponse = ListJobTicksResponses[keyof ListJobTicksResponses];
+
+export type ListJobDaysData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        month: string;
+    };
+    url: '/job-ticks/days';
+};
+
+export type ListJobDaysErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListJobDaysError = ListJobDaysErrors[keyof ListJobDaysErrors];
+
+export type ListJobDaysResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<JobDay>;
+    };
+};
+
+export type ListJobDaysResponse = ListJobDaysResponses[keyof ListJobDaysResponses];
 
 export type JoinBuildingData = {
     body: {
@@ -6150,6 +6526,70 @@ export type UpdateVendorResponses = {
 };
 
 export type UpdateVendorResponse = UpdateVendorResponses[keyof UpdateVendorResponses];
+
+export type ListVisitorsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/visitors';
+};
+
+export type ListVisitorsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListVisitorsError = ListVisitorsErrors[keyof ListVisitorsErrors];
+
+export type ListVisitorsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Visitor>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListVisitorsResponse = ListVisitorsResponses[keyof ListVisitorsResponses];
+
+export type ListOwnVisitorsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/visitors/mine';
+};
+
+export type ListOwnVisitorsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListOwnVisitorsError = ListOwnVisitorsErrors[keyof ListOwnVisitorsErrors];
+
+export type ListOwnVisitorsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Visitor>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListOwnVisitorsResponse = ListOwnVisitorsResponses[keyof ListOwnVisitorsResponses];
 
 export type GetWaterMonthData = {
     body?: never;
