@@ -1,4 +1,5 @@
-export { CorpusCard } from './components/CorpusCard';
-export { useFinancesQuery } from './hooks/useFinancesQuery';
+import { FinancesScreen } from './screens/FinancesScreen';
 
-export const FINANCE_SCREENS = {};
+export { CorpusCard } from './components/CorpusCard';
+
+export const FINANCE_SCREENS = { Finances: FinancesScreen };

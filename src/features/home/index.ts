@@ -1,5 +1,7 @@
 import { MyFlatScreen } from './screens/MyFlatScreen';
 
+export { NoOwnFlatState } from './components/NoOwnFlatState';
+export { useResidentHomeQuery } from './hooks/useResidentHomeQuery';
 export { AdminHomeScreen } from './screens/AdminHomeScreen';
 export { ResidentHomeScreen } from './screens/ResidentHomeScreen';
 

@@ -55,6 +55,7 @@ function buildResidentFlat(flat: Flat, records: FlatRecords, userId: string): Re
   return {
     flatId: flat.id,
     flatLabel: flat.label,
+    flatNumber: flat.number,
     unpaidDues,
     unpaidAmount,
     payableAmount: Math.max(0, unpaidAmount - claimedAmount),

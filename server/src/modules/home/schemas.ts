@@ -26,6 +26,7 @@ const residentFlatSchema = z
   .object({
     flatId: idSchema,
     flatLabel: z.string(),
+    flatNumber: z.string(),
     unpaidDues: z.array(dueSchema),
     unpaidAmount: paiseSchema,
     payableAmount: paiseSchema.describe('The part of unpaidAmount that no pending claim covers'),

@@ -1,5 +1,68 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBuilding } from '../../../shared/application/buildingContext';
+import { joinDetails } from '../../../shared/domain/text';
+import type { ResidentFlat } from '../../../shared/infrastructure/api/generated';
+import { BookDateField } from '../../../shared/ui/forms/DateField';
+import { FormLoader } from '../../../shared/ui/forms/FormLoader';
+import { FormScreen } from '../../../shared/ui/forms/FormScreen';
+import { Screen } from '../../../shared/ui/layout/Screen';
+import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
+import { NoOwnFlatState, useResidentHomeQuery } from '../../home';
+import { NoUpiIdNotice } from '../components/NoUpiIdNotice';
+import { PaidPromptSheet } from '../components/PaidPromptSheet';
+import { PayAmountCard } from '../components/PayAmountCard';
+import { ReferenceField } from '../components/ReferenceField';
+import { StepHeading } from '../components/StepHeading';
+import { UpiOptions } from '../components/UpiOptions';
+import { usePayScreen } from '../hooks/usePayScreen';
 
-export function PayScreen(_props: StaticScreenProps<{ flatId: string }>): null {
-  return null;
+function PayForm({ flat, upiId }: { flat: ResidentFlat; upiId: string | null }): ReactElement {
+  const { t } = useTranslation('claims');
+  const building = useBuilding();
+  const { form, payment, paidPrompt, ...upiOptions } = usePayScreen(flat, upiId);
+
+  return (
+    <FormScreen
+      title={t('pay.title')}
+      subtitle={joinDetails(flat.flatLabel, building.name)}
+      form={form}
+      submitLabel={t('pay.submit')}
+      submitVariant={payment && upiOptions.apps?.length !== 0 ? 'secondary' : 'primary'}
+      offlineMessage={t('pay.offline')}
+    >
+      <PayAmountCard form={form} />
+      <StepHeading number={1} title={payment ? t('pay.payStep') : t('pay.payStepWithoutId')} />
+      {payment ? <UpiOptions {...upiOptions} payment={payment} /> : <NoUpiIdNotice />}
+      <StepHeading number={2} title={t('pay.claimStep')} />
+      {/* The prompt contains the reference field, and a form value has one input at a time. */}
+      {paidPrompt.isOpen ? (
+        <PaidPromptSheet form={form} onClose={paidPrompt.close} />
+      ) : (
+        <ReferenceField control={form.control} />
+      )}
+      <BookDateField control={form.control} name="paidOn" label={t('pay.paidOn')} />
+    </FormScreen>
+  );
+}
+
+export function PayScreen({ route }: StaticScreenProps<{ flatId: string }>): ReactElement {
+  const { t } = useTranslation('claims');
+  const query = useResidentHomeQuery();
+
+  return (
+    <FormLoader title={t('pay.title')} query={query}>
+      {({ flats, upiId }) => {
+        const flat = flats.find(({ flatId }) => flatId === route.params.flatId);
+        return flat ? (
+          <PayForm flat={flat} upiId={upiId} />
+        ) : (
+          <Screen header={<ScreenHeader title={t('pay.title')} />}>
+            <NoOwnFlatState />
+          </Screen>
+        );
+      }}
+    </FormLoader>
+  );
 }

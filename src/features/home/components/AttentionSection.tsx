@@ -1,40 +1,42 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import { useNavigation } from '@react-navigation/native';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAmount } from '../../../shared/domain/money';
-import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { AdminHome } from '../../../shared/infrastructure/api/generated';
 import { RowGroup } from '../../../shared/ui/components/Card';
+import { CountBadge } from '../../../shared/ui/components/CountBadge';
 import { IconTile } from '../../../shared/ui/components/IconTile';
 import { ListRow } from '../../../shared/ui/components/ListRow';
 import { Section } from '../../../shared/ui/components/Section';
-import { useOpenCollections } from '../hooks/useOpenCollections';
+import { OverdueRow } from './OverdueRow';
 
 export function AttentionSection({ home }: { home: AdminHome }): ReactElement {
-  const { t } = useTranslation('home');
-  const { formatDate } = useFormatters();
-  const openCollections = useOpenCollections();
-  const { flatCount, amount, oldestMonth } = home.overdue;
+  const { t } = useTranslation(['home', 'claims']);
+  const navigation = useNavigation();
+  const { claimCount, amount } = home.pendingClaims;
 
   return (
     <Section title={t('attention')}>
       <RowGroup>
-        {oldestMonth ? (
+        {claimCount > 0 && (
           <ListRow
-            title={t('overdue', { count: flatCount })}
-            subtitle={t('overdueSince', {
-              amount: formatAmount(amount),
-              month: formatDate(oldestMonth, 'shortMonthYear'),
-            })}
-            leading={<IconTile icon={ClockAlert} tone="destructive" />}
-            onPress={() => openCollections('overdue')}
+            hasChevron
+            title={t('claimsToConfirm')}
+            subtitle={t('claims:markedPaid', { amount: formatAmount(amount) })}
+            leading={<IconTile icon={BadgeCheck} tone="accent" />}
+            trailing={<CountBadge count={claimCount} />}
+            onPress={() => navigation.navigate('Claims')}
           />
-        ) : (
+        )}
+        <OverdueRow {...home.overdue} />
+        {!home.hasUpiId && (
           <ListRow
-            title={t('nothingOverdue')}
-            subtitle={t('nothingOverdueHint')}
-            leading={<IconTile icon={CircleCheck} tone="success" />}
+            title={t('claims:upiId.add')}
+            subtitle={t('claims:upiId.addHint')}
+            leading={<IconTile icon={AtSign} tone="warning" />}
+            onPress={() => navigation.navigate('UpiId')}
           />
         )}
       </RowGroup>

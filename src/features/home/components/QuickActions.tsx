@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '../../../shared/ui/components/FloatingButton';
@@ -20,6 +22,18 @@ export function QuickActions(): ReactElement {
       description: t('recordPaymentHint'),
       icon: IndianRupee,
       onPress: () => openCollections('all'),
+    },
+    {
+      label: t('addExpense'),
+      description: t('addExpenseHint'),
+      icon: ReceiptText,
+      onPress: () => navigation.navigate('AddExpense'),
+    },
+    {
+      label: t('postAnnouncement'),
+      description: t('postAnnouncementHint'),
+      icon: Megaphone,
+      onPress: () => navigation.navigate('PostAnnouncement'),
     },
     {
       label: t('flats:add.title'),

@@ -6,10 +6,10 @@ import { useCurrentMonth } from '../../../shared/ui/hooks/useToday';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
-import { CorpusCard } from '../../finances';
 import { NoFlatsState } from '../../flats';
 import { AttentionSection } from '../components/AttentionSection';
 import { CollectionBanner } from '../components/CollectionBanner';
+import { FinancesSection } from '../components/FinancesSection';
 import { HomeHeader } from '../components/HomeHeader';
 import { LatestPaymentsSection } from '../components/LatestPaymentsSection';
 import { QuickActions } from '../components/QuickActions';
@@ -38,7 +38,7 @@ export function AdminHomeScreen(): ReactElement {
               <ScrollContent hasFloatingButton canRefresh>
                 <CollectionBanner {...home.collection} />
                 <AttentionSection home={home} />
-                <CorpusCard finances={home.finances} />
+                <FinancesSection finances={home.finances} />
                 <LatestPaymentsSection payments={home.recentPayments} />
               </ScrollContent>
               <QuickActions />

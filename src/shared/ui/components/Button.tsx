@@ -9,6 +9,8 @@ const VARIANTS = {
   secondary: { className: 'border-border bg-card', color: 'foreground' },
   destructive: { className: 'border-destructive bg-destructive', color: 'primary-foreground' },
   destructiveOutline: { className: 'border-border bg-card', color: 'destructive' },
+  banner: { className: 'border-banner-foreground bg-banner-foreground', color: 'banner' },
+  bannerOutline: { className: 'border-banner-foreground bg-banner', color: 'banner-foreground' },
 } as const;
 
 const DISABLED_VARIANT = { className: 'border-muted bg-muted', color: 'muted-foreground' } as const;

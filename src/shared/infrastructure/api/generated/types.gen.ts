@@ -801,6 +801,7 @@ export type ResidentClaimInput = {
 export type ResidentFlatInput = {
     flatId: string;
     flatLabel: string;
+    flatNumber: string;
     unpaidDues: Array<DueInput>;
     unpaidAmount: number;
     /**
@@ -1977,6 +1978,7 @@ export type ResidentClaim = {
 export type ResidentFlat = {
     flatId: string;
     flatLabel: string;
+    flatNumber: string;
     unpaidDues: Array<Due>;
     unpaidAmount: number;
     /**

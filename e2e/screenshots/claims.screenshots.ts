@@ -1,0 +1,87 @@
+import { DEMO_LOGINS } from '../../server/dev/seed/logins';
+import { test } from '../support/fixtures';
+import type { PreviewPage } from '../support/PreviewPage';
+
+/** The preview derives `AppState` from the visibility of its document. */
+async function returnFromUpiApp({ page }: PreviewPage) {
+  for (const visibilityState of ['hidden', 'visible']) {
+    await page.evaluate(value => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, visibilityState);
+  }
+}
+
+test('paying and claims', async ({ app: resident, openSecondApp }) => {
+  const { claims, common, finances, home } = resident.text;
+
+  await test.step('the resident pays', async () => {
+    await resident.openDemoBuilding('owner');
+    await resident.captureScreen('resident-home', home.yourPayments);
+    await resident.pressControl(finances.details);
+    await resident.captureScreen('finances', finances.byMonth);
+    await resident.goBack();
+
+    await resident.pressControl(home.pay);
+    await resident.captureScreen('pay', claims.pay.openApp);
+    await resident.pressControl(claims.pay.showQr);
+    await resident.captureScreen('pay-qr', claims.pay.qrHint);
+    await resident.pressControl(common.close);
+
+    resident.page.once('dialog', dialog => dialog.accept());
+    await resident.pressControl(claims.pay.openApp);
+    await returnFromUpiApp(resident);
+    await resident.captureScreen('pay-prompt', claims.prompt.title);
+    await resident.pressControl(claims.prompt.confirm);
+    await resident.getText(home.youOwe).scrollIntoViewIfNeeded();
+    await resident.captureScreen('resident-home-claimed', claims.notice.pending);
+  });
+
+  const admin = await openSecondApp();
+
+  await test.step('the admin rejects', async () => {
+    await admin.openDemoBuilding('admin');
+    await admin.pressControl(home.claimsToConfirm);
+    await admin.pressControl('B-302');
+    await admin.captureScreen('claims', claims.selected);
+    await admin.pressControl(claims.reject.action);
+    await admin.pressControl(claims.reject.reasons.notReceived);
+    await admin.captureScreen('claims-reject', claims.reject.consequence);
+    await admin.pressControl(claims.reject.title_one);
+    await resident.captureScreen('resident-home-rejected', claims.notice.rejected);
+  });
+
+  await test.step('the resident claims again without a UPI app', async () => {
+    await resident.pressControl(home.pay);
+    await resident.pressControl(claims.pay.changeAmount);
+    await resident.fillField(claims.pay.amount, '10,000');
+    await resident.pressControl(claims.pay.openApp);
+    await resident.captureScreen('pay-no-app', claims.pay.noAppTitle);
+    await resident.pressControl(claims.pay.submit);
+  });
+
+  await test.step('the admin confirms', async () => {
+    await admin.getText('₹10,000.00').waitFor();
+    await admin.pressControl(common.selectAll);
+    await admin.pressControl(claims.confirm);
+    await admin.captureScreen('claims-empty', claims.emptyTitle);
+    await admin.pressControl(claims.past, 'radio');
+    await admin.captureScreen('claims-past', claims.states.rejected);
+    await resident.captureScreen('resident-home-paid', home.nothingDue);
+  });
+});
+
+test('a building without a UPI ID', async ({ app }) => {
+  const { claims, navigation } = app.text;
+  await app.signIn(DEMO_LOGINS.admin.phone);
+  await app.pressControl('Sai Enclave');
+  await app.captureScreen('admin-home-no-upi-id', claims.upiId.add);
+  await app.pressControl(claims.upiId.add);
+  await app.captureScreen('upi-id', claims.upiId.consequence);
+  await app.goBack();
+
+  await app.openTab('More');
+  await app.pressControl(navigation.menu.Claims);
+  await app.pressControl(claims.past, 'radio');
+  await app.captureScreen('claims-past-empty', claims.pastEmptyTitle);
+});

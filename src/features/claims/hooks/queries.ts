@@ -1,0 +1,32 @@
+import { useBuilding } from '../../../shared/application/buildingContext';
+import { useApi } from '../../../shared/infrastructure/api/apiContext';
+import type { Claim, PendingClaim, Settings } from '../../../shared/infrastructure/api/generated';
+import {
+  useApiQuery,
+  useListApiQuery,
+  usePagedApiQuery,
+  type ApiQuery,
+  type PagedApiQuery,
+} from '../../../shared/infrastructure/query/useApiQuery';
+
+export function usePendingClaimsQuery(): ApiQuery<PendingClaim[]> {
+  const api = useApi();
+  const query = { buildingId: useBuilding().id };
+  return useListApiQuery(['claims', { ...query, view: 'pending' }], () =>
+    api.listPendingClaims({ query }),
+  );
+}
+
+export function useResolvedClaimsQuery(): PagedApiQuery<Claim> {
+  const api = useApi();
+  const query = { buildingId: useBuilding().id, state: 'resolved' } as const;
+  return usePagedApiQuery(['claims', query], cursor =>
+    api.listClaims({ query: { ...query, cursor } }),
+  );
+}
+
+export function useSettingsQuery(): ApiQuery<Settings> {
+  const api = useApi();
+  const query = { buildingId: useBuilding().id };
+  return useApiQuery(['settings', query], () => api.getSettings({ query }));
+}

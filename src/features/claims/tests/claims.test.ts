@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, pressControl, renderApp, setOnline } from '../../../../dev/testing/appDriver';
+import { createUpiBuilding, submitClaim } from '../../../../dev/testing/testClaims';
+import { setUpTestServer } from '../../../../dev/testing/testServer';
+import { createAdmin } from '../../../../dev/testing/testUsers';
+
+const server = setUpTestServer();
+
+/** Submits one claim of ₹1,000 per ref, and selects them all as the admin. */
+async function selectNewClaims(refs: string[]) {
+  const building = await createUpiBuilding(server);
+  for (const ref of refs) {
+    await submitClaim(building, { amount: 100_000, ref });
+  }
+  await renderApp(building.admin.device);
+  await pressControl('Claims to confirm');
+  await pressControl('Select all');
+  return building;
+}
+
+async function saveUpiId(upiId: string) {
+  await renderApp((await createAdmin(server)).device);
+  await pressControl("Set the building's UPI ID");
+  await fillField("Building's UPI ID", upiId);
+  await pressControl('Save');
+}
+
+describe('Claims', () => {
+  it('confirms every claim in three taps', async () => {
+    await selectNewClaims(['UTR1', 'UTR2']);
+
+    await pressControl('Confirm');
+
+    expect(await screen.findByText('2 claims confirmed for ₹2,000.00')).toBeOnTheScreen();
+    expect(await screen.findByText('No claims to confirm')).toBeOnTheScreen();
+  });
+
+  it('lists a refused claim with its reason and keeps it pending', async () => {
+    await selectNewClaims(['UTR1', 'UTR1']);
+
+    await pressControl('Confirm');
+    await screen.findByText('Its reference is already on a payment of this flat.');
+    await pressControl('Done');
+
+    expect(await screen.findByText('This reference is already recorded')).toBeOnTheScreen();
+  });
+
+  it('lists a rejected claim under Past with its reason', async () => {
+    await selectNewClaims(['UTR1']);
+    await pressControl('Reject');
+    await pressControl('Wrong amount');
+
+    await pressControl('Reject claim');
+    await pressControl('Past', 'radio');
+
+    expect(await screen.findByText('Rejected')).toBeOnTheScreen();
+    expect(screen.getByText('Wrong amount')).toBeOnTheScreen();
+  });
+
+  it('disables confirming offline', async () => {
+    const { admin } = await selectNewClaims(['UTR1']);
+
+    await setOnline(admin.device, false);
+
+    expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  });
+});
+
+describe('UPI ID', () => {
+  it('saves a trimmed ID', async () => {
+    await saveUpiId(' meadows@bank ');
+
+    expect(await screen.findByText('Residents now pay to meadows@bank')).toBeOnTheScreen();
+  });
+
+  it('refuses an ID without a provider', async () => {
+    await saveUpiId('meadows');
+
+    expect(await screen.findByText('Enter a UPI ID like name@bank.')).toBeOnTheScreen();
+  });
+});
