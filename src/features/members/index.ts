@@ -1,9 +1,24 @@
+import { AppointAdminScreen } from './screens/AppointAdminScreen';
 import { ContactsScreen } from './screens/ContactsScreen';
+import { HouseholdScreen } from './screens/HouseholdScreen';
+import { InviteMemberScreen } from './screens/InviteMemberScreen';
 import { LeaveBuildingScreen } from './screens/LeaveBuildingScreen';
+import { MemberScreen } from './screens/MemberScreen';
 import { MembersScreen } from './screens/MembersScreen';
 import { MyTenantScreen } from './screens/MyTenantScreen';
 import { PrivacyScreen } from './screens/PrivacyScreen';
 
-export const MEMBER_ADMIN_SCREENS = { Members: MembersScreen };
-export const MEMBERSHIP_SCREENS = { MyTenant: MyTenantScreen, Contacts: ContactsScreen };
+export { useMembersQuery } from './hooks/queries';
+
+export const MEMBER_ADMIN_SCREENS = {
+  Members: MembersScreen,
+  Member: MemberScreen,
+  Household: HouseholdScreen,
+  AppointAdmin: AppointAdminScreen,
+};
+export const MEMBERSHIP_SCREENS = {
+  MyTenant: MyTenantScreen,
+  Contacts: ContactsScreen,
+  InviteMember: InviteMemberScreen,
+};
 export const ACCOUNT_SCREENS = { LeaveBuilding: LeaveBuildingScreen, Privacy: PrivacyScreen };

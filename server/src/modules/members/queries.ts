@@ -12,7 +12,7 @@ import type { BuildingMember, FlatResident } from './schemas.ts';
 const memberPhone = sql<string>`${users.phone}`;
 
 /** Aggregates the flats of grouped memberships. The query must join `flats` and `blocks`. */
-export const memberFlats = sql<BuildingMember['flats']>`coalesce(
+const memberFlats = sql<BuildingMember['flats']>`coalesce(
   json_agg(
     json_build_object('id', ${flats.id}, 'label', ${flatLabel}, 'role', ${memberships.role})
     order by ${flatOrder}

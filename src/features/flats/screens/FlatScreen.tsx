@@ -11,9 +11,9 @@ import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
+import { FlatAccessSection } from '../components/FlatAccessSection';
 import { FlatRemovalButton } from '../components/FlatRemovalButton';
 import { FlatSummaryCard } from '../components/FlatSummaryCard';
-import { OwnerCodeSection } from '../components/OwnerCodeSection';
 import { useFlatQuery } from '../hooks/queries';
 
 export function FlatScreen({ route }: StaticScreenProps<{ flatId: string }>): ReactElement {
@@ -43,7 +43,7 @@ export function FlatScreen({ route }: StaticScreenProps<{ flatId: string }>): Re
                 onPress={() => navigation.navigate('PaymentHistory', { flat })}
               />
             </RowGroup>
-            {!flat.archived && !flat.hasOwnerJoined && <OwnerCodeSection flat={flat} />}
+            <FlatAccessSection flat={flat} />
             <FlatRemovalButton flat={flat} />
           </ScrollContent>
         )}

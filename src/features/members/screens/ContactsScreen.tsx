@@ -1,3 +1,63 @@
-export function ContactsScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Notice } from '../../../shared/ui/components/Notice';
+import { Text } from '../../../shared/ui/components/Text';
+import { TextButton } from '../../../shared/ui/components/TextButton';
+import { Screen } from '../../../shared/ui/layout/Screen';
+import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
+import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
+import { useProfileQuery } from '../../profile';
+import { ContactRow } from '../components/ContactRow';
+import { SearchableList } from '../components/SearchableList';
+import { useContactsQuery } from '../hooks/queries';
+
+function HiddenNumberNotice(): ReactElement {
+  const { t } = useTranslation('members');
+  const navigation = useNavigation();
+
+  return (
+    <View className="pb-3">
+      <Notice
+        icon={EyeOff}
+        message={t('contacts.ownNumberHidden')}
+        action={
+          <TextButton
+            label={t('contacts.change')}
+            onPress={() => navigation.navigate('Profile')}
+            color="foreground"
+          />
+        }
+      />
+    </View>
+  );
+}
+
+export function ContactsScreen(): ReactElement {
+  const { t } = useTranslation('members');
+  const isOwnNumberHidden = useProfileQuery().data?.showPhone === false;
+
+  return (
+    <Screen header={<ScreenHeader title={t('contacts.title')} subtitle={t('contacts.subtitle')} />}>
+      <QueryBoundary query={useContactsQuery()}>
+        {contacts => (
+          <SearchableList
+            canRefresh
+            items={contacts}
+            getKey={contact => contact.userId}
+            getSearchValues={({ name, flatLabels }) => [name, ...flatLabels]}
+            renderRow={contact => <ContactRow contact={contact} />}
+            header={isOwnNumberHidden ? <HiddenNumberNotice /> : null}
+            footer={
+              <Text color="muted-foreground" className="px-4 pt-4 text-center">
+                {t('contacts.hint')}
+              </Text>
+            }
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
 }

@@ -5,4 +5,224 @@ export const members = {
       'You are the only admin of {{buildingName}}. Make someone else an admin there first.',
     member_is_caretaker: 'A caretaker cannot be an admin.',
   },
+  title: 'Members',
+  joinedCount_one: '{{joinedCount}} of {{count}} flat joined',
+  joinedCount_other: '{{joinedCount}} of {{count}} flats joined',
+  searchPlaceholder: 'Name or flat',
+  removeLabel: 'Remove {{name}}',
+  sections: {
+    flats: 'Flats',
+    committee: 'Committee',
+    caretakers: 'Caretakers',
+  },
+  filters: {
+    all: 'All',
+    notJoined: 'Not joined',
+    joined: 'Joined',
+  },
+  roles: {
+    admin: 'Admin',
+    formerAdmin: 'Former admin',
+    owner: 'Owner',
+    coOwner: 'Co-owner',
+    tenant: 'Tenant',
+    caretaker: 'Caretaker',
+  },
+  allJoined: {
+    title: 'Every flat has joined',
+    message: 'Your notices and reminders now reach every home.',
+  },
+  household: {
+    title: 'People in {{flatLabel}}',
+    access: 'Who has access',
+    ownerNotJoined: 'The owner has not joined yet',
+    inviteCoOwner: 'Invite a co-owner',
+    emptyTitle: 'Nobody has joined yet',
+    emptyMessage: 'Invite the owner with their mobile number. They can then invite their tenant.',
+    archived: 'This flat is archived. Restore it to invite its owner.',
+  },
+  unlisted: {
+    chip: 'Check owner',
+    hint: 'Not the listed owner. Tap to review or remove.',
+    title: '{{name}} is not the listed owner',
+    message:
+      "The owner's number changed, but they still see this flat's dues and payments. If the flat was sold, remove them and anyone who left with them.",
+  },
+  invite: {
+    action: 'Invite',
+    actionLabel: 'Invite the owner of {{flatLabel}}',
+    share: 'Share invite',
+    created: 'The code is ready and works for 7 days',
+    waiting: 'Yet to join',
+    validity: 'For {{phone}}, until {{date}}',
+    noValidCode: 'The last code no longer works. Sharing makes a new one.',
+    phoneHint: 'The code works once, for 7 days, and only for this number.',
+    title: {
+      owner: 'Invite an owner',
+      tenant: 'Invite a tenant',
+      caretaker: 'Invite a caretaker',
+    },
+    phone: {
+      owner: "Owner's mobile",
+      tenant: "Tenant's mobile",
+      caretaker: "Caretaker's mobile",
+    },
+    access: {
+      owner: "An owner sees the flat's dues and the building's accounts, and can invite a tenant.",
+      tenant:
+        'A tenant sees what the flat owes now, and its payments and requests from the day they join.',
+      caretaker:
+        'A caretaker marks jobs done, logs visitors and reads meters. They never see money or phone numbers.',
+    },
+    message: {
+      owner:
+        'Join {{buildingName}} on Nilayam as an owner of {{flatLabel}}. Sign in with {{phone}} and enter the code {{code}} by {{date}}.',
+      tenant:
+        'Join {{buildingName}} on Nilayam as a tenant of {{flatLabel}}. Sign in with {{phone}} and enter the code {{code}} by {{date}}.',
+      caretaker:
+        'Join {{buildingName}} on Nilayam as the caretaker. Sign in with {{phone}} and enter the code {{code}} by {{date}}.',
+    },
+  },
+  committee: {
+    add: 'Add an admin',
+    addHint: 'Pick a resident who has joined',
+    hint: 'Every admin can record money, change settings and manage members. A building always has at least one.',
+    noCandidatesTitle: 'No residents to pick',
+    noCandidatesMessage:
+      'Invite an owner from Members. Once they join, you can make them an admin.',
+  },
+  caretakers: {
+    emptyTitle: 'No caretaker yet',
+  },
+  member: {
+    title: 'Member',
+    joinedOn: 'Joined on',
+    removedTitle: 'No longer a member',
+    removedMessage: 'This person has left the building or was removed.',
+  },
+  changes: {
+    grantAdmin: {
+      action: 'Make admin',
+      title: 'Make {{name}} an admin?',
+      message:
+        "They will see every flat's dues and number, and can record money, change settings and remove members, including you.",
+      done: '{{name}} is now an admin',
+    },
+    revokeAdmin: {
+      action: 'Remove as admin',
+      title: 'Remove {{name}} as admin?',
+      message: "They stay as a resident, but can no longer record money or see other flats' dues.",
+      done: '{{name}} is no longer an admin',
+    },
+    stepDown: {
+      action: 'Step down',
+      title: 'Step down as admin?',
+      message: 'You stay as a resident. Only another admin can make you an admin again.',
+      done: 'You are now a resident',
+    },
+    removeMember: {
+      action: 'Remove from building',
+      title: 'Remove {{name}}?',
+      message:
+        "Their access, notifications and unused codes end at once. The building's records stay as they are.",
+      done: '{{name}} removed',
+    },
+    removeFromFlat: {
+      action: 'Remove from flat',
+      title: 'Remove {{name}} from {{flatLabel}}?',
+      message:
+        'They stop seeing this flat at once, and the building too unless they have another role in it. Dues stay with the flat.',
+      done: '{{name}} removed from {{flatLabel}}',
+    },
+    reissueCode: {
+      action: 'New code',
+      title: 'Replace this code?',
+      message: 'The current code for {{phone}} stops working. The new one works for 7 days.',
+      done: 'The new code is ready to share',
+    },
+    revokeCode: {
+      action: 'Withdraw invite',
+      title: 'Withdraw this invite?',
+      message: '{{phone}} cannot join until you share a new code.',
+      done: 'Invite withdrawn',
+    },
+  },
+  tenants: {
+    title: 'My tenant',
+    selectFlat: 'For which flat?',
+    emptyTitle: 'No tenant yet',
+    emptyMessage:
+      'Rented out your flat? Invite your tenant so they can pay dues, read notices and raise requests.',
+  },
+  contacts: {
+    title: 'Contacts',
+    subtitle: 'Committee and neighbours',
+    unnamed: 'New member',
+    numberHidden: 'Number not shared',
+    ownNumberHidden: "Neighbours can't see your number.",
+    change: 'Change',
+    hint: 'Neighbours appear here when they choose to show their number.',
+  },
+  leave: {
+    title: 'Leave building',
+    confirmTitle: 'Leave {{buildingName}}?',
+    confirm: 'Leave now',
+    done: 'You left {{buildingName}}',
+    offline: "You're offline. Connect to leave this building.",
+    lastAdmin: {
+      title: 'You are the only admin',
+      text: 'Add another admin before you leave',
+    },
+    access: {
+      title: 'Your access ends at once',
+      text: 'Notifications stop, your unused codes stop working, and the building is cleared from this phone.',
+    },
+    dues: {
+      title: 'Dues stay with the flat',
+      text: 'Leaving does not cancel what the flat owes. Your past payments stay in the books.',
+    },
+    rejoin: {
+      title: 'Your account stays',
+      text: 'You will need a new code to join this building again.',
+    },
+  },
+  privacy: {
+    title: 'Privacy and account',
+    storedData: {
+      title: 'What Nilayam keeps',
+      text: "Your mobile number, name, language, email if you give one, and your flats and roles. Also your building's records: dues, payments, requests, photos, meter readings and visitors.",
+    },
+    phoneNumber: {
+      title: 'Who sees your number',
+      text: "Your committee, and your flat's owners if you rent. Neighbours see it only if you turn that on in Profile. Caretakers never do.",
+    },
+    flatRecords: {
+      title: 'Who sees your dues',
+      text: "Only the committee and the people of your flat. Neighbours see the building's totals and expenses, never who owes.",
+    },
+    thirdParties: {
+      title: 'No ads, no tracking',
+      text: 'An SMS provider gets your number only to send your sign-in code. You pay in your own UPI app, so Nilayam never sees your PIN.',
+    },
+    device: {
+      title: 'On this phone',
+      text: 'What you open is saved for offline use and erased when you sign out. Nilayam does not read your contacts, messages or location.',
+    },
+    retention: {
+      title: 'For how long',
+      text: "Notifications and the visitor log are deleted after a year. The building's books and their history are kept.",
+    },
+    deletion: {
+      title: 'If you delete your account',
+      text: 'Your number, email and notifications are erased, and you leave every building. Your name stays on the records you were part of, so the books still add up.',
+    },
+  },
+  deleteAccount: {
+    action: 'Delete my account',
+    title: 'Delete your account?',
+    message:
+      'You leave every building and are signed out on every phone. Dues stay with the flat. This cannot be undone.',
+    confirm: 'Delete for good',
+    done: 'Your account is deleted',
+  },
 };

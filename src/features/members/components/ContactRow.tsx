@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../../shared/application/sessionContext';
+import { formatPhone } from '../../../shared/domain/phone';
+import { joinDetails } from '../../../shared/domain/text';
+import type { Contact } from '../../../shared/infrastructure/api/generated';
+import { Avatar } from '../../../shared/ui/components/Avatar';
+import { CallButton } from '../../../shared/ui/components/CallButton';
+import { ListRow } from '../../../shared/ui/components/ListRow';
+
+export function ContactRow({ contact }: { contact: Contact }): ReactElement {
+  const { t } = useTranslation('members');
+  const isCurrentUser = useSession()?.userId === contact.userId;
+  const { phone } = contact;
+  const name = contact.name ?? t('contacts.unnamed');
+  const roleText = joinDetails(
+    contact.isAdmin && t('sections.committee'),
+    contact.flatLabels.join(', '),
+  );
+  const phoneText = phone ? formatPhone(phone) : t('contacts.numberHidden');
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={contact.isAdmin ? `${roleText}\n${phoneText}` : joinDetails(roleText, phoneText)}
+      leading={<Avatar name={name} />}
+      trailing={phone && !isCurrentUser ? <CallButton name={name} phone={phone} /> : null}
+    />
+  );
+}
