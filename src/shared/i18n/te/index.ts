@@ -1,3 +1,4 @@
+export { announcements } from './announcements';
 export { audit } from './audit';
 export { auth } from './auth';
 export { buildings } from './buildings';

@@ -1,0 +1,87 @@
+import { TEST_PHOTO_PATH } from '../../dev/testing/testFiles';
+import { DEMO_LOGINS } from '../../server/dev/seed/logins';
+import { test } from '../support/fixtures';
+
+test('announcements and requests of an admin', async ({ app }) => {
+  const { announcements, common, navigation, requests } = app.text;
+  await app.openDemoBuilding('admin');
+  await app.openTab('Requests');
+  await app.captureScreen('requests-board', 'Lift door');
+
+  await app.pressControl('Lift door');
+  await app.captureScreen('request-open', requests.timeline);
+  await app.pressControl(requests.update.title);
+  await app.pressControl(requests.states.done, 'radio');
+  await app.fillField(requests.cost.label, '1,500');
+  await app.captureScreen('request-update', requests.expense.create);
+  await app.goBack();
+  await app.pressControl(common.discard.confirm);
+  await app.goBack();
+
+  await app.openTab('More');
+  await app.pressControl(navigation.menu.Announcements);
+  await app.captureScreen('announcements', 'Parking rules');
+  await app.pressControl(announcements.post.title);
+  await app.captureScreen('announcement-post', announcements.post.hint);
+  await app.goBack();
+  await app.pressControl('Parking rules');
+  await app.captureScreen('announcement', announcements.pin.remove);
+  await app.pressControl(announcements.edit.title);
+  await app.captureScreen('announcement-edit', announcements.edit.hint);
+});
+
+test('notices, requests and splits of a resident', async ({ app }) => {
+  const { common, files, requests, splits } = app.text;
+  await app.openDemoBuilding('owner');
+  await app.openTab('Notices');
+  await app.captureScreen('announcements-resident', 'Parking rules');
+
+  await app.openTab('Requests');
+  await app.captureScreen('requests-resident', 'Seepage');
+  await app.pressControl('Seepage');
+  await app.captureScreen('request-done', requests.timeline);
+  await app.goBack();
+  await app.pressControl(requests.raise.title);
+  await app.pickFile(files.sources.library, TEST_PHOTO_PATH);
+  await app.captureScreen('request-raise', files.tapToView);
+  await app.goBack();
+  await app.pressControl(common.discard.confirm);
+
+  await app.openTab('Splits');
+  await app.captureScreen('splits', splits.receivable);
+  await app.pressControl('Van for');
+  await app.captureScreen('split-participant', splits.own.hint);
+  await app.goBack();
+  await app.pressControl('Terrace dinner');
+  await app.captureScreen('split-creator', splits.settle.hint);
+  await app.goBack();
+
+  await app.pressControl(splits.create);
+  await app.fillField(splits.form.title, 'Kites for Sankranti');
+  await app.fillField(splits.form.total, '1,000');
+  await app.captureScreen('split-details', splits.form.totalHint);
+  await app.pressControl(splits.form.choosePeople);
+  await app.pressControl('A. Bhavani', 'checkbox');
+  await app.captureScreen('split-equal', '₹500.00');
+  await app.goBack();
+  await app.pressControl(splits.methods.custom, 'radio');
+  await app.pressControl(splits.form.choosePeople);
+  await app.fillField(splits.form.shareOf, '1,000.01');
+  await app.pressControl(splits.form.save);
+  await app.captureScreen('split-unbalanced', splits.errors.split_unbalanced);
+});
+
+test('empty announcements, requests and splits', async ({ app }) => {
+  const { announcements, navigation, requests, splits } = app.text;
+  await app.signIn(DEMO_LOGINS.admin.phone);
+  await app.pressControl('Sai Enclave');
+  await app.openTab('Requests');
+  await app.captureScreen('requests-empty', requests.empty.open.title);
+
+  await app.openTab('More');
+  await app.pressControl(navigation.menu.Announcements);
+  await app.captureScreen('announcements-empty', announcements.empty.title);
+  await app.goBack();
+  await app.pressControl(navigation.menu.MySplits);
+  await app.captureScreen('splits-empty', splits.empty.all.title);
+});

@@ -1,0 +1,3 @@
+import type { Announcement } from '../../../shared/infrastructure/api/generated';
+
+export type AnnouncementValues = Pick<Announcement, 'title' | 'body' | 'pinned'>;

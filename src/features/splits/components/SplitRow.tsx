@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { getCalendarDate } from '../../../shared/domain/calendar';
+import { formatAmount } from '../../../shared/domain/money';
+import { joinDetails } from '../../../shared/domain/text';
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import type { Split } from '../../../shared/infrastructure/api/generated';
+import { Text } from '../../../shared/ui/components/Text';
+import { SettlementChip } from './SettlementChip';
+
+export function SplitRow({ split }: { split: Split }): ReactElement {
+  const { t } = useTranslation('splits');
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const { isCreator, myShare, unsettledAmount } = split;
+  const payerText = isCreator
+    ? t('paidByYou')
+    : t('paidByName', { name: split.creatorName ?? t('neighbour') });
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Split', { splitId: split.id })}
+      className="flex-row gap-3 px-4 py-3 active:bg-muted"
+    >
+      <View className="flex-1 gap-0.5">
+        <Text size="row" weight="medium" numberOfLines={2}>
+          {split.title}
+        </Text>
+        <Text size="detail" color="muted-foreground" numberOfLines={2}>
+          {joinDetails(formatDate(getCalendarDate(split.createdAt), 'dayMonth'), payerText)}
+        </Text>
+        {isCreator && unsettledAmount > 0 && (
+          <Text size="detail" weight="medium" color="primary">
+            {t('toCollect', { amount: formatAmount(unsettledAmount) })}
+          </Text>
+        )}
+      </View>
+      <View className="items-end gap-0.5">
+        <Text size="caption" color="muted-foreground">
+          {t('yourShare')}
+        </Text>
+        <Text size="row" weight="bold">
+          {formatAmount(myShare?.amount ?? 0)}
+        </Text>
+        <SettlementChip isSettled={isCreator ? unsettledAmount === 0 : myShare?.settled === true} />
+      </View>
+    </Pressable>
+  );
+}

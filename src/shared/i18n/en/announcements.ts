@@ -1,0 +1,45 @@
+export const announcements = {
+  announcement: 'Announcement',
+  notice: 'Notice',
+  latest: 'Latest notice',
+  allNotices: 'All notices',
+  unread: 'New',
+  committee: 'Committee',
+  edited: 'Edited {{time}}',
+  empty: {
+    title: 'Nothing posted yet',
+    adminMessage: 'Tell every resident at once about a water cut, a meeting or a festival.',
+    residentMessage: "You'll get a notification when the committee posts a notice.",
+  },
+  fields: {
+    title: 'Title',
+    titlePlaceholder: 'No water on Sunday morning',
+    body: 'Message',
+    bodyPlaceholder: 'What is happening, when, and what residents should do',
+  },
+  post: {
+    title: 'Post announcement',
+    action: 'Publish',
+    hint: 'Every resident gets a notification.',
+    published: 'Announcement published',
+  },
+  edit: {
+    title: 'Edit announcement',
+    hint: 'Residents are not notified again.',
+    saved: 'Announcement updated',
+  },
+  pin: {
+    pinned: 'Pinned',
+    add: 'Pin to top',
+    remove: 'Unpin',
+    hint: 'Stays above newer announcements',
+    added: 'Pinned to the top',
+    removed: 'Unpinned',
+  },
+  delete: {
+    action: 'Delete announcement',
+    title: 'Delete this announcement?',
+    message: 'Nobody will be able to open it again. Notifications already sent are not taken back.',
+    deleted: 'Announcement deleted',
+  },
+};
