@@ -173,6 +173,22 @@ CREATE TABLE "files" (
 	CONSTRAINT "files_building_key" UNIQUE("building_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "bank_transactions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"building_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"fingerprint" text NOT NULL,
+	"balance_fingerprint" text,
+	"payment_id" uuid,
+	"expense_id" uuid,
+	"income_id" uuid,
+	"payer_upi_hash" text,
+	"payer_name_hash" text,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "bank_transactions_record_check" CHECK (num_nonnulls("bank_transactions"."payment_id", "bank_transactions"."expense_id", "bank_transactions"."income_id") <= 1)
+);
+--> statement-breakpoint
 CREATE TABLE "income_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "income_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -513,6 +529,11 @@ ALTER TABLE "expenses" ADD CONSTRAINT "expenses_file_fk" FOREIGN KEY ("building_
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_repeated_from_fk" FOREIGN KEY ("building_id","repeated_from_id") REFERENCES "public"."expenses"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_transactions" ADD CONSTRAINT "bank_transactions_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_transactions" ADD CONSTRAINT "bank_transactions_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_transactions" ADD CONSTRAINT "bank_transactions_payment_fk" FOREIGN KEY ("building_id","payment_id") REFERENCES "public"."payments"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_transactions" ADD CONSTRAINT "bank_transactions_expense_fk" FOREIGN KEY ("building_id","expense_id") REFERENCES "public"."expenses"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_transactions" ADD CONSTRAINT "bank_transactions_income_fk" FOREIGN KEY ("building_id","income_id") REFERENCES "public"."income_entries"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "income_entries" ADD CONSTRAINT "income_entries_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "income_entries" ADD CONSTRAINT "income_entries_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_payment_fk" FOREIGN KEY ("building_id","payment_id") REFERENCES "public"."payments"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -576,6 +597,7 @@ CREATE INDEX "expenses_vendor_index" ON "expenses" USING btree ("vendor_id","dat
 CREATE UNIQUE INDEX "expenses_repeated_from_index" ON "expenses" USING btree ("repeated_from_id") WHERE not "expenses"."deleted";--> statement-breakpoint
 CREATE INDEX "files_owner_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "files_unattached_index" ON "files" USING btree ("updated_at") WHERE "files"."owner_id" is null;--> statement-breakpoint
+CREATE INDEX "bank_transactions_date_index" ON "bank_transactions" USING btree ("building_id","date");--> statement-breakpoint
 CREATE INDEX "income_entries_date_index" ON "income_entries" USING btree ("building_id","date","sequence");--> statement-breakpoint
 CREATE INDEX "allocations_due_index" ON "allocations" USING btree ("due_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "dues_maintenance_index" ON "dues" USING btree ("flat_id","month") WHERE "dues"."kind" = 'maintenance';--> statement-breakpoint

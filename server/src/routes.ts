@@ -18,6 +18,8 @@ import { financeRoutes } from './modules/finances/routes.ts';
 import { flatRoutes } from './modules/flats/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
+import { flatListRoutes } from './modules/imports/flat-list-routes.ts';
+import { bankStatementRoutes } from './modules/imports/statement-routes.ts';
 import { incomeRoutes } from './modules/income/routes.ts';
 import { jobTickRoutes } from './modules/job-ticks/routes.ts';
 import { joinCodeRoutes } from './modules/join-codes/routes.ts';
@@ -51,6 +53,7 @@ export const ROUTE_PLUGINS = [
   announcementWriteRoutes,
   auditRoutes,
   authRoutes,
+  bankStatementRoutes,
   blockRoutes,
   buildingRoutes,
   caretakerRoutes,
@@ -65,6 +68,7 @@ export const ROUTE_PLUGINS = [
   expenseWriteRoutes,
   fileRoutes,
   financeRoutes,
+  flatListRoutes,
   flatRoutes,
   flatStatementRoutes,
   healthRoutes,

@@ -1,1 +1,16 @@
-export const IMPORT_ERROR_CODES = [] as const;
+export const IMPORT_ERROR_CODES = [
+  'import_file_pdf',
+  'import_file_protected',
+  'import_file_unreadable',
+  'import_file_empty',
+  'import_row_limit_exceeded',
+  'import_size_limit_exceeded',
+  'import_timed_out',
+  'import_row_misaligned',
+  'import_row_invalid',
+  'statement_header_missing',
+  'statement_date_invalid',
+  'statement_amount_invalid',
+  'statement_direction_unknown',
+  'statement_reference_recorded',
+] as const;

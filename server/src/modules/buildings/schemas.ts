@@ -10,12 +10,22 @@ import {
 import { newFlatSchema } from '../flats/schemas.ts';
 import { BUILDING_ROLES } from '../members/access.ts';
 
+const initialFlatSchema = newFlatSchema.extend({
+  dueAmount: nonNegativeAmountSchema.nullish().describe("Defaults to the building's dueAmount"),
+  openingBalance: z
+    .int()
+    .min(-LIMITS.maxAmount)
+    .max(LIMITS.maxAmount)
+    .nullish()
+    .describe('Positive for arrears, negative for an advance'),
+});
+
 export const newBuildingSchema = z.object({
   name: nameSchema,
   dueAmount: positiveAmountSchema,
   corpusOpening: nonNegativeAmountSchema,
   startMonth: monthSchema.optional(),
-  flats: z.array(newFlatSchema).max(LIMITS.maxFlatsPerBuilding),
+  flats: z.array(initialFlatSchema).max(LIMITS.maxFlatsPerBuilding),
 });
 
 const memberFlatSchema = z

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getCalendarMonth } from '../../common/calendar.ts';
+import { getCalendarMonth, type Month } from '../../common/calendar.ts';
 import { buildNaturalSortKey } from '../../common/natural-sort.ts';
 import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { flats } from '../../database/schema/buildings.ts';
@@ -12,9 +12,15 @@ import { getUser } from '../profile/queries.ts';
 import { listFlats } from './queries.ts';
 import { assertFlatCount, assertStartMonth, assertUniqueFlatNumbers } from './rules.ts';
 import type { NewFlats } from './schemas.ts';
+import { storeInitialAmounts, type InitialAmounts } from './store-initial-amounts.ts';
+
+type NewFlat = NewFlats['flats'][number] & InitialAmounts;
 
 /** Adds flats with their blocks, dues and owner codes. Returns the flat ids in input order. */
-export async function addFlats(context: UserWriteContext, input: NewFlats): Promise<string[]> {
+export async function addFlats(
+  context: UserWriteContext,
+  input: { flats: NewFlat[]; startMonth?: Month },
+): Promise<string[]> {
   const { transaction, building, actorId, now } = context;
   const currentMonth = getCalendarMonth(now);
   const startMonth = input.startMonth ?? currentMonth;
@@ -27,19 +33,24 @@ export async function addFlats(context: UserWriteContext, input: NewFlats): Prom
   const actor = await getUser(transaction, actorId);
   const blockNames = input.flats.flatMap(flat => flat.blockName ?? []);
   const blockIds = await ensureBlocks(context, blockNames);
-  const newFlats = input.flats.map(({ blockName, number, ownerName, ownerPhone, isOwnFlat }) => ({
-    id: randomUUID(),
-    buildingId: building.id,
-    blockId: blockName ? blockIds.get(blockName.toLowerCase()) : null,
-    number,
-    sortKey: buildNaturalSortKey(number),
-    ownerName: ownerName ?? (isOwnFlat ? actor.name : null),
-    ownerPhone: ownerPhone ?? (isOwnFlat ? actor.phone : null),
-    startMonth,
-    createdAt: now,
-    isOwnFlat,
-  }));
+  const newFlats = input.flats.map(
+    ({ blockName, number, ownerName, ownerPhone, isOwnFlat, ...flat }) => ({
+      id: randomUUID(),
+      buildingId: building.id,
+      blockId: blockName ? blockIds.get(blockName.toLowerCase()) : null,
+      number,
+      sortKey: buildNaturalSortKey(number),
+      ownerName: ownerName ?? (isOwnFlat ? actor.name : null),
+      ownerPhone: ownerPhone ?? (isOwnFlat ? actor.phone : null),
+      startMonth,
+      createdAt: now,
+      isOwnFlat,
+      dueAmount: flat.dueAmount,
+      openingBalance: flat.openingBalance,
+    }),
+  );
   await insertRows(transaction, flats, newFlats);
+  await storeInitialAmounts(context, newFlats, startMonth);
 
   for (const flat of newFlats.filter(({ isOwnFlat }) => isOwnFlat)) {
     await addMembership(context, { userId: actorId, role: 'owner', flatId: flat.id });

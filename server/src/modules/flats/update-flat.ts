@@ -5,10 +5,10 @@ import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { flats } from '../../database/schema/buildings.ts';
 import { getBlock } from '../blocks/queries.ts';
 import { ensureBlocks } from '../blocks/save-block.ts';
-import { issueJoinCodes, revokeJoinCodes } from '../join-codes/issue-join-codes.ts';
 import { getFlat, listFlats } from './queries.ts';
 import { assertUniqueFlatNumbers } from './rules.ts';
 import type { Flat, FlatChanges } from './schemas.ts';
+import { updateFlatOwners } from './update-flat-owners.ts';
 
 export function assertFlatIsActive(flat: Flat): void {
   if (flat.archived) {
@@ -36,12 +36,9 @@ export async function updateFlat(
   }
   await transaction
     .update(flats)
-    .set({ blockId, number, sortKey: buildNaturalSortKey(number), ownerName, ownerPhone })
+    .set({ blockId, number, sortKey: buildNaturalSortKey(number) })
     .where(eq(flats.id, flatId));
+  await updateFlatOwners(context, [{ stored: flat, ownerName, ownerPhone }]);
 
-  if (ownerPhone !== flat.ownerPhone) {
-    await revokeJoinCodes(context, { role: 'owner', flatId, phone: flat.ownerPhone });
-    await issueJoinCodes(context, [{ role: 'owner', flatId, phone: ownerPhone }]);
-  }
   return getFlat(transaction, building.id, flatId);
 }

@@ -40,5 +40,6 @@ export const buildings = {
     corpusOpeningHint: "The building's money in the bank and in cash on {{date}}.",
     skipFlats: 'Add flats later',
     created: '{{name}} is ready',
+    enterFlats: 'Enter flats by floor instead',
   },
 };

@@ -40,5 +40,6 @@ export const buildings = {
     corpusOpeningHint: '{{date}} को बैंक और नकद में बिल्डिंग का कुल पैसा।',
     skipFlats: 'फ़्लैट बाद में जोड़ें',
     created: '{{name}} तैयार है',
+    enterFlats: 'मंज़िलों से फ़्लैट बनाएँ',
   },
 };

@@ -40,5 +40,6 @@ export const buildings = {
     corpusOpeningHint: '{{date}} నాటికి బ్యాంకులో, నగదుగా ఉన్న బిల్డింగ్ డబ్బు.',
     skipFlats: 'ఫ్లాట్లు తర్వాత జోడిస్తాను',
     created: '{{name}} సిద్ధమైంది',
+    enterFlats: 'అంతస్తుల వారీగా ఫ్లాట్లు రాయండి',
   },
 };

@@ -5,7 +5,7 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
-export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
+export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponseInput = {
     code: ErrorCodeInput;
@@ -826,6 +826,74 @@ export type ResidentHomeInput = {
     finances: FinancesInput;
 };
 
+export type FlatFieldInput = 'number' | 'blockName' | 'ownerName' | 'ownerPhone' | 'dueAmount' | 'openingBalance';
+
+export type FlatCellErrorInput = {
+    row: number;
+    column: FlatFieldInput;
+    code: 'flat_missing' | 'flat_duplicate' | 'flat_archived' | 'flat_is_date' | 'flat_is_note' | 'phone_damaged' | 'phone_invalid' | 'amount_invalid' | 'amount_negative' | 'amount_too_large' | 'text_too_long' | 'text_damaged';
+};
+
+export type FlatListRowInput = {
+    rowNumber: number;
+    /**
+     * The text as it was written
+     */
+    cells: {
+        number: string;
+        blockName: string;
+        ownerName: string;
+        ownerPhone: string;
+        dueAmount: string;
+        openingBalance: string;
+    };
+    blockName: string | null;
+    number: string;
+    ownerName: string | null;
+    ownerPhone: string | null;
+    dueAmount: number | null;
+    /**
+     * Positive for arrears, negative for an advance
+     */
+    openingBalance: number;
+    label: string;
+    status: 'invalid' | 'new' | 'changed' | 'unchanged';
+    /**
+     * The flat's values before the import
+     */
+    stored: {
+        blockName: string | null;
+        number: string;
+        ownerName: string | null;
+        ownerPhone: string | null;
+        dueAmount: number | null;
+        /**
+         * Positive for arrears, negative for an advance
+         */
+        openingBalance: number;
+    } | null;
+    errors: Array<FlatCellErrorInput>;
+};
+
+export type ColumnQuestionInput = {
+    field: FlatFieldInput;
+    options: Array<{
+        columnIndex: number;
+        title: string;
+        samples: Array<string>;
+    }>;
+};
+
+export type FlatListPreviewInput = {
+    rows: Array<FlatListRowInput>;
+    /**
+     * `rows` is empty until the query answers each
+     */
+    questions: Array<ColumnQuestionInput>;
+    unreadColumns: Array<string>;
+    unreadSheets: Array<string>;
+};
+
 export type IncomeCategoryInput = 'interest' | 'rent' | 'other';
 
 export type IncomeEntryInput = {
@@ -837,6 +905,80 @@ export type IncomeEntryInput = {
     note: string | null;
     deleted: boolean;
     version: number;
+};
+
+export type BankDecisionInput = {
+    type: 'payment';
+    flatId: string;
+} | {
+    type: 'income';
+    category: IncomeCategoryInput;
+} | {
+    type: 'expense';
+    category: ExpenseCategoryInput;
+} | {
+    type: 'ignore';
+};
+
+export type BankStatementRowInput = {
+    rowNumber: number;
+    date: string;
+    /**
+     * Negative for a debit
+     */
+    amount: number;
+    method: PaymentMethodInput;
+    ref: string | null;
+    description: string | '';
+    /**
+     * Unique in a statement, and equal in overlapping ones
+     */
+    fingerprint: string;
+    balanceFingerprint: string | null;
+    status: 'suggested' | 'unmatched' | 'recorded';
+    reason: 'confirmed_before' | 'ignored_before' | 'before_start_month' | 'payment_reference' | 'payment_details' | 'expense_details' | 'income_details' | 'claim_reference' | 'claim_details' | 'flat_in_remark' | 'known_payer' | 'owner_name' | 'category_keyword' | 'several_flats' | 'amount_differs' | 'record_deleted' | 'future_date' | 'cash_deposit' | 'cash_withdrawal' | 'unknown_payer' | 'unknown_expense';
+    suggestedMatch: BankDecisionInput | null;
+    /**
+     * The flats that the reason refers to
+     */
+    flatLabels: Array<string>;
+    /**
+     * The matching record, if it was not created from a statement
+     */
+    matchedRecordId: string | null;
+};
+
+export type BankStatementPreviewInput = {
+    /**
+     * Oldest first
+     */
+    rows: Array<BankStatementRowInput>;
+    /**
+     * The flats that a credit can be assigned to
+     */
+    flats: Array<{
+        id: string;
+        label: string;
+        ownerName: string | null;
+    }>;
+    creditAmount: number;
+    debitAmount: number;
+    closingBalance: number | null;
+    /**
+     * The first row whose balance disagrees
+     */
+    balanceMismatch: {
+        rowNumber: number;
+        expectedBalance: number;
+        statedBalance: number;
+    } | null;
+    unreadSheets: Array<string>;
+};
+
+export type BankConfirmationResultInput = {
+    fingerprint: string;
+    status: 'recorded' | 'already_recorded' | 'ignored' | 'failed';
+    errorCode?: ErrorCodeInput;
 };
 
 export type LevyInput = {
@@ -1182,7 +1324,7 @@ export type WaterMonthInput = {
     flats: Array<FlatReadingInput>;
 };
 
-export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
+export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponse = {
     code: ErrorCode;
@@ -2003,6 +2145,74 @@ export type ResidentHome = {
     finances: Finances;
 };
 
+export type FlatField = 'number' | 'blockName' | 'ownerName' | 'ownerPhone' | 'dueAmount' | 'openingBalance';
+
+export type FlatCellError = {
+    row: number;
+    column: FlatField;
+    code: 'flat_missing' | 'flat_duplicate' | 'flat_archived' | 'flat_is_date' | 'flat_is_note' | 'phone_damaged' | 'phone_invalid' | 'amount_invalid' | 'amount_negative' | 'amount_too_large' | 'text_too_long' | 'text_damaged';
+};
+
+export type FlatListRow = {
+    rowNumber: number;
+    /**
+     * The text as it was written
+     */
+    cells: {
+        number: string;
+        blockName: string;
+        ownerName: string;
+        ownerPhone: string;
+        dueAmount: string;
+        openingBalance: string;
+    };
+    blockName: string | null;
+    number: string;
+    ownerName: string | null;
+    ownerPhone: string | null;
+    dueAmount: number | null;
+    /**
+     * Positive for arrears, negative for an advance
+     */
+    openingBalance: number;
+    label: string;
+    status: 'invalid' | 'new' | 'changed' | 'unchanged';
+    /**
+     * The flat's values before the import
+     */
+    stored: {
+        blockName: string | null;
+        number: string;
+        ownerName: string | null;
+        ownerPhone: string | null;
+        dueAmount: number | null;
+        /**
+         * Positive for arrears, negative for an advance
+         */
+        openingBalance: number;
+    } | null;
+    errors: Array<FlatCellError>;
+};
+
+export type ColumnQuestion = {
+    field: FlatField;
+    options: Array<{
+        columnIndex: number;
+        title: string;
+        samples: Array<string>;
+    }>;
+};
+
+export type FlatListPreview = {
+    rows: Array<FlatListRow>;
+    /**
+     * `rows` is empty until the query answers each
+     */
+    questions: Array<ColumnQuestion>;
+    unreadColumns: Array<string>;
+    unreadSheets: Array<string>;
+};
+
 export type IncomeCategory = 'interest' | 'rent' | 'other';
 
 export type IncomeEntry = {
@@ -2014,6 +2224,80 @@ export type IncomeEntry = {
     note: string | null;
     deleted: boolean;
     version: number;
+};
+
+export type BankDecision = {
+    type: 'payment';
+    flatId: string;
+} | {
+    type: 'income';
+    category: IncomeCategory;
+} | {
+    type: 'expense';
+    category: ExpenseCategory;
+} | {
+    type: 'ignore';
+};
+
+export type BankStatementRow = {
+    rowNumber: number;
+    date: string;
+    /**
+     * Negative for a debit
+     */
+    amount: number;
+    method: PaymentMethod;
+    ref: string | null;
+    description: string | '';
+    /**
+     * Unique in a statement, and equal in overlapping ones
+     */
+    fingerprint: string;
+    balanceFingerprint: string | null;
+    status: 'suggested' | 'unmatched' | 'recorded';
+    reason: 'confirmed_before' | 'ignored_before' | 'before_start_month' | 'payment_reference' | 'payment_details' | 'expense_details' | 'income_details' | 'claim_reference' | 'claim_details' | 'flat_in_remark' | 'known_payer' | 'owner_name' | 'category_keyword' | 'several_flats' | 'amount_differs' | 'record_deleted' | 'future_date' | 'cash_deposit' | 'cash_withdrawal' | 'unknown_payer' | 'unknown_expense';
+    suggestedMatch: BankDecision | null;
+    /**
+     * The flats that the reason refers to
+     */
+    flatLabels: Array<string>;
+    /**
+     * The matching record, if it was not created from a statement
+     */
+    matchedRecordId: string | null;
+};
+
+export type BankStatementPreview = {
+    /**
+     * Oldest first
+     */
+    rows: Array<BankStatementRow>;
+    /**
+     * The flats that a credit can be assigned to
+     */
+    flats: Array<{
+        id: string;
+        label: string;
+        ownerName: string | null;
+    }>;
+    creditAmount: number;
+    debitAmount: number;
+    closingBalance: number | null;
+    /**
+     * The first row whose balance disagrees
+     */
+    balanceMismatch: {
+        rowNumber: number;
+        expectedBalance: number;
+        statedBalance: number;
+    } | null;
+    unreadSheets: Array<string>;
+};
+
+export type BankConfirmationResult = {
+    fingerprint: string;
+    status: 'recorded' | 'already_recorded' | 'ignored' | 'failed';
+    errorCode?: ErrorCode;
 };
 
 export type Levy = {
@@ -2815,6 +3099,88 @@ export type RevokeSessionResponses = {
 
 export type RevokeSessionResponse = RevokeSessionResponses[keyof RevokeSessionResponses];
 
+export type PreviewBankStatementData = {
+    body: {
+        file: Blob | File;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/imports/statements/preview';
+};
+
+export type PreviewBankStatementErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type PreviewBankStatementError = PreviewBankStatementErrors[keyof PreviewBankStatementErrors];
+
+export type PreviewBankStatementResponses = {
+    /**
+     * Default Response
+     */
+    200: BankStatementPreview;
+};
+
+export type PreviewBankStatementResponse = PreviewBankStatementResponses[keyof PreviewBankStatementResponses];
+
+export type ConfirmBankTransactionsData = {
+    body: {
+        items: Array<{
+            date: string;
+            /**
+             * Negative for a debit
+             */
+            amount: number;
+            method: PaymentMethodInput;
+            ref: string | null;
+            description: string | '';
+            /**
+             * Unique in a statement, and equal in overlapping ones
+             */
+            fingerprint: string;
+            balanceFingerprint: string | null;
+            decision: BankDecisionInput;
+        }>;
+        /**
+         * Every matchedRecordId of the preview. No item is linked to one of these records.
+         */
+        matchedRecordIds: Array<string>;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/imports/statements/confirm';
+};
+
+export type ConfirmBankTransactionsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ConfirmBankTransactionsError = ConfirmBankTransactionsErrors[keyof ConfirmBankTransactionsErrors];
+
+export type ConfirmBankTransactionsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        results: Array<BankConfirmationResult>;
+    };
+};
+
+export type ConfirmBankTransactionsResponse = ConfirmBankTransactionsResponses[keyof ConfirmBankTransactionsResponses];
+
 export type ListBlocksData = {
     body?: never;
     path?: never;
@@ -2980,6 +3346,14 @@ export type CreateBuildingData = {
              * Makes the calling admin an owner of the flat
              */
             isOwnFlat?: boolean;
+            /**
+             * Defaults to the building's dueAmount
+             */
+            dueAmount?: number | null;
+            /**
+             * Positive for arrears, negative for an advance
+             */
+            openingBalance?: number | null;
         }>;
     };
     headers?: {
@@ -4118,6 +4492,249 @@ export type GetYearlyFinancesResponses = {
 };
 
 export type GetYearlyFinancesResponse = GetYearlyFinancesResponses[keyof GetYearlyFinancesResponses];
+
+export type PreviewFlatFileData = {
+    body: {
+        file: Blob | File;
+    };
+    path?: never;
+    query?: {
+        /**
+         * The index of the field's column, or -1 if it has none
+         */
+        number?: number;
+        /**
+         * The index of the field's column, or -1 if it has none
+         */
+        blockName?: number;
+        /**
+         * The index of the field's column, or -1 if it has none
+         */
+        ownerName?: number;
+        /**
+         * The index of the field's column, or -1 if it has none
+         */
+        ownerPhone?: number;
+        /**
+         * The index of the field's column, or -1 if it has none
+         */
+        dueAmount?: number;
+        /**
+         * The index of the field's column, or -1 if it has none
+         */
+        openingBalance?: number;
+    };
+    url: '/imports/flats/preview';
+};
+
+export type PreviewFlatFileErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type PreviewFlatFileError = PreviewFlatFileErrors[keyof PreviewFlatFileErrors];
+
+export type PreviewFlatFileResponses = {
+    /**
+     * Default Response
+     */
+    200: FlatListPreview;
+};
+
+export type PreviewFlatFileResponse = PreviewFlatFileResponses[keyof PreviewFlatFileResponses];
+
+export type PreviewFlatTextData = {
+    body: {
+        text: string;
+    };
+    path?: never;
+    query?: {
+        /**
+         * The index of the field's column, or -1 if it has none
+         */
+        number?: number;
+        /**
+         * The index of the field's column, or -1 if it has none
+         */
+        blockName?: number;
+        /**
+         * The index of the field's column, or -1 if it has none
+         */
+        ownerName?: number;
+        /**
+         * The index of the field's column, or -1 if it has none
+         */
+        ownerPhone?: number;
+        /**
+         * The index of the field's column, or -1 if it has none
+         */
+        dueAmount?: number;
+        /**
+         * The index of the field's column, or -1 if it has none
+         */
+        openingBalance?: number;
+    };
+    url: '/imports/flats/preview-text';
+};
+
+export type PreviewFlatTextErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type PreviewFlatTextError = PreviewFlatTextErrors[keyof PreviewFlatTextErrors];
+
+export type PreviewFlatTextResponses = {
+    /**
+     * Default Response
+     */
+    200: FlatListPreview;
+};
+
+export type PreviewFlatTextResponse = PreviewFlatTextResponses[keyof PreviewFlatTextResponses];
+
+export type ValidateFlatRowsData = {
+    body: {
+        rows: Array<{
+            rowNumber: number;
+            /**
+             * The text as it was written
+             */
+            cells: {
+                number: string;
+                blockName: string;
+                ownerName: string;
+                ownerPhone: string;
+                dueAmount: string;
+                openingBalance: string;
+            };
+        }>;
+    };
+    path?: never;
+    query?: never;
+    url: '/imports/flats/validate';
+};
+
+export type ValidateFlatRowsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ValidateFlatRowsError = ValidateFlatRowsErrors[keyof ValidateFlatRowsErrors];
+
+export type ValidateFlatRowsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        rows: Array<FlatListRow>;
+    };
+};
+
+export type ValidateFlatRowsResponse = ValidateFlatRowsResponses[keyof ValidateFlatRowsResponses];
+
+export type CompareFlatRowsData = {
+    body: {
+        rows: Array<{
+            rowNumber: number;
+            /**
+             * The text as it was written
+             */
+            cells: {
+                number: string;
+                blockName: string;
+                ownerName: string;
+                ownerPhone: string;
+                dueAmount: string;
+                openingBalance: string;
+            };
+        }>;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/imports/flats/compare';
+};
+
+export type CompareFlatRowsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CompareFlatRowsError = CompareFlatRowsErrors[keyof CompareFlatRowsErrors];
+
+export type CompareFlatRowsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        rows: Array<FlatListRow>;
+    };
+};
+
+export type CompareFlatRowsResponse = CompareFlatRowsResponses[keyof CompareFlatRowsResponses];
+
+export type ImportFlatsData = {
+    body: {
+        rows: Array<{
+            rowNumber: number;
+            /**
+             * The text as it was written
+             */
+            cells: {
+                number: string;
+                blockName: string;
+                ownerName: string;
+                ownerPhone: string;
+                dueAmount: string;
+                openingBalance: string;
+            };
+        }>;
+        /**
+         * The first billed month of the new flats
+         */
+        startMonth?: string;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/imports/flats';
+};
+
+export type ImportFlatsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ImportFlatsError = ImportFlatsErrors[keyof ImportFlatsErrors];
+
+export type ImportFlatsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        newCount: number;
+        changedCount: number;
+        unchangedCount: number;
+    };
+};
+
+export type ImportFlatsResponse = ImportFlatsResponses[keyof ImportFlatsResponses];
 
 export type ListFlatsData = {
     body?: never;

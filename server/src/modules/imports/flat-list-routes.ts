@@ -1,0 +1,127 @@
+import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import { getCalendarMonth } from '../../common/calendar.ts';
+import { buildingQuerySchema, idempotencyHeadersSchema } from '../../common/schemas.ts';
+import type { QueryExecutor } from '../../database/connection.ts';
+import { runBuildingWrite } from '../../plugins/building-write.ts';
+import { registerUploads, UPLOAD_SCHEMA } from '../../plugins/upload.ts';
+import type { CheckedRow } from './flat-list/check-rows.ts';
+import { importFlats } from './flat-list/import-flats.ts';
+import { listStoredFlats } from './flat-list/queries.ts';
+import {
+  checkedRowsSchema,
+  columnChoicesSchema,
+  flatImportResultSchema,
+  flatImportSchema,
+  flatListPreviewSchema,
+  pastedFlatListSchema,
+  sourceRowsSchema,
+  type SourceRow,
+} from './flat-list/schemas.ts';
+import { createImportWorkers } from './import-workers.ts';
+
+const tags = ['imports'];
+
+/** The routes that take no `buildingId` serve Create building too. */
+export const flatListRoutes: FastifyPluginCallbackZod = app => {
+  const { database, clock } = app.dependencies;
+  const workers = createImportWorkers();
+  app.addHook('onClose', workers.close);
+  registerUploads(app);
+
+  async function compareRows(
+    executor: QueryExecutor,
+    buildingId: string,
+    rows: SourceRow[],
+  ): Promise<CheckedRow[]> {
+    const storedFlats = await listStoredFlats(
+      executor,
+      buildingId,
+      getCalendarMonth(clock.getNow()),
+    );
+    return workers.runTask('checkRows', { rows, storedFlats });
+  }
+
+  app.post(
+    '/imports/flats/preview',
+    {
+      config: { access: 'user' },
+      schema: {
+        operationId: 'previewFlatFile',
+        tags,
+        querystring: columnChoicesSchema,
+        ...UPLOAD_SCHEMA,
+        response: { 200: flatListPreviewSchema },
+      },
+    },
+    ({ body, query }) => workers.runTask('readFlatList', { bytes: body.file, choices: query }),
+  );
+
+  app.post(
+    '/imports/flats/preview-text',
+    {
+      config: { access: 'user' },
+      schema: {
+        operationId: 'previewFlatText',
+        tags,
+        querystring: columnChoicesSchema,
+        body: pastedFlatListSchema,
+        response: { 200: flatListPreviewSchema },
+      },
+    },
+    ({ body, query }) =>
+      workers.runTask('readFlatList', { bytes: Buffer.from(body.text), choices: query }),
+  );
+
+  app.post(
+    '/imports/flats/validate',
+    {
+      config: { access: 'user' },
+      schema: {
+        operationId: 'validateFlatRows',
+        tags,
+        body: sourceRowsSchema,
+        response: { 200: checkedRowsSchema },
+      },
+    },
+    async ({ body }) => ({
+      rows: await workers.runTask('checkRows', { ...body, storedFlats: [] }),
+    }),
+  );
+
+  app.post(
+    '/imports/flats/compare',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        operationId: 'compareFlatRows',
+        tags,
+        querystring: buildingQuerySchema,
+        body: sourceRowsSchema,
+        response: { 200: checkedRowsSchema },
+      },
+    },
+    async ({ member, body }) => ({
+      rows: await compareRows(database, member.buildingId, body.rows),
+    }),
+  );
+
+  app.post(
+    '/imports/flats',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        operationId: 'importFlats',
+        tags,
+        querystring: buildingQuerySchema,
+        headers: idempotencyHeadersSchema,
+        body: flatImportSchema,
+        response: { 200: flatImportResultSchema },
+      },
+    },
+    request =>
+      runBuildingWrite(request, async context => {
+        const rows = await compareRows(context.transaction, context.building.id, request.body.rows);
+        return importFlats(context, rows, request.body.startMonth);
+      }),
+  );
+};
