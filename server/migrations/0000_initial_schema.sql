@@ -581,6 +581,8 @@ ALTER TABLE "water_shares" ADD CONSTRAINT "water_shares_due_fk" FOREIGN KEY ("bu
 CREATE INDEX "announcements_sequence_index" ON "announcements" USING btree ("building_id","sequence");--> statement-breakpoint
 CREATE INDEX "announcements_pinned_index" ON "announcements" USING btree ("building_id","pinned","sequence");--> statement-breakpoint
 CREATE INDEX "audit_entries_building_index" ON "audit_entries" USING btree ("building_id","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_type_index" ON "audit_entries" USING btree ("building_id","entity","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_user_index" ON "audit_entries" USING btree ("building_id","by_user","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_entity_index" ON "audit_entries" USING btree ("entity_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "blocks_name_index" ON "blocks" USING btree ("building_id",lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "flats_number_index" ON "flats" USING btree (coalesce("block_id", "building_id"),lower("number"));--> statement-breakpoint

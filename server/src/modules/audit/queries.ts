@@ -1,23 +1,44 @@
-import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
+import { and, desc, eq, exists, getTableColumns, lt, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { buildPage, type Page } from '../../common/pagination.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { auditEntries } from '../../database/schema/audit.ts';
+import { blocks, flats } from '../../database/schema/buildings.ts';
+import { memberships } from '../../database/schema/members.ts';
 import { users } from '../../database/schema/users.ts';
-import type { AuditEntry, AuditQuery } from './schemas.ts';
+import { flatLabel } from '../flats/queries.ts';
+import type { AuditActor, AuditEntry, AuditQuery } from './schemas.ts';
+
+const subjectUsers = alias(users, 'subject_users');
+
+function selectSnapshotValue(key: string): SQL {
+  return sql`(coalesce(${auditEntries.after}, ${auditEntries.before}) ->> ${key})`;
+}
 
 export async function listAuditEntries(
   executor: QueryExecutor,
-  { buildingId, entity, entityId, cursor, limit }: AuditQuery,
+  { buildingId, entity, entityId, byUser, cursor, limit }: AuditQuery,
 ): Promise<Page<AuditEntry>> {
   const rows = await executor
-    .select({ ...getTableColumns(auditEntries), byUserName: users.name })
+    .select({
+      ...getTableColumns(auditEntries),
+      byUserName: users.name,
+      memberName: subjectUsers.name,
+      flatLabel: sql<
+        string | null
+      >`coalesce(nullif(${flatLabel}, ''), ${selectSnapshotValue('flatLabel')})`,
+    })
     .from(auditEntries)
     .leftJoin(users, eq(users.id, auditEntries.byUser))
+    .leftJoin(subjectUsers, sql`${subjectUsers.id} = ${selectSnapshotValue('userId')}::uuid`)
+    .leftJoin(flats, sql`${flats.id} = ${selectSnapshotValue('flatId')}::uuid`)
+    .leftJoin(blocks, eq(blocks.id, flats.blockId))
     .where(
       and(
         eq(auditEntries.buildingId, buildingId),
         entity ? eq(auditEntries.entity, entity) : undefined,
         entityId ? eq(auditEntries.entityId, entityId) : undefined,
+        byUser ? eq(auditEntries.byUser, byUser) : undefined,
         cursor ? lt(auditEntries.id, cursor) : undefined,
       ),
     )
@@ -25,4 +46,22 @@ export async function listAuditEntries(
     .limit(limit + 1);
 
   return buildPage(rows, limit, entry => entry.id);
+}
+
+/** The current and former members who have made an audited change. */
+export function listAuditActors(
+  executor: QueryExecutor,
+  buildingId: string,
+): Promise<AuditActor[]> {
+  const ownEntries = executor
+    .select()
+    .from(auditEntries)
+    .where(and(eq(auditEntries.buildingId, buildingId), eq(auditEntries.byUser, users.id)));
+
+  return executor
+    .selectDistinct({ id: users.id, name: users.name })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(memberships.buildingId, buildingId), exists(ownEntries)))
+    .orderBy(users.name);
 }

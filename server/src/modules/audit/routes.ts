@@ -1,7 +1,8 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { createPageSchema } from '../../common/pagination.ts';
-import { listAuditEntries } from './queries.ts';
-import { auditEntrySchema, auditQuerySchema } from './schemas.ts';
+import { buildingQuerySchema, createListSchema } from '../../common/schemas.ts';
+import { listAuditActors, listAuditEntries } from './queries.ts';
+import { auditActorSchema, auditEntrySchema, auditQuerySchema } from './schemas.ts';
 
 export const auditRoutes: FastifyPluginCallbackZod = app => {
   app.get(
@@ -16,5 +17,21 @@ export const auditRoutes: FastifyPluginCallbackZod = app => {
       },
     },
     request => listAuditEntries(app.dependencies.database, request.query),
+  );
+
+  app.get(
+    '/audit/actors',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        operationId: 'listAuditActors',
+        tags: ['audit'],
+        querystring: buildingQuerySchema,
+        response: { 200: createListSchema(auditActorSchema) },
+      },
+    },
+    async ({ query }) => ({
+      items: await listAuditActors(app.dependencies.database, query.buildingId),
+    }),
   );
 };

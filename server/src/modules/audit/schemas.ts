@@ -12,6 +12,7 @@ const snapshotSchema = z
 export const auditQuerySchema = buildingQuerySchema.extend({
   entity: auditEntitySchema.optional(),
   entityId: idSchema.optional(),
+  byUser: idSchema.optional(),
   cursor: sequenceCursorSchema.optional(),
   limit: pageSizeSchema,
 });
@@ -24,11 +25,18 @@ export const auditEntrySchema = z
     action: z.enum(AUDIT_ACTIONS),
     byUser: idSchema.nullable(),
     byUserName: z.string().nullable(),
+    flatLabel: z.string().nullable(),
+    memberName: z.string().nullable().describe('The subject of a membership entry'),
     at: instantSchema,
     before: snapshotSchema.nullable(),
     after: snapshotSchema.nullable(),
   })
   .meta({ id: 'AuditEntry' });
 
+export const auditActorSchema = z
+  .object({ id: idSchema, name: z.string().nullable() })
+  .meta({ id: 'AuditActor' });
+
+export type AuditActor = z.infer<typeof auditActorSchema>;
 export type AuditQuery = z.infer<typeof auditQuerySchema>;
 export type AuditEntry = z.infer<typeof auditEntrySchema>;

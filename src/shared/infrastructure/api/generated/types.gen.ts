@@ -54,9 +54,19 @@ export type AuditEntryInput = {
     action: 'create' | 'update' | 'delete';
     byUser: string | null;
     byUserName: string | null;
+    flatLabel: string | null;
+    /**
+     * The subject of a membership entry
+     */
+    memberName: string | null;
     at: string;
     before: AuditSnapshotInput | null;
     after: AuditSnapshotInput | null;
+};
+
+export type AuditActorInput = {
+    id: string;
+    name: string | null;
 };
 
 export type LanguageInput = 'te' | 'hi' | 'en';
@@ -1373,9 +1383,19 @@ export type AuditEntry = {
     action: 'create' | 'update' | 'delete';
     byUser: string | null;
     byUserName: string | null;
+    flatLabel: string | null;
+    /**
+     * The subject of a membership entry
+     */
+    memberName: string | null;
     at: string;
     before: AuditSnapshot | null;
     after: AuditSnapshot | null;
+};
+
+export type AuditActor = {
+    id: string;
+    name: string | null;
 };
 
 export type Language = 'te' | 'hi' | 'en';
@@ -2958,6 +2978,7 @@ export type ListAuditEntriesData = {
         buildingId: string;
         entity?: AuditEntityInput;
         entityId?: string;
+        byUser?: string;
         cursor?: string;
         limit?: number;
     };
@@ -2984,6 +3005,35 @@ export type ListAuditEntriesResponses = {
 };
 
 export type ListAuditEntriesResponse = ListAuditEntriesResponses[keyof ListAuditEntriesResponses];
+
+export type ListAuditActorsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/audit/actors';
+};
+
+export type ListAuditActorsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListAuditActorsError = ListAuditActorsErrors[keyof ListAuditActorsErrors];
+
+export type ListAuditActorsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<AuditActor>;
+    };
+};
+
+export type ListAuditActorsResponse = ListAuditActorsResponses[keyof ListAuditActorsResponses];
 
 export type RequestSmsCodeData = {
     body: {

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../../shared/domain/text';
+import type { AuditEntry } from '../../../shared/infrastructure/api/generated';
+import { Text } from '../../../shared/ui/components/Text';
+import { TimelineItem } from '../../../shared/ui/components/TimelineItem';
+import { listChangedKeys, listSummaryKeys } from '../domain/auditedFields';
+import { useFieldText } from '../hooks/useFieldText';
+import { FieldChange } from './FieldChange';
+
+interface AuditTimelineItemProps {
+  entry: AuditEntry;
+  isLast: boolean;
+  /** Says which record the entry is about, which one record's history does not need. */
+  shouldNameRecord?: boolean;
+}
+
+export function AuditTimelineItem({
+  entry,
+  isLast,
+  shouldNameRecord,
+}: AuditTimelineItemProps): ReactElement {
+  const { t } = useTranslation('audit');
+  const getFieldText = useFieldText();
+  const { action, before, after } = entry;
+  const name = entry.byUserName ?? (entry.byUser ? t('unnamedUser') : t('system'));
+  const summary = joinDetails(
+    ...listSummaryKeys(entry).map(key => getFieldText(key, after ?? before)),
+  );
+  const actionText = t(`actions.${action}`, { name });
+  const recordName = joinDetails(t(`entities.${entry.entity}`), entry.flatLabel, entry.memberName);
+
+  return (
+    <TimelineItem at={entry.at} title={shouldNameRecord ? recordName : actionText} isLast={isLast}>
+      {shouldNameRecord && <Text>{actionText}</Text>}
+      {summary !== '' && (shouldNameRecord || action !== 'update') && (
+        <Text color="muted-foreground">{summary}</Text>
+      )}
+      {after?.deletionReason ? <Text color="muted-foreground">{after.deletionReason}</Text> : null}
+      {listChangedKeys(entry).map(key => (
+        <FieldChange
+          key={key}
+          label={t(`fields.${key}`)}
+          oldValue={getFieldText(key, before)}
+          newValue={
+            key === 'fileId' && before?.fileId && after?.fileId
+              ? t('replaced')
+              : getFieldText(key, after)
+          }
+        />
+      ))}
+    </TimelineItem>
+  );
+}
