@@ -65,6 +65,13 @@ describe('other layouts', () => {
     },
   );
 
+  it('finds the Dr/Cr column of the amount in any column order', () => {
+    const text =
+      'Dr/Cr,Balance,Dr/Cr,Amount,Details,Date\nCR,1500,CR,100,RENT,3/1/27\nCR,1000,DR,500,TANKER,4/1/27';
+
+    expect(readText(text).transactions).toMatchObject([{ amount: 10_000 }, EXPECTED_DEBIT]);
+  });
+
   it('skips the opening balance and totals', () => {
     const bytes = buildStatement(
       '01/01/27,Opening Balance,1500,1500',

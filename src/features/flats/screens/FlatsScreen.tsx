@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Flat } from '../../../shared/infrastructure/api/generated';
 import { Button } from '../../../shared/ui/components/Button';
 import { FilterChips } from '../../../shared/ui/components/FilterChips';
@@ -34,7 +36,7 @@ function FlatRow({ flat }: { flat: Flat }): ReactElement {
 }
 
 export function FlatsScreen(): ReactElement {
-  const { t } = useTranslation('flats');
+  const { t } = useTranslation(['flats', 'imports']);
   const navigation = useNavigation();
   const { query, search, activeCount, archivedCount, ...viewModel } = useFlatsScreen();
   const hasFlats = activeCount > 0 || viewModel.isShowingArchived;
@@ -56,11 +58,23 @@ export function FlatsScreen(): ReactElement {
       }
       footer={
         hasFlats && (
-          <Button
-            icon={Plus}
-            label={t('add.title')}
-            onPress={() => navigation.navigate('AddFlats')}
-          />
+          <View className="flex-row flex-wrap gap-3">
+            <View className="grow">
+              <Button
+                variant="secondary"
+                icon={FileUp}
+                label={t('imports:flats.shortTitle')}
+                onPress={() => navigation.navigate('ImportFlats')}
+              />
+            </View>
+            <View className="grow">
+              <Button
+                icon={Plus}
+                label={t('add.title')}
+                onPress={() => navigation.navigate('AddFlats')}
+              />
+            </View>
+          </View>
         )
       }
     >

@@ -39,19 +39,30 @@ export const STATEMENT_HEADER_RULES: HeaderRules<StatementField> = {
     (amount.length > 0 || (debit.length > 0 && credit.length > 0)),
 };
 
-export function selectColumns({ columns, dataRows }: Header<StatementField>): StatementColumns {
+/**
+ * Returns the Dr/Cr columns, the amount's first. The balance can have one too, which rarely varies
+ * and usually follows it. A column titled "Type" that holds the channel instead is omitted.
+ */
+function listDirectionColumns({ columns, dataRows }: Header<StatementField>): number[] {
+  const countDirections = (index: number): number =>
+    new Set(dataRows.flatMap(row => parseDirection(getCell(row, index)) ?? [])).size;
+  const isAfterBalance = (index: number): boolean => columns.balance.includes(index - 1);
+
+  return columns.direction
+    .filter(index => countDirections(index) > 0)
+    .sort(
+      (first, second) =>
+        countDirections(second) - countDirections(first) ||
+        Number(isAfterBalance(first)) - Number(isAfterBalance(second)),
+    );
+}
+
+export function selectColumns(header: Header<StatementField>): StatementColumns {
+  const { columns } = header;
   const hasSeparateAmounts = columns.debit.length > 0 && columns.credit.length > 0;
   const [balance] = columns.balance;
-
-  // A column titled "Type" can hold the channel instead, and "Dr / Cr" can also follow the balance.
-  const directions = columns.direction.filter(index =>
-    dataRows.some(row => parseDirection(getCell(row, index))),
-  );
-  const directionAfterBalance = directions.find(index => index - 1 === balance);
-  const otherDirection = directions.find(index => index !== directionAfterBalance);
-  const amountDirection = hasSeparateAmounts
-    ? undefined
-    : (otherDirection ?? directionAfterBalance);
+  const directions = listDirectionColumns(header);
+  const amountDirection = hasSeparateAmounts ? undefined : directions[0];
 
   return {
     date: columns.date[0] ?? columns.valueDate[0],
@@ -62,6 +73,6 @@ export function selectColumns({ columns, dataRows }: Header<StatementField>): St
     amount: hasSeparateAmounts ? undefined : columns.amount[0],
     amountDirection,
     balance,
-    balanceDirection: directionAfterBalance === amountDirection ? undefined : directionAfterBalance,
+    balanceDirection: directions.find(index => index !== amountDirection && index - 1 === balance),
   };
 }

@@ -43,7 +43,7 @@ export function parseReference(
     .toUpperCase()
     .replaceAll('_', ' ')
     .replace(/\b(UPI|IMPS|RRN)(?=\d)/g, '$1 ');
-  const { method = 'bank', refPatterns = [] } = findChannel(narration) ?? {};
+  const { method = 'bank', refPatterns = [UTR_PATTERN] } = findChannel(narration) ?? {};
 
   const texts = [narration, refCell.toUpperCase().replace(PADDING_PATTERN, '')];
   const [ref = null] = texts.flatMap(text =>

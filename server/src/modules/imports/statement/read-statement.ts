@@ -11,7 +11,7 @@ import { readEntries, type StatementEntry } from './read-entries.ts';
 import { listBalanceMismatches, orderOldestFirst } from './running-balance.ts';
 import type { NumberedTransaction, StatementPreview } from './schemas.ts';
 
-export interface Statement extends Omit<StatementPreview, 'rows'> {
+export interface Statement extends Omit<StatementPreview, 'rows' | 'flats'> {
   transactions: NumberedTransaction[];
 }
 

@@ -1,0 +1,80 @@
+import { useMemo, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { FlatField, FlatListRow } from '../../../shared/infrastructure/api/generated';
+import { Button } from '../../../shared/ui/components/Button';
+import { TextButton } from '../../../shared/ui/components/TextButton';
+import { SwitchField } from '../../../shared/ui/forms/SwitchField';
+import { TextField, type TextFieldProps } from '../../../shared/ui/forms/TextField';
+import { Sheet } from '../../../shared/ui/overlays/Sheet';
+import { ErrorNotice } from '../../../shared/ui/states/ErrorNotice';
+import { useCellErrorMessage } from '../hooks/useCellErrorMessage';
+import type { FlatListDraft, RowValues } from '../hooks/useFlatListDraft';
+
+/** Edits the cells as text, so that the server applies the same rules as to the file. */
+export function FlatRowSheet({
+  draft,
+  row,
+}: {
+  draft: FlatListDraft;
+  row: FlatListRow;
+}): ReactElement {
+  const { t } = useTranslation(['imports', 'flats', 'common']);
+  const getErrorMessage = useCellErrorMessage();
+  const errors = useMemo(
+    () =>
+      Object.fromEntries(
+        row.errors.map(error => [
+          error.column,
+          { type: error.code, message: getErrorMessage(error) },
+        ]),
+      ),
+    [row, getErrorMessage],
+  );
+  const { control, handleSubmit } = useForm<RowValues>({
+    defaultValues: { ...row.cells, isOwnFlat: draft.isOwnFlat(row) },
+    errors,
+  });
+
+  function getFieldProps(name: FlatField): TextFieldProps<RowValues> {
+    return {
+      control,
+      name,
+      label: t(`flats.fields.${name}`),
+      isOptional: name !== 'number',
+      autoCorrect: false,
+    };
+  }
+
+  return (
+    <Sheet title={t('row', { row: row.rowNumber })} onClose={() => draft.setEditedRow(undefined)}>
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <TextField {...getFieldProps('blockName')} />
+        </View>
+        <View className="flex-1">
+          <TextField {...getFieldProps('number')} />
+        </View>
+      </View>
+      <TextField {...getFieldProps('ownerName')} autoCapitalize="words" />
+      <TextField {...getFieldProps('ownerPhone')} keyboardType="phone-pad" />
+      <TextField {...getFieldProps('dueAmount')} keyboardType="decimal-pad" />
+      <TextField
+        {...getFieldProps('openingBalance')}
+        keyboardType="numbers-and-punctuation"
+        hint={t('flats.balanceHint')}
+      />
+      {draft.canMarkOwnFlat && (
+        <SwitchField control={control} name="isOwnFlat" label={t('flats:preview.markOwnFlat')} />
+      )}
+      <ErrorNotice error={draft.editMutation.error} />
+      <Button
+        label={t('common:done')}
+        isLoading={draft.editMutation.isPending}
+        onPress={handleSubmit(draft.saveEditedRow)}
+      />
+      <TextButton color="destructive" label={t('flats.skipRow')} onPress={draft.removeEditedRow} />
+    </Sheet>
+  );
+}

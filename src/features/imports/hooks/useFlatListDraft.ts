@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import type { FlatListPreview, FlatListRow } from '../../../shared/infrastructure/api/generated';
+import {
+  useApiMutation,
+  type MutationStatus,
+} from '../../../shared/infrastructure/query/useApiMutation';
+import { buildNewFlat, type NewFlat } from '../domain/flatListRows';
+import { useCheckRows } from './useCheckRows';
+
+const EMPTY_PREVIEW: FlatListPreview = {
+  rows: [],
+  questions: [],
+  unreadColumns: [],
+  unreadSheets: [],
+};
+
+export type RowValues = FlatListRow['cells'] & { isOwnFlat: boolean };
+
+/** The rows of a flat list while the admin reviews and corrects them. */
+export interface FlatListDraft extends FlatListPreview {
+  invalidRows: FlatListRow[];
+  editedRow: FlatListRow | undefined;
+  editMutation: MutationStatus;
+  /** Only the creator of a building marks their own flat. */
+  canMarkOwnFlat: boolean;
+  isOwnFlat: (row: FlatListRow) => boolean;
+  listNewFlats: () => NewFlat[];
+  loadPreview: (preview: FlatListPreview) => void;
+  setEditedRow: (row: FlatListRow | undefined) => void;
+  saveEditedRow: (values: RowValues) => void;
+  removeEditedRow: () => void;
+}
+
+export function useFlatListDraft(buildingId?: string): FlatListDraft {
+  const checkRows = useCheckRows(buildingId);
+  const [preview, setPreview] = useState(EMPTY_PREVIEW);
+  const [editedRowNumber, setEditedRowNumber] = useState<number>();
+  const [ownRowNumbers, setOwnRowNumbers] = useState<number[]>([]);
+  const isEdited = (row: FlatListRow): boolean => row.rowNumber === editedRowNumber;
+  const isOwnFlat = (row: FlatListRow): boolean => ownRowNumbers.includes(row.rowNumber);
+
+  const editMutation = useApiMutation({
+    sendRequest: async (rows: FlatListRow[]) => ({ data: await checkRows(rows) }),
+    onSuccess: rows => {
+      setPreview({ ...preview, rows });
+      if (rows.find(isEdited)?.status !== 'invalid') {
+        setEditedRowNumber(undefined);
+      }
+    },
+  });
+
+  function saveEditedRow({ isOwnFlat: isMarked, ...cells }: RowValues): void {
+    const ownRows = preview.rows.filter(row => (isEdited(row) ? isMarked : isOwnFlat(row)));
+    setOwnRowNumbers(ownRows.map(row => row.rowNumber));
+    editMutation.submitInput(preview.rows.map(row => (isEdited(row) ? { ...row, cells } : row)));
+  }
+
+  return {
+    ...preview,
+    invalidRows: preview.rows.filter(row => row.status === 'invalid'),
+    editedRow: preview.rows.find(isEdited),
+    editMutation,
+    canMarkOwnFlat: !buildingId,
+    isOwnFlat,
+    listNewFlats: () => preview.rows.map(row => buildNewFlat(row, isOwnFlat(row))),
+    loadPreview: nextPreview => {
+      setPreview(nextPreview);
+      setOwnRowNumbers([]);
+    },
+    setEditedRow: row => {
+      editMutation.clearError();
+      setEditedRowNumber(row?.rowNumber);
+    },
+    saveEditedRow,
+    removeEditedRow: () => editMutation.submitInput(preview.rows.filter(row => !isEdited(row))),
+  };
+}
