@@ -1,0 +1,62 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import Droplets from 'lucide-react-native/icons/droplets';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatAmount } from '../../../shared/domain/money';
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import type { FlatWaterShare } from '../../../shared/infrastructure/api/generated';
+import { StatusChip } from '../../../shared/ui/components/StatusChip';
+import { SummaryCard } from '../../../shared/ui/components/SummaryCard';
+import { Text } from '../../../shared/ui/components/Text';
+import { ShareCalculation } from './ShareCalculation';
+
+function ShareStatus({ share: { bill, due } }: { share: FlatWaterShare }): ReactElement | null {
+  const { t } = useTranslation('water');
+  const { formatDate } = useFormatters();
+
+  if (bill.reversed) {
+    return <StatusChip tone="neutral" icon={Ban} label={t('mine.cancelled')} />;
+  }
+  if (!due) {
+    return null;
+  }
+  if (due.remainingAmount > 0) {
+    return (
+      <StatusChip
+        tone="warning"
+        icon={Clock}
+        label={t('mine.due', { date: formatDate(bill.dueDate, 'dayMonth') })}
+      />
+    );
+  }
+  return (
+    <StatusChip
+      tone="success"
+      icon={Check}
+      label={due.waived ? t('mine.waived') : t('mine.paid')}
+    />
+  );
+}
+
+export function FlatShareCard({ share }: { share: FlatWaterShare }): ReactElement {
+  const { t } = useTranslation('water');
+  const { formatDate } = useFormatters();
+  const { bill, due, amount } = share;
+
+  return (
+    <SummaryCard
+      icon={Droplets}
+      tone={bill.reversed ? 'neutral' : 'accent'}
+      title={formatAmount(amount)}
+      subtitle={t('bill.name', { month: formatDate(bill.month, 'monthYear') })}
+      status={<ShareStatus share={share} />}
+    >
+      {!bill.reversed && <ShareCalculation share={share} />}
+      {due && due.amount !== amount && (
+        <Text weight="medium">{t('mine.changed', { amount: formatAmount(due.amount) })}</Text>
+      )}
+    </SummaryCard>
+  );
+}

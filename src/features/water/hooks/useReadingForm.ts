@@ -1,0 +1,84 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useBuilding } from '../../../shared/application/buildingContext';
+import type { Month } from '../../../shared/domain/calendar';
+import { useApi } from '../../../shared/infrastructure/api/apiContext';
+import type { FlatReading } from '../../../shared/infrastructure/api/generated';
+import {
+  useApiMutation,
+  type ApiMutation,
+} from '../../../shared/infrastructure/query/useApiMutation';
+import { buildFormModel, type FormModel } from '../../../shared/ui/forms/FormModel';
+import { useToast } from '../../../shared/ui/overlays/ToastProvider';
+import { findNextUnreadFlat } from '../domain/flatReadings';
+import {
+  buildReadingChanges,
+  buildReadingValues,
+  type ReadingValues,
+} from '../domain/readingValues';
+import { useWaterMonthQuery } from './queries';
+
+export type ReadingParams = { month: Month; flat: FlatReading };
+
+export interface ReadingForm extends FormModel<ReadingValues> {
+  isReplaced: boolean;
+  /** A flat without any reading may get its baseline first and its reading later, or the reverse. */
+  canSaveOneReading: boolean;
+  /** Opened after saving, while the admin is entering missing readings. */
+  nextFlat: FlatReading | undefined;
+  getValues: () => ReadingValues;
+}
+
+function useReadingMutation(
+  { month, flat }: ReadingParams,
+  nextFlat: FlatReading | undefined,
+): ApiMutation<ReadingValues> {
+  const { t } = useTranslation('water');
+  const api = useApi();
+  const query = { buildingId: useBuilding().id };
+  const navigation = useNavigation();
+  const showToast = useToast();
+
+  return useApiMutation({
+    event: 'waterChanged',
+    sendRequest: values =>
+      api.correctReading({
+        query,
+        body: { flatId: flat.flatId, month, ...buildReadingChanges(flat, values) },
+      }),
+    onSuccess: () => {
+      if (nextFlat) {
+        navigation.dispatch(StackActions.replace('EditReading', { month, flat: nextFlat }));
+      } else {
+        navigation.goBack();
+      }
+      showToast(t('edit.saved', { flatLabel: flat.flatLabel }));
+    },
+  });
+}
+
+export function useReadingForm({ month, flat }: ReadingParams): ReadingForm {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: buildReadingValues(flat) });
+  const isReplaced = useWatch({ control: form.control, name: 'isReplaced' });
+  const flats = useWaterMonthQuery(month).data?.flats ?? [];
+  const nextFlat = flat.reading === null ? findNextUnreadFlat(flats, flat.flatId) : undefined;
+  const mutation = useReadingMutation({ month, flat }, nextFlat);
+
+  function submitValues(values: ReadingValues): void {
+    if (values.previousReading.trim() === '' && values.reading.trim() === '') {
+      form.setError('reading', { message: t('validation.required') }, { shouldFocus: true });
+    } else {
+      mutation.submitInput(values);
+    }
+  }
+
+  return {
+    ...buildFormModel(form, { ...mutation, submitInput: submitValues }),
+    isReplaced,
+    canSaveOneReading: flat.previousReading === null && flat.reading === null && !isReplaced,
+    nextFlat,
+    getValues: form.getValues,
+  };
+}
