@@ -7,6 +7,10 @@ test('payments', async ({ app }) => {
   await app.pressControl('A-104');
   await app.captureScreen('record-payment', payments.effect.clears);
 
+  await app.pressControl(payments.lateFee.change);
+  await app.captureScreen('record-payment-late-fee', payments.lateFee.hint);
+  await app.pressControl(common.close);
+
   await app.fillField(payments.reference, '700912340087');
   await app.pressControl(payments.record.action);
   await app.captureScreen('record-payment-duplicate', payments.duplicate.title);
@@ -16,7 +20,7 @@ test('payments', async ({ app }) => {
   await app.pressControl(common.discard.confirm);
 
   await app.pressControl('A-101');
-  await app.captureScreen('record-payment-nothing-due', payments.record.latestPayment);
+  await app.captureScreen('record-payment-nothing-due', payments.record.receipts);
   await app.goBack();
 
   await app.pressControl('A-103');

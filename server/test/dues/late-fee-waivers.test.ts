@@ -71,6 +71,14 @@ describe('automatic waiver', () => {
     },
   );
 
+  it("does not count money that paid a later month's dues", async () => {
+    await runJobsOn(context, '2027-02-12');
+
+    await recordPayment(building, { month: '2027-02', paidOn: '2027-01-09' });
+
+    expect(await listLateFees()).toMatchObject([{ waived: false }, { waived: true }]);
+  });
+
   it('covers two months when their exact dues were paid in advance', async () => {
     await runJobsOn(context, '2027-02-12');
 

@@ -7,7 +7,7 @@ import { RecordPaymentScreen } from './screens/RecordPaymentScreen';
 export { PaymentMethodField } from './components/PaymentMethodField';
 export { PaymentRow } from './components/PaymentRow';
 export { RecentFlatPayments } from './components/RecentFlatPayments';
-export { useFlatBalanceQuery } from './hooks/queries';
+export { useFlatBalanceQuery, useMonthDuesQuery } from './hooks/queries';
 export { useDueLabel } from './hooks/useDueLabel';
 export { useDueLines } from './hooks/useDueLines';
 

@@ -1,3 +1,20 @@
+import type { Settings } from '../../shared/infrastructure/api/generated';
+import { BuildingNameScreen } from './screens/BuildingNameScreen';
+import { CorpusOpeningScreen } from './screens/CorpusOpeningScreen';
+import { DueAmountScreen } from './screens/DueAmountScreen';
+import { LateFeeSettingsScreen } from './screens/LateFeeSettingsScreen';
+import { ReminderSettingsScreen } from './screens/ReminderSettingsScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 
-export const SETTINGS_SCREENS = { Settings: SettingsScreen };
+export { EffectiveMonthField } from './components/EffectiveMonthField';
+export { useSettingsQuery } from './hooks/queries';
+export { useRepricingConfirmation } from './hooks/useRepricingConfirmation';
+
+export const SETTINGS_SCREENS = {
+  Settings: SettingsScreen,
+  BuildingName: BuildingNameScreen,
+  CorpusOpening: CorpusOpeningScreen,
+  DueAmount: DueAmountScreen,
+  LateFeeSettings: LateFeeSettingsScreen,
+  ReminderSettings: ReminderSettingsScreen,
+};

@@ -1,4 +1,5 @@
 import { and, eq, isNotNull, lt, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { groupBy } from '../../common/arrays.ts';
 import { addDays, getInstantOnDate, type CalendarDate, type Month } from '../../common/calendar.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { flats } from '../../database/schema/buildings.ts';
@@ -26,7 +27,7 @@ interface Assessment {
 
 /**
  * The dues of `month` that were past their date on `assessedOn`, minus the payments dated earlier.
- * A payment for `month` counts in full; any other counts unless it paid an earlier month.
+ * A payment for `month` counts in full; any other, less what it paid for its own or an earlier month.
  */
 function buildShortfall({ flatId, month, assessedOn }: Assessment): SQL {
   return sql`(
@@ -39,11 +40,14 @@ function buildShortfall({ flatId, month, assessedOn }: Assessment): SQL {
       from payments
       where payments.flat_id = ${flatId} and not deleted and paid_on < ${assessedOn}
     ) - (
-      select coalesce(sum(allocations.amount), 0) from dues as covered
-      join allocations on allocations.due_id = covered.id
-      join payments on payments.id = allocations.payment_id
-      where covered.flat_id = ${flatId} and covered.month >= ${month}
-        and payments.month <> ${month} and paid_on < ${assessedOn}
+      select coalesce(sum(allocated.amount), 0) from dues as covered
+      cross join lateral (
+        select sum(allocations.amount) as amount
+        from allocations join payments on payments.id = allocations.payment_id
+        where allocations.due_id = covered.id and payments.flat_id = covered.flat_id
+          and payments.month not in (${month}, covered.month) and paid_on < ${assessedOn}
+      ) as allocated
+      where covered.flat_id = ${flatId} and covered.month >= ${month} and covered.paid_amount > 0
     )
   )`;
 }
@@ -90,14 +94,15 @@ export async function listCancellableLateFees(
   buildingId: string,
   candidatePayments: CandidatePayment[],
 ): Promise<CancellableLateFee[]> {
-  const flatIds = candidatePayments.map(payment => payment.flatId);
+  const candidatesByFlatId = Object.fromEntries(groupBy(candidatePayments, ({ flatId }) => flatId));
+  const flatIds = Object.keys(candidatesByFlatId);
   const { rows } = await executor.execute<CancellableLateFee>(sql`
     select dues.id, dues.flat_id as "flatId", dues.month, dues.amount::float8,
       dues.paid_amount::float8 as "paidAmount"
     from dues
-    join json_to_recordset(${JSON.stringify(candidatePayments)})
-      as candidate ("flatId" uuid, month text, amount bigint, "paidOn" date)
-      on candidate."flatId" = dues.flat_id and candidate."paidOn" < dues.assessed_on
+    join jsonb_to_recordset(${JSON.stringify(candidatesByFlatId)}::jsonb -> dues.flat_id::text)
+      as candidate (month text, amount bigint, "paidOn" date)
+      on candidate."paidOn" < dues.assessed_on
     cross join lateral (
       select coalesce(sum(unpaid.remaining_amount), 0) as amount from dues as unpaid
       where unpaid.building_id = dues.building_id and unpaid.flat_id = dues.flat_id

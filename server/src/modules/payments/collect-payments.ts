@@ -15,16 +15,17 @@ async function getMonthBalances(
   month: Month,
   flatIds: string[],
 ): Promise<Map<string, { flatLabel: string; balance: number }>> {
+  const monthTotal = transaction
+    .select({ balance: sumPaise(dues.remainingAmount).as('balance') })
+    .from(dues)
+    .where(and(eq(dues.flatId, flats.id), eq(dues.month, month)))
+    .as('month_total');
   const rows = await transaction
-    .select({ flatId: flats.id, flatLabel, balance: sumPaise(dues.remainingAmount) })
+    .select({ flatId: flats.id, flatLabel, balance: monthTotal.balance })
     .from(flats)
     .leftJoin(blocks, eq(blocks.id, flats.blockId))
-    .leftJoin(
-      dues,
-      and(eq(dues.buildingId, building.id), eq(dues.flatId, flats.id), eq(dues.month, month)),
-    )
-    .where(and(eq(flats.buildingId, building.id), equalsAny(flats.id, flatIds)))
-    .groupBy(flats.id, blocks.id);
+    .crossJoinLateral(monthTotal)
+    .where(and(eq(flats.buildingId, building.id), equalsAny(flats.id, flatIds)));
   return new Map(rows.map(row => [row.flatId, row]));
 }
 

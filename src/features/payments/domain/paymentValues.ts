@@ -41,3 +41,7 @@ export function buildPaymentBody({ amount, reference, ...values }: PaymentValues
 export function sumDuesThroughMonth(unpaidDues: Due[], month: Month): number {
   return sumAmounts(unpaidDues, due => (due.month <= month ? due.remainingAmount : 0));
 }
+
+export function isLateFeeOfMonth(due: Due, month: Month): boolean {
+  return due.kind === 'late_fee' && due.month === month;
+}

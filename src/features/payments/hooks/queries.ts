@@ -2,10 +2,12 @@ import { useBuilding } from '../../../shared/application/buildingContext';
 import type { Month } from '../../../shared/domain/calendar';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import type {
+  Due,
   FlatBalance,
   Payment,
   PaymentDetail,
   PaymentPreview,
+  PreviewPaymentData,
 } from '../../../shared/infrastructure/api/generated';
 import { LIMITS } from '../../../shared/infrastructure/api/generated/constants.gen';
 import {
@@ -15,12 +17,24 @@ import {
   type PagedApiQuery,
 } from '../../../shared/infrastructure/query/useApiQuery';
 
+export type PreviewedPayment = Omit<PreviewPaymentData['query'], 'buildingId'>;
+
 export function useFlatBalanceQuery(id: string): ApiQuery<FlatBalance> {
   const api = useApi();
   const query = { buildingId: useBuilding().id };
   return useApiQuery(
     ['flatBalance', { ...query, id }],
     () => api.getFlatBalance({ query, path: { id } }),
+    { staleTime: 0 },
+  );
+}
+
+export function useMonthDuesQuery(flatId: string, month: Month): ApiQuery<Due[]> {
+  const api = useApi();
+  const query = { buildingId: useBuilding().id, flatId, month };
+  return useApiQuery(
+    ['dues', query],
+    async () => ({ data: (await api.listDues({ query })).data.items }),
     { staleTime: 0 },
   );
 }
@@ -40,11 +54,7 @@ export function usePaymentHistoryQuery(flatId: string | undefined): PagedApiQuer
   );
 }
 
-export function usePaymentPreviewQuery(payment: {
-  flatId: string;
-  month: Month;
-  amount: number;
-}): ApiQuery<PaymentPreview> {
+export function usePaymentPreviewQuery(payment: PreviewedPayment): ApiQuery<PaymentPreview> {
   const api = useApi();
   const query = { buildingId: useBuilding().id, ...payment };
   return useApiQuery(

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Month } from '../../../shared/domain/calendar';
 import { formatAmount } from '../../../shared/domain/money';
@@ -7,9 +7,11 @@ import { joinDetails } from '../../../shared/domain/text';
 import type { FlatBalance } from '../../../shared/infrastructure/api/generated';
 import { FormLoader } from '../../../shared/ui/forms/FormLoader';
 import { FormScreen } from '../../../shared/ui/forms/FormScreen';
+import { NothingDueNotice } from '../components/NothingDueNotice';
 import { PaymentEffect } from '../components/PaymentEffect';
 import { PaymentFields } from '../components/PaymentFields';
 import { RecentFlatPayments } from '../components/RecentFlatPayments';
+import { SettledFlatView } from '../components/SettledFlatView';
 import { UnpaidDuesCard } from '../components/UnpaidDuesCard';
 import { useFlatBalanceQuery } from '../hooks/queries';
 import { useRecordPaymentForm } from '../hooks/useRecordPaymentForm';
@@ -23,14 +25,15 @@ function RecordPaymentForm({
 }): ReactElement {
   const { t } = useTranslation('payments');
   const form = useRecordPaymentForm(balance, month);
+  const [isRecordingAdvance, setIsRecordingAdvance] = useState(false);
   const hasUnpaidDues = balance.unpaidAmount > 0;
-  const latestPayment = (
-    <RecentFlatPayments
-      title={t('record.latestPayment')}
-      flat={{ id: balance.flatId, label: balance.flatLabel }}
-      maxCount={1}
-    />
-  );
+  const { amount } = form.typedPayment;
+
+  if (!hasUnpaidDues && !isRecordingAdvance && !form.isDirty && !form.isSubmitted) {
+    return (
+      <SettledFlatView balance={balance} onRecordAdvance={() => setIsRecordingAdvance(true)} />
+    );
+  }
 
   return (
     <FormScreen
@@ -38,18 +41,23 @@ function RecordPaymentForm({
       subtitle={joinDetails(balance.flatLabel, balance.ownerName)}
       form={form}
       submitLabel={
-        form.amount > 0
-          ? t('record.action', { amount: formatAmount(form.amount) })
-          : t('record.title')
+        amount > 0 ? t('record.action', { amount: formatAmount(amount) }) : t('record.title')
       }
       offlineMessage={t('offline')}
     >
-      <UnpaidDuesCard balance={balance} month={month} />
-      {!hasUnpaidDues && latestPayment}
+      {hasUnpaidDues ? (
+        <UnpaidDuesCard balance={balance} month={month} lateFee={form.lateFee} />
+      ) : (
+        <NothingDueNotice advanceAmount={balance.advanceAmount} />
+      )}
       <PaymentFields control={form.control}>
-        <PaymentEffect flatId={balance.flatId} month={month} amount={form.amount} />
+        <PaymentEffect {...form.typedPayment} />
       </PaymentFields>
-      {hasUnpaidDues && latestPayment}
+      <RecentFlatPayments
+        title={t('record.latestPayment')}
+        flat={{ id: balance.flatId, label: balance.flatLabel }}
+        maxCount={1}
+      />
     </FormScreen>
   );
 }

@@ -23,6 +23,7 @@ export { payments } from './payments';
 export { profile } from './profile';
 export { reports } from './reports';
 export { requests } from './requests';
+export { settings } from './settings';
 export { splits } from './splits';
 export { vendors } from './vendors';
 export { water } from './water';

@@ -33,11 +33,16 @@ export const payments = {
     nextIsAdvance: 'A new payment is kept as an advance.',
     advanceHeld: '{{amount}} is held as an advance for future dues.',
     latestPayment: 'Latest payment',
+    viewReceipt: 'View latest receipt',
+    addAdvance: 'Record an advance',
+    statementHint: 'Every charge and payment, with the balance',
+    receipts: 'Receipts',
   },
   effect: {
     clears: 'Clears {{months}}',
     remaining: '{{amount}} stays due',
     advance: '{{amount}} kept as advance',
+    feeWaived: 'Paid on time, so the {{amount}} late fee is waived',
   },
   duplicate: {
     title: 'Already recorded?',
@@ -66,4 +71,13 @@ export const payments = {
     emptyMessage: 'Each payment will show here with its receipt number.',
   },
   openingAdvance: 'Advance from the old books',
+  statement: 'Statement',
+  lateFee: {
+    title: 'Late fee',
+    change: 'Waive or change',
+    add: 'Add late fee',
+    amount: 'Fee for this month',
+    hint: 'The change is saved when you record the payment.',
+    waive: 'Waive the fee',
+  },
 };

@@ -33,11 +33,16 @@ export const payments = {
     nextIsAdvance: 'नया भुगतान एडवांस में रहेगा।',
     advanceHeld: 'आगे के लिए {{amount}} एडवांस जमा है।',
     latestPayment: 'पिछला भुगतान',
+    viewReceipt: 'पिछली रसीद देखें',
+    addAdvance: 'एडवांस दर्ज करें',
+    statementHint: 'हर शुल्क और भुगतान, बाकी रकम के साथ',
+    receipts: 'रसीदें',
   },
   effect: {
     clears: '{{months}} चुकता',
     remaining: '{{amount}} बाकी रहेगा',
     advance: '{{amount}} एडवांस रहेगा',
+    feeWaived: 'समय पर भुगतान, इसलिए {{amount}} लेट फ़ीस माफ़',
   },
   duplicate: {
     title: 'पहले से दर्ज है?',
@@ -66,4 +71,13 @@ export const payments = {
     emptyMessage: 'हर भुगतान यहाँ रसीद नंबर के साथ दिखेगा।',
   },
   openingAdvance: 'पुराने हिसाब का एडवांस',
+  statement: 'स्टेटमेंट',
+  lateFee: {
+    title: 'लेट फ़ीस',
+    change: 'माफ़ करें या बदलें',
+    add: 'लेट फ़ीस जोड़ें',
+    amount: 'इस महीने की फ़ीस',
+    hint: 'भुगतान दर्ज करने पर यह बदलाव सेव होगा।',
+    waive: 'फ़ीस माफ़ करें',
+  },
 };

@@ -33,11 +33,16 @@ export const payments = {
     nextIsAdvance: 'కొత్త చెల్లింపు అడ్వాన్స్‌గా ఉంటుంది.',
     advanceHeld: 'రాబోయే బిల్లులకు {{amount}} అడ్వాన్స్ ఉంది.',
     latestPayment: 'చివరి చెల్లింపు',
+    viewReceipt: 'చివరి రసీదు చూడండి',
+    addAdvance: 'అడ్వాన్స్ నమోదు చేయండి',
+    statementHint: 'అన్ని ఛార్జీలు, చెల్లింపులు, బాకీ',
+    receipts: 'రసీదులు',
   },
   effect: {
     clears: '{{months}} తీరిపోతుంది',
     remaining: '{{amount}} బకాయి ఉంటుంది',
     advance: '{{amount}} అడ్వాన్స్‌గా ఉంటుంది',
+    feeWaived: 'గడువులోగా చెల్లించారు, {{amount}} లేట్ ఫీజు మాఫీ',
   },
   duplicate: {
     title: 'ఇప్పటికే నమోదైందా?',
@@ -66,4 +71,13 @@ export const payments = {
     emptyMessage: 'ప్రతి చెల్లింపు రసీదు నంబర్‌తో ఇక్కడ కనిపిస్తుంది.',
   },
   openingAdvance: 'పాత లెక్కల అడ్వాన్స్',
+  statement: 'స్టేట్‌మెంట్',
+  lateFee: {
+    title: 'లేట్ ఫీజు',
+    change: 'మాఫీ / మార్పు',
+    add: 'లేట్ ఫీజు చేర్చండి',
+    amount: 'ఈ నెల ఫీజు',
+    hint: 'చెల్లింపు నమోదు చేసినప్పుడు ఈ మార్పు సేవ్ అవుతుంది.',
+    waive: 'ఫీజు మాఫీ చేయండి',
+  },
 };

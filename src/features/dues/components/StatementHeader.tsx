@@ -1,0 +1,61 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useBuilding } from '../../../shared/application/buildingContext';
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import type { FlatBalance } from '../../../shared/infrastructure/api/generated';
+import { AmountBanner } from '../../../shared/ui/components/AmountBanner';
+import { PillButton } from '../../../shared/ui/components/PillButton';
+import { Text } from '../../../shared/ui/components/Text';
+import { useToday } from '../../../shared/ui/hooks/useToday';
+import { useReminders } from '../hooks/useReminders';
+
+function ReminderButtons({ balance }: { balance: FlatBalance }): ReactElement {
+  const { t } = useTranslation('dues');
+  const { sendReminders, shareFlatReminder } = useReminders();
+
+  return (
+    <View className="flex-row flex-wrap gap-x-2 pt-2">
+      <PillButton
+        icon={BellRing}
+        label={t('reminders.send')}
+        onPress={() => sendReminders([balance.flatId])}
+      />
+      <PillButton
+        icon={Share2}
+        label={t('reminders.share')}
+        onPress={() => shareFlatReminder(balance)}
+      />
+    </View>
+  );
+}
+
+export function StatementHeader({ balance }: { balance: FlatBalance }): ReactElement {
+  const { t } = useTranslation(['dues', 'payments']);
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const isAdmin = useBuilding().role === 'admin';
+  const { unpaidAmount, advanceAmount, unpaidDues } = balance;
+  const [dueDate] = unpaidDues.map(due => due.dueDate).sort();
+
+  return (
+    <View>
+      <AmountBanner
+        label={advanceAmount > 0 ? t('payments:advance') : t('payments:record.totalDue')}
+        amount={advanceAmount || unpaidAmount}
+      >
+        <Text color="banner-foreground">
+          {dueDate
+            ? t(dueDate < today ? 'statement.overdueSince' : 'dueOn', { date: formatDate(dueDate) })
+            : t('payments:record.nothingDue')}
+        </Text>
+      </AmountBanner>
+      {isAdmin && unpaidAmount > 0 && <ReminderButtons balance={balance} />}
+      <Text size="detail" color="muted-foreground" className="pb-2 pt-3">
+        {t(isAdmin ? 'statement.adminHint' : 'statement.hint')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import Tag from 'lucide-react-native/icons/tag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatAmount } from '../../../shared/domain/money';
+import { useFormatters } from '../../../shared/i18n/useFormatters';
+import type { FlatRate } from '../../../shared/infrastructure/api/generated';
+import { Button } from '../../../shared/ui/components/Button';
+import { StatusChip } from '../../../shared/ui/components/StatusChip';
+import { Text } from '../../../shared/ui/components/Text';
+import { useSelection } from '../../../shared/ui/hooks/useSelection';
+import { useCurrentMonth } from '../../../shared/ui/hooks/useToday';
+import { Screen } from '../../../shared/ui/layout/Screen';
+import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
+import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
+import { FlatChecklist } from '../components/FlatChecklist';
+import { RowAmount } from '../components/RowAmount';
+import { useFlatRatesQuery } from '../hooks/queries';
+
+function FlatRateAmount({ flat }: { flat: FlatRate }): ReactElement {
+  const { t } = useTranslation('dues');
+  const { formatDate } = useFormatters();
+  const currentMonth = useCurrentMonth();
+  const { currentAmount, ownAmount, effectiveMonth } = flat;
+
+  if (effectiveMonth && effectiveMonth > currentMonth) {
+    const amount = ownAmount === null ? t('rates.standard') : formatAmount(ownAmount);
+    return (
+      <RowAmount amount={currentAmount}>
+        <Text size="caption" color="accent-foreground" className="max-w-36 text-right">
+          {t('rates.scheduled', { amount, month: formatDate(effectiveMonth, 'shortMonthYear') })}
+        </Text>
+      </RowAmount>
+    );
+  }
+  return (
+    <RowAmount amount={currentAmount}>
+      {ownAmount !== null && <StatusChip tone="accent" icon={Tag} label={t('rates.own')} />}
+    </RowAmount>
+  );
+}
+
+export function FlatRatesScreen(): ReactElement {
+  const { t } = useTranslation('dues');
+  const navigation = useNavigation();
+  const query = useFlatRatesQuery();
+  const selection = useSelection(query.data?.map(flat => flat.flatId) ?? []);
+  const selectedFlats = query.data?.filter(flat => selection.selectedIds.has(flat.flatId)) ?? [];
+
+  function openRateForm(): void {
+    navigation.navigate('SetFlatRates', { flats: selectedFlats });
+    selection.clearSelection();
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('rates.title')} subtitle={t('rates.hint')} />}
+      footer={
+        selectedFlats.length > 0 && (
+          <Button
+            label={t('rates.action', { count: selectedFlats.length })}
+            onPress={openRateForm}
+          />
+        )
+      }
+    >
+      <QueryBoundary query={query} skeleton={{ rowCount: 8 }}>
+        {flats => (
+          <FlatChecklist
+            flats={flats}
+            selection={selection}
+            renderTrailing={flat => <FlatRateAmount flat={flat} />}
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

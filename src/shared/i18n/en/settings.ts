@@ -1,0 +1,61 @@
+export const settings = {
+  saved: 'Settings saved',
+  name: 'Building name',
+  nameHint: 'Everyone in the building sees this name.',
+  upiId: 'UPI ID',
+  effectiveMonth: 'Starts from',
+  effectiveMonthHint: 'Earlier months keep their amounts.',
+  sections: {
+    dues: 'Collecting dues',
+    opening: 'From your old books',
+  },
+  summaries: {
+    rates: 'For flats that pay a different amount',
+    openingBalances: 'What flats owed or had paid ahead',
+    noUpiId: 'Add one so that residents can pay',
+    Members: "Admins, residents and the caretaker's code",
+    Vendors: 'Plumbers, electricians and others',
+    Handovers: 'Pass the books to the next committee',
+  },
+  dueAmount: {
+    title: 'Monthly dues',
+    summary: '{{amount}} a flat',
+    current: "This month's amount",
+    label: 'New amount for each flat',
+    hint: 'Flats with their own rate keep it.',
+  },
+  repricing: {
+    title: 'Change dues already billed?',
+    message:
+      'Maintenance from {{month}} onwards changes to the new rate. Flats that have paid will owe the difference, or keep it as an advance.',
+    confirm: 'Change the dues',
+  },
+  reminders: {
+    title: 'Due day and reminders',
+    summary_one: 'Due on day {{dueDay}} · Daily reminders from day {{reminderStartDay}}',
+    summary_other:
+      'Due on day {{dueDay}} · Reminders every {{count}} days from day {{reminderStartDay}}',
+    dueDay: 'Due day of each month',
+    startDay: 'Day of the first reminder',
+    everyDays: 'Days between reminders',
+    dueOn: 'Due on {{date}}',
+    sentOn: 'Unpaid flats are reminded on {{days}}',
+  },
+  lateFee: {
+    title: 'Late fee',
+    off: 'Off',
+    summary: '{{amount}} after day {{dueDay}}',
+    enable: 'Charge a late fee',
+    enableHint: "Once a month, for flats that haven't paid by day {{dueDay}}.",
+    amount: 'Fee amount',
+    next: 'Next charged on {{date}}.',
+    notRetroactive: 'Earlier months are not charged.',
+    waiverRule: 'If a flat paid on time and you record it later, its fee is waived by itself.',
+  },
+  corpusOpening: {
+    title: 'Opening corpus',
+    label: 'Balance on {{date}}',
+    hint: 'Bank and cash together, including advances from flats.',
+    effect: 'This changes the corpus balance of every month, for everyone.',
+  },
+};
