@@ -41,6 +41,7 @@ test('paying and claims', async ({ app: resident, openSecondApp }) => {
 
   await test.step('the admin rejects', async () => {
     await admin.openDemoBuilding('admin');
+    await admin.captureScreen('admin-home-claims', home.claimsToConfirm);
     await admin.pressControl(home.claimsToConfirm);
     await admin.pressControl('B-302');
     await admin.captureScreen('claims', claims.selected);

@@ -6,6 +6,7 @@ import {
   type CalendarDate,
 } from '../../src/common/calendar.ts';
 import type { Claim } from '../../src/modules/claims/schemas.ts';
+import type { FlatBalance } from '../../src/modules/dues/schemas.ts';
 import { readBody } from '../api-client.ts';
 import { getDemoFlat, type DemoBuilding, type SeedEvent } from './demo-building.ts';
 
@@ -13,6 +14,7 @@ interface DemoClaim {
   flatLabel: string;
   paidOn: CalendarDate;
   ref?: string;
+  amount?: number;
 }
 
 const CLAIM_AMOUNT = 250_000;
@@ -25,7 +27,7 @@ const PENDING_CLAIMS = [
 
 function submitClaim(
   building: DemoBuilding,
-  { flatLabel, paidOn, ref }: DemoClaim,
+  { flatLabel, paidOn, ref, amount = CLAIM_AMOUNT }: DemoClaim,
 ): Promise<Claim> {
   const flat = getDemoFlat(building, flatLabel);
   const owner = building.memberClients.get(flat.ownerPhone ?? '');
@@ -33,9 +35,7 @@ function submitClaim(
     throw new Error(`The owner of demo flat ${flatLabel} has not joined`);
   }
   const month = getMonthOfDate(paidOn);
-  return readBody(
-    owner.post('/claims', { flatId: flat.id, month, amount: CLAIM_AMOUNT, paidOn, ref }),
-  );
+  return readBody(owner.post('/claims', { flatId: flat.id, month, amount, paidOn, ref }));
 }
 
 function buildResolutionEvent(
@@ -43,7 +43,9 @@ function buildResolutionEvent(
   { action, reason, ...claim }: DemoClaim & { action: 'confirm' | 'reject'; reason?: string },
 ): SeedEvent {
   async function resolveClaim(): Promise<void> {
-    const { id } = await submitClaim(building, claim);
+    const balanceUrl = `/flats/${getDemoFlat(building, claim.flatLabel).id}/balance`;
+    const { unpaidAmount } = await readBody<FlatBalance>(building.admin.get(balanceUrl));
+    const { id } = await submitClaim(building, { ...claim, amount: unpaidAmount });
     await readBody(building.admin.post(`/claims/${action}`, { claimIds: [id], reason }));
   }
   return { date: claim.paidOn, run: resolveClaim };

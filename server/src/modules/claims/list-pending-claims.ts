@@ -1,9 +1,11 @@
 import { and, desc, eq, lt, not } from 'drizzle-orm';
+import { getCalendarDate } from '../../common/calendar.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { claims } from '../../database/schema/claims.ts';
 import { payments } from '../../database/schema/ledger.ts';
+import { findFlatIdsWithCancellableLateFee } from '../late-fees/queries.ts';
 import { findClaimIdsWithRecordedRef, pendingClaimFilter, selectNewestClaims } from './queries.ts';
-import type { PendingClaim } from './schemas.ts';
+import type { Claim, PendingClaim } from './schemas.ts';
 
 async function findClaimIdsPaidSince(
   executor: QueryExecutor,
@@ -29,6 +31,10 @@ async function findClaimIdsPaidSince(
   return new Set(rows.map(row => row.id));
 }
 
+function isBackdated(claim: Claim): boolean {
+  return claim.paidOn < getCalendarDate(claim.createdAt);
+}
+
 /** Newest first, and at most as many as one bulk call accepts. */
 export async function listPendingClaims(
   executor: QueryExecutor,
@@ -39,10 +45,16 @@ export async function listPendingClaims(
     findClaimIdsPaidSince(executor, buildingId),
     findClaimIdsWithRecordedRef(executor, buildingId),
   ]);
+  const lateFeeFlatIds = await findFlatIdsWithCancellableLateFee(
+    executor,
+    buildingId,
+    pendingClaims,
+  );
 
   return pendingClaims.map(claim => ({
     ...claim,
     isPaidSince: idsPaidSince.has(claim.id),
     isRefRecorded: idsWithRecordedRef.has(claim.id),
+    canCancelLateFee: isBackdated(claim) && lateFeeFlatIds.has(claim.flatId),
   }));
 }

@@ -3,6 +3,7 @@ import type { Database } from '../../database/connection.ts';
 import { getBuilding } from '../buildings/queries.ts';
 import { getPendingClaimSummary } from '../claims/queries.ts';
 import { getCollectionSummary, getOverdueSummary } from '../collections/summaries.ts';
+import { listEndingContracts } from '../contracts/queries.ts';
 import { getFinances } from '../finances/queries.ts';
 import { listPayments } from '../payments/queries.ts';
 import type { AdminHome } from './schemas.ts';
@@ -15,14 +16,16 @@ export async function getAdminHome(
   today: CalendarDate,
 ): Promise<AdminHome> {
   const month = getMonthOfDate(today);
-  const [collection, overdue, finances, payments, pendingClaims, building] = await Promise.all([
-    getCollectionSummary(database, buildingId, month),
-    getOverdueSummary(database, buildingId, today),
-    getFinances(database, buildingId, month),
-    listPayments(database, { buildingId, limit: RECENT_PAYMENT_COUNT }),
-    getPendingClaimSummary(database, buildingId),
-    getBuilding(database, buildingId),
-  ]);
+  const [collection, overdue, finances, payments, pendingClaims, endingContracts, building] =
+    await Promise.all([
+      getCollectionSummary(database, buildingId, month),
+      getOverdueSummary(database, buildingId, today),
+      getFinances(database, buildingId, month),
+      listPayments(database, { buildingId, limit: RECENT_PAYMENT_COUNT }),
+      getPendingClaimSummary(database, buildingId),
+      listEndingContracts(database, buildingId, today),
+      getBuilding(database, buildingId),
+    ]);
 
   return {
     month,
@@ -31,6 +34,7 @@ export async function getAdminHome(
     finances,
     recentPayments: payments.items,
     pendingClaims,
+    endingContracts,
     hasUpiId: building.upiId !== null,
   };
 }

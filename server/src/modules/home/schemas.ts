@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { dateSchema, idSchema, monthSchema, paiseSchema } from '../../common/schemas.ts';
 import { claimSchema, pendingClaimSummarySchema } from '../claims/schemas.ts';
 import { collectionSummarySchema, overdueSummarySchema } from '../collections/schemas.ts';
+import { endingContractSchema } from '../contracts/schemas.ts';
 import { dueSchema } from '../dues/schemas.ts';
 import { financesSchema } from '../finances/schemas.ts';
 import { paymentSchema } from '../payments/schemas.ts';
@@ -14,6 +15,7 @@ export const adminHomeSchema = z
     finances: financesSchema,
     recentPayments: z.array(paymentSchema),
     pendingClaims: pendingClaimSummarySchema,
+    endingContracts: z.array(endingContractSchema),
     hasUpiId: z.boolean(),
   })
   .meta({ id: 'AdminHome' });

@@ -10,6 +10,7 @@ import { CountBadge } from '../../../shared/ui/components/CountBadge';
 import { IconTile } from '../../../shared/ui/components/IconTile';
 import { ListRow } from '../../../shared/ui/components/ListRow';
 import { Section } from '../../../shared/ui/components/Section';
+import { EndingContractRow } from '../../contracts';
 import { OverdueRow } from './OverdueRow';
 
 export function AttentionSection({ home }: { home: AdminHome }): ReactElement {
@@ -31,6 +32,9 @@ export function AttentionSection({ home }: { home: AdminHome }): ReactElement {
           />
         )}
         <OverdueRow {...home.overdue} />
+        {home.endingContracts.map(contract => (
+          <EndingContractRow key={contract.id} contract={contract} />
+        ))}
         {!home.hasUpiId && (
           <ListRow
             title={t('claims:upiId.add')}

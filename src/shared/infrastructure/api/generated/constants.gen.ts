@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = 'bf11ceaea6ef2344';
+export const API_SCHEMA_HASH = 'be88296919555d1a';

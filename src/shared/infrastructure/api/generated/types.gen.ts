@@ -641,6 +641,10 @@ export type PendingClaimInput = {
      * The ref is on a payment of the flat, so confirming fails
      */
     isRefRecorded: boolean;
+    /**
+     * It is backdated, and confirming waives a late fee
+     */
+    canCancelLateFee: boolean;
 };
 
 export type PendingClaimSummaryInput = {
@@ -787,6 +791,7 @@ export type AdminHomeInput = {
     finances: FinancesInput;
     recentPayments: Array<PaymentInput>;
     pendingClaims: PendingClaimSummaryInput;
+    endingContracts: Array<EndingContractInput>;
     hasUpiId: boolean;
 };
 
@@ -1970,6 +1975,10 @@ export type PendingClaim = {
      * The ref is on a payment of the flat, so confirming fails
      */
     isRefRecorded: boolean;
+    /**
+     * It is backdated, and confirming waives a late fee
+     */
+    canCancelLateFee: boolean;
 };
 
 export type PendingClaimSummary = {
@@ -2116,6 +2125,7 @@ export type AdminHome = {
     finances: Finances;
     recentPayments: Array<Payment>;
     pendingClaims: PendingClaimSummary;
+    endingContracts: Array<EndingContract>;
     hasUpiId: boolean;
 };
 
