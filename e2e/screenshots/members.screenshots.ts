@@ -1,6 +1,11 @@
 import { test } from '../support/fixtures';
 import type { PreviewPage } from '../support/PreviewPage';
 
+async function waitForToast(app: PreviewPage, text: string) {
+  await app.getText(text).waitFor();
+  await app.getText(text).waitFor({ state: 'hidden' });
+}
+
 async function captureHouseholds(app: PreviewPage) {
   const { common, flats, members } = app.text;
   await app.captureScreen('members', 'Meera Nair');
@@ -17,6 +22,7 @@ async function captureHouseholds(app: PreviewPage) {
   await app.pressControl(flats.edit);
   await app.fillField(flats.ownerPhone, '91234 56789');
   await app.pressControl(common.save);
+  await waitForToast(app, flats.outcomes.saved);
   await app.captureScreen('household-sold', members.unlisted.message);
   await app.goBack();
 }
@@ -38,6 +44,7 @@ async function captureRoles(app: PreviewPage) {
   await app.pressControl(removeMember.action);
   await app.captureScreen('member-remove', removeMember.message);
   await app.pressControl(removeMember.action);
+  await waitForToast(app, removeMember.done);
   await app.captureScreen('members-caretakers-empty', members.caretakers.emptyTitle);
 }
 
@@ -48,7 +55,14 @@ async function captureTenants(app: PreviewPage) {
   await app.fillField(invite.phone.tenant, '98480 12345');
   await app.captureScreen('member-invite', invite.phoneHint);
   await app.pressControl(invite.share);
+  await waitForToast(app, invite.created);
   await app.captureScreen('my-tenant', invite.validity);
+}
+
+async function captureSoldFlat(app: PreviewPage) {
+  await app.getControl(app.text.common.search, 'searchbox').fill('B-302');
+  await app.pressControl('B-302');
+  await app.captureScreen('flat-sold', app.text.members.unlisted.hint);
 }
 
 test('members, tenants, contacts and account', async ({ app }) => {
@@ -60,6 +74,7 @@ test('members, tenants, contacts and account', async ({ app }) => {
     LeaveBuilding: () => app.captureScreen('leave-building', members.leave.access.title),
     MyTenant: () => captureTenants(app),
     Members: () => captureHouseholds(app).then(() => captureRoles(app)),
+    Flats: () => captureSoldFlat(app),
   };
   await app.openDemoBuilding('admin');
   await app.openTab('More');

@@ -8,8 +8,6 @@ import { MembersScreen } from './screens/MembersScreen';
 import { MyTenantScreen } from './screens/MyTenantScreen';
 import { PrivacyScreen } from './screens/PrivacyScreen';
 
-export { useMembersQuery } from './hooks/queries';
-
 export const MEMBER_ADMIN_SCREENS = {
   Members: MembersScreen,
   Member: MemberScreen,

@@ -22,7 +22,7 @@ export function ContactRow({ contact }: { contact: Contact }): ReactElement {
   return (
     <ListRow
       title={name}
-      subtitle={contact.isAdmin ? `${roleText}\n${phoneText}` : joinDetails(roleText, phoneText)}
+      subtitle={`${roleText}\n${phoneText}`.trim()}
       leading={<Avatar name={name} />}
       trailing={phone && !isCurrentUser ? <CallButton name={name} phone={phone} /> : null}
     />

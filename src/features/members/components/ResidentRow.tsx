@@ -2,7 +2,6 @@ import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../shared/domain/phone';
-import { joinDetails } from '../../../shared/domain/text';
 import type { FlatResident } from '../../../shared/infrastructure/api/generated';
 import { Avatar } from '../../../shared/ui/components/Avatar';
 import { IconButton } from '../../../shared/ui/components/IconButton';
@@ -25,7 +24,7 @@ export function ResidentRow({ resident, flatLabel, onPress }: ResidentRowProps):
   return (
     <ActionRow
       title={name}
-      subtitle={joinDetails(roleText, formatPhone(resident.phone))}
+      subtitle={`${roleText}\n${formatPhone(resident.phone)}`}
       leading={<Avatar name={name} />}
       onPress={onPress}
       action={

@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,12 +13,12 @@ import { useHouseholdsQuery } from '../hooks/queries';
 
 const SECTIONS = ['flats', 'committee', 'caretakers'] as const;
 
-type MembersScreenProps = StaticScreenProps<{ section: (typeof SECTIONS)[number] } | undefined>;
+type MembersSection = (typeof SECTIONS)[number];
 
-export function MembersScreen({ route }: MembersScreenProps): ReactElement {
+export function MembersScreen(): ReactElement {
   const { t } = useTranslation('members');
   const navigation = useNavigation();
-  const [section, setSection] = useState(route.params?.section ?? 'flats');
+  const [section, setSection] = useState<MembersSection>('flats');
   const households = useHouseholdsQuery().data ?? [];
   const joinedCount = households.filter(({ residents }) => residents.length > 0).length;
   const subtitle =
