@@ -6,6 +6,7 @@ import { App } from './App';
 import { name as appName } from './app.json';
 import { checkInboxInBackground } from './src/app/bootstrap/checkInboxInBackground';
 import { createNativeDependencies } from './src/app/bootstrap/createNativeDependencies';
+import { sendQueuesInBackground } from './src/app/bootstrap/sendQueuesInBackground';
 import { registerBackgroundTask } from './src/shared/infrastructure/device/registerBackgroundTask';
 
 const dependencies = createNativeDependencies(API_URL);
@@ -14,5 +15,8 @@ function NativeApp() {
   return <App dependencies={dependencies} />;
 }
 
-registerBackgroundTask(() => checkInboxInBackground(dependencies));
+registerBackgroundTask(async () => {
+  await sendQueuesInBackground(dependencies);
+  await checkInboxInBackground(dependencies);
+});
 AppRegistry.registerComponent(appName, () => NativeApp);

@@ -1,4 +1,5 @@
 import type { i18n as I18n } from 'i18next';
+import { CaretakerStores } from '../../features/caretaker';
 import type { AppDependencies } from '../../shared/application/AppDependencies';
 import { ObservableValue } from '../../shared/application/ObservableValue';
 import { SessionStore } from '../../shared/application/SessionStore';
@@ -8,6 +9,7 @@ import { FileTransfer } from '../../shared/infrastructure/api/FileTransfer';
 import type { NilayamApi } from '../../shared/infrastructure/api/generated';
 import { SessionAuthorizer } from '../../shared/infrastructure/api/SessionAuthorizer';
 import { AccountCache } from '../../shared/infrastructure/query/AccountCache';
+import { persistCaretakerAccount } from './persistCaretakerAccount';
 
 export interface Services {
   i18n: I18n;
@@ -15,6 +17,7 @@ export interface Services {
   api: NilayamApi;
   fileTransfer: FileTransfer;
   accountCache: ObservableValue<AccountCache>;
+  caretakerStores: CaretakerStores;
 }
 
 const SIGNED_OUT_USER_ID = 'anonymous';
@@ -47,12 +50,11 @@ export async function createServices(dependencies: AppDependencies): Promise<Ser
   ]);
 
   const authorizer = new SessionAuthorizer(createApi(dependencies), sessionStore);
+  const api = createApi(dependencies, authorizer);
+  const fileTransfer = new FileTransfer(dependencies, authorizer);
+  const accountCache = observeAccountCache(dependencies, sessionStore);
+  const caretakerStores = new CaretakerStores({ ...dependencies, api, fileTransfer, sessionStore });
+  await persistCaretakerAccount(dependencies.storage, accountCache, caretakerStores);
 
-  return {
-    i18n,
-    sessionStore,
-    api: createApi(dependencies, authorizer),
-    fileTransfer: new FileTransfer(dependencies, authorizer),
-    accountCache: observeAccountCache(dependencies, sessionStore),
-  };
+  return { i18n, sessionStore, api, fileTransfer, accountCache, caretakerStores };
 }

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CaretakerSyncProvider } from '../../features/caretaker';
 import {
   DependenciesProvider,
   type AppDependencies,
@@ -27,7 +28,9 @@ function ServiceProviders({
           <FileTransferProvider value={services.fileTransfer}>
             <ToastProvider>
               <AccountCacheProvider accountCache={services.accountCache}>
-                <ConfirmationProvider>{children}</ConfirmationProvider>
+                <CaretakerSyncProvider stores={services.caretakerStores}>
+                  <ConfirmationProvider>{children}</ConfirmationProvider>
+                </CaretakerSyncProvider>
               </AccountCacheProvider>
             </ToastProvider>
           </FileTransferProvider>

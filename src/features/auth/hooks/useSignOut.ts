@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSessionStore } from '../../../shared/application/sessionContext';
+import { useUnsentItemCounter } from '../../../shared/application/unsentItemsContext';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
 
@@ -8,6 +9,7 @@ export function useSignOut(): () => void {
   const { t } = useTranslation('auth');
   const api = useApi();
   const sessionStore = useSessionStore();
+  const unsentItemCounter = useUnsentItemCounter();
   const requestConfirmation = useConfirmation();
 
   async function signOut(): Promise<void> {
@@ -20,12 +22,16 @@ export function useSignOut(): () => void {
     }
   }
 
-  return () =>
+  return async () => {
+    const unsentCount = await unsentItemCounter.countUnsentItems();
+    const hasUnsentItems = unsentCount > 0;
+
     requestConfirmation({
-      title: t('signOut.title'),
-      message: t('signOut.message'),
+      title: hasUnsentItems ? t('signOut.unsentTitle') : t('signOut.title'),
+      message: hasUnsentItems ? t('signOut.unsentMessage', { unsentCount }) : t('signOut.message'),
       confirmLabel: t('signOut.action'),
       isDestructive: true,
       onConfirm: signOut,
     });
+  };
 }

@@ -23,6 +23,10 @@ export interface FileStore {
   /** Rejects only when no response arrives. */
   downloadFile(request: DownloadRequest): Promise<DownloadResult>;
   deleteDownloads(): Promise<void>;
+  /** Copies a temporary file to storage that the system never clears. Returns the copy's key. */
+  retainFile(file: LocalFile, uniqueName: string): Promise<string>;
+  findRetainedFile(key: string): Promise<LocalFile | null>;
+  deleteRetainedFile(key: string): Promise<void>;
   /** Returns a multipart body with `file` in the field named `file`. */
   createUploadBody(file: LocalFile): Promise<FormData>;
 }

@@ -20,5 +20,8 @@ export const auth = {
     title: 'Sign out?',
     message:
       'Your buildings are cleared from this phone. You will need an SMS code to sign in again.',
+    unsentTitle: 'Some work is not sent yet',
+    unsentMessage:
+      'Not sent: {{unsentCount}}. If you sign out, the committee will not see this work until you sign in again on this phone.',
   },
 };

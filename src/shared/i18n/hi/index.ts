@@ -1,3 +1,4 @@
+export { activity } from './activity';
 export { announcements } from './announcements';
 export { audit } from './audit';
 export { auth } from './auth';

@@ -1,5 +1,7 @@
 import {
   CachesDirectoryPath,
+  copyFile,
+  DocumentDirectoryPath,
   downloadFile,
   exists,
   mkdir,
@@ -8,6 +10,7 @@ import {
 import type { FileStore } from '../../application/ports/FileStore';
 
 const DOWNLOAD_DIRECTORY = `${CachesDirectoryPath}/downloads`;
+const RETAINED_DIRECTORY = `${DocumentDirectoryPath}/retained`;
 const CONNECTION_TIMEOUT_MS = 15_000;
 /** The server sends no bytes while it renders a report. */
 const READ_TIMEOUT_MS = 120_000;
@@ -16,6 +19,11 @@ async function deleteIfPresent(path: string): Promise<void> {
   if (await exists(path)) {
     await unlink(path);
   }
+}
+
+/** `copyFile` takes a path, or on Android a `content://` URI. */
+function convertToSourcePath(uri: string): string {
+  return uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
 }
 
 export const nativeFileStore: FileStore = {
@@ -40,6 +48,21 @@ export const nativeFileStore: FileStore = {
   },
 
   deleteDownloads: () => deleteIfPresent(DOWNLOAD_DIRECTORY),
+
+  // The key is a name and not a path, because iOS moves an app's directories when it is updated.
+  async retainFile({ uri }, uniqueName) {
+    await mkdir(RETAINED_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
+    await copyFile(convertToSourcePath(uri), `${RETAINED_DIRECTORY}/${uniqueName}`);
+    return uniqueName;
+  },
+
+  async findRetainedFile(key) {
+    const path = `${RETAINED_DIRECTORY}/${key}`;
+    const file = { uri: `file://${path}`, name: key, type: 'application/octet-stream' };
+    return (await exists(path)) ? file : null;
+  },
+
+  deleteRetainedFile: key => deleteIfPresent(`${RETAINED_DIRECTORY}/${key}`),
 
   async createUploadBody(file) {
     const body = new FormData();

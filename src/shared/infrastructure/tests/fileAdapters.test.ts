@@ -1,4 +1,4 @@
-import { downloadFile } from '@dr.pogodin/react-native-fs';
+import { copyFile, downloadFile, exists } from '@dr.pogodin/react-native-fs';
 import { pick } from '@react-native-documents/picker';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
@@ -8,6 +8,9 @@ import { nativePhotoPicker } from '../device/nativePhotoPicker';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
+  DocumentDirectoryPath: '/documents',
+  copyFile: jest.fn(),
+  exists: jest.fn(),
   mkdir: jest.fn(),
   downloadFile: jest.fn(),
 }));
@@ -65,13 +68,29 @@ describe('nativeDocumentPicker', () => {
 });
 
 describe('nativeFileStore', () => {
+  it('copies a retained file to the documents directory and returns a key without a path', async () => {
+    const file = { uri: 'file:///tmp/my%20photo.jpg', name: 'my photo.jpg', type: 'image/jpeg' };
+
+    const key = await nativeFileStore.retainFile(file, 'a.jpg');
+
+    expect(key).toBe('a.jpg');
+    expect(copyFile).toHaveBeenCalledWith('/tmp/my photo.jpg', '/documents/retained/a.jpg');
+  });
+
+  it.each([
+    [true, 'file:///documents/retained/a.jpg'],
+    [false, undefined],
+  ])('finds a retained file when exists resolves with %s', async (isPresent, expectedUri) => {
+    jest.mocked(exists).mockResolvedValue(isPresent);
+
+    expect((await nativeFileStore.findRetainedFile('a.jpg'))?.uri).toBe(expectedUri);
+  });
+
   it('returns the status of a download that resolves with 401', async () => {
-    jest
-      .mocked(downloadFile)
-      .mockReturnValue({
-        jobId: 1,
-        promise: Promise.resolve({ jobId: 1, statusCode: 401, bytesWritten: 0 }),
-      });
+    jest.mocked(downloadFile).mockReturnValue({
+      jobId: 1,
+      promise: Promise.resolve({ jobId: 1, statusCode: 401, bytesWritten: 0 }),
+    });
 
     const result = await nativeFileStore.downloadFile({
       url: '/files/1',

@@ -2,28 +2,36 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from './Text';
 
+/** A large or extra large chip shares the width of its row with its siblings. */
+const SIZES = {
+  regular: { targetClass: '', pillClass: 'min-h-9 px-3.5', fontSize: 'body' },
+  large: { targetClass: 'flex-1', pillClass: 'min-h-12 px-2', fontSize: 'row' },
+  extraLarge: { targetClass: 'grow', pillClass: 'min-h-14 min-w-[88px] px-3', fontSize: 'large' },
+} as const;
+
+export type ChipSize = keyof typeof SIZES;
+
 interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  /** A large chip shares the width of its row with its siblings. */
-  isLarge?: boolean;
+  size?: ChipSize;
 }
 
-export function Chip({ label, isSelected, onPress, isLarge }: ChipProps): ReactElement {
+export function Chip({ label, isSelected, onPress, size = 'regular' }: ChipProps): ReactElement {
   const colorClass = isSelected ? 'border-primary bg-primary' : 'border-border bg-card';
-  const sizeClass = isLarge ? 'min-h-12 px-2' : 'min-h-9 px-3.5';
+  const { targetClass, pillClass, fontSize } = SIZES[size];
 
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className={`min-h-11 justify-center active:opacity-70 ${isLarge ? 'flex-1' : ''}`}
+      className={`min-h-11 justify-center active:opacity-70 ${targetClass}`}
     >
-      <View className={`justify-center rounded-full border ${sizeClass} ${colorClass}`}>
+      <View className={`justify-center rounded-full border ${pillClass} ${colorClass}`}>
         <Text
-          size={isLarge ? 'row' : 'body'}
+          size={fontSize}
           weight="medium"
           color={isSelected ? 'primary-foreground' : 'foreground'}
           className="text-center"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { Language } from '../../infrastructure/api/generated';
+import type { ChipSize } from './Chip';
 import type { Option } from './options';
 import { SegmentedControl } from './SegmentedControl';
 
@@ -12,7 +13,7 @@ const LANGUAGE_OPTIONS: Option<Language>[] = [
   { value: 'en', label: 'English' },
 ];
 
-export function LanguageSelector(): ReactElement {
+export function LanguageSelector({ size }: { size?: ChipSize }): ReactElement {
   const { t } = useTranslation();
   const [language, setLanguage] = useLanguage();
 
@@ -20,6 +21,7 @@ export function LanguageSelector(): ReactElement {
     <SegmentedControl
       label={t('language')}
       options={LANGUAGE_OPTIONS}
+      size={size}
       value={language}
       onChange={setLanguage}
     />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Chip } from './Chip';
+import { Chip, type ChipSize } from './Chip';
 import type { ChoiceProps } from './options';
 
 export function SegmentedControl<Value>({
@@ -8,13 +8,14 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  size = 'large',
+}: ChoiceProps<Value> & { size?: ChipSize }): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row gap-2">
       {options.map(option => (
         <Chip
           key={option.label}
-          isLarge
+          size={size}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -20,6 +20,13 @@ export const LIGHT_COLORS = {
   destructive: '#B91C1C',
   'destructive-surface': '#FEE2E2',
   scrim: '#0F172A80',
+  'tile-yellow': '#FEF3C7',
+  'tile-violet': '#EDE9FE',
+  'tile-blue': '#E0F2FE',
+  'tile-rose': '#FFE4E6',
+  'tile-neutral': '#FFFFFF',
+  done: '#BBF7D0',
+  'done-foreground': '#14532D',
 };
 
 export type ColorToken = keyof typeof LIGHT_COLORS;
@@ -47,6 +54,13 @@ export const DARK_COLORS: ThemeColors = {
   destructive: '#FCA5A5',
   'destructive-surface': '#6B1D1D',
   scrim: '#000000A6',
+  'tile-yellow': '#4F3D17',
+  'tile-violet': '#40357A',
+  'tile-blue': '#16425F',
+  'tile-rose': '#6B2C3E',
+  'tile-neutral': '#475569',
+  done: '#14532D',
+  'done-foreground': '#DCFCE7',
 };
 
 export const CHART_COLORS = [
@@ -59,9 +73,11 @@ export const CHART_COLORS = [
 ] as const;
 
 export const FONT_SIZES = {
+  reading: 40,
   display: 32,
   hero: 28,
   title: 24,
+  tile: 22,
   heading: 20,
   large: 18,
   row: 16,

@@ -1,0 +1,41 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage } from '../../../shared/i18n/useErrorMessage';
+import { BuildingIllustration } from '../../../shared/ui/illustrations/BuildingIllustration';
+import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
+import { Skeleton } from '../../../shared/ui/states/Skeleton';
+import { useCaretakerStore } from '../hooks/useCaretakerStore';
+import { useSnapshotRefresh } from '../hooks/useSnapshotRefresh';
+import { LargeButton } from './LargeButton';
+import { PictureMessage } from './PictureMessage';
+
+/** Renders `children` once the device has a list of flats, however old. */
+export function FlatsBoundary({ children }: { children: ReactElement }): ReactElement {
+  const { t } = useTranslation(['caretaker', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const store = useCaretakerStore();
+  const snapshot = useSyncExternalStore(store.snapshot.subscribe, store.snapshot.getValue);
+  const { error, refetch } = useSnapshotRefresh();
+
+  if (snapshot?.flats.length) {
+    return children;
+  }
+  if (!snapshot && !error) {
+    return (
+      <ScrollContent>
+        <Skeleton />
+      </ScrollContent>
+    );
+  }
+  return (
+    <ScrollContent>
+      <PictureMessage
+        illustration={BuildingIllustration}
+        title={t('flats.emptyTitle')}
+        message={error ? getErrorMessage(error) : t('flats.emptyMessage')}
+      />
+      <LargeButton label={t('common:retry')} icon={RefreshCw} variant="plain" onPress={refetch} />
+    </ScrollContent>
+  );
+}
