@@ -1,8 +1,7 @@
 import { useBuilding } from '../../../shared/application/buildingContext';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
-import type { Claim, PendingClaim, Settings } from '../../../shared/infrastructure/api/generated';
+import type { Claim, PendingClaim } from '../../../shared/infrastructure/api/generated';
 import {
-  useApiQuery,
   useListApiQuery,
   usePagedApiQuery,
   type ApiQuery,
@@ -23,10 +22,4 @@ export function useResolvedClaimsQuery(): PagedApiQuery<Claim> {
   return usePagedApiQuery(['claims', query], cursor =>
     api.listClaims({ query: { ...query, cursor } }),
   );
-}
-
-export function useSettingsQuery(): ApiQuery<Settings> {
-  const api = useApi();
-  const query = { buildingId: useBuilding().id };
-  return useApiQuery(['settings', query], () => api.getSettings({ query }));
 }

@@ -7,7 +7,7 @@ import { TextButton } from '../../../shared/ui/components/TextButton';
 import { FormLoader } from '../../../shared/ui/forms/FormLoader';
 import { FormScreen } from '../../../shared/ui/forms/FormScreen';
 import { TextField } from '../../../shared/ui/forms/TextField';
-import { useSettingsQuery } from '../hooks/queries';
+import { useSettingsQuery } from '../../settings';
 import { useUpiIdForm } from '../hooks/useUpiIdForm';
 
 const UPI_ID_PATTERN = new RegExp(LIMITS.upiIdPattern);

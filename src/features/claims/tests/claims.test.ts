@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressControl, renderApp, setOnline } from '../../../../dev/testing/appDriver';
-import { createUpiBuilding, submitClaim } from '../../../../dev/testing/testClaims';
+import {
+  fillField,
+  openTab,
+  pressControl,
+  renderApp,
+  setOnline,
+} from '../../../../dev/testing/appDriver';
+import { createUpiBuilding, submitClaim, TEST_UPI_ID } from '../../../../dev/testing/testClaims';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
 import { createAdmin } from '../../../../dev/testing/testUsers';
 
@@ -71,6 +77,19 @@ describe('UPI ID', () => {
     await saveUpiId(' meadows@bank ');
 
     expect(await screen.findByText('Residents now pay to meadows@bank')).toBeOnTheScreen();
+  });
+
+  it('removes the ID after a confirmation', async () => {
+    await renderApp((await createUpiBuilding(server)).admin.device);
+    await openTab('More');
+    await pressControl('Settings');
+    await pressControl(TEST_UPI_ID);
+
+    await pressControl('Remove UPI ID');
+    await screen.findByText('Remove the UPI ID?');
+    await pressControl('Remove UPI ID');
+
+    expect(await screen.findByText('UPI ID removed')).toBeOnTheScreen();
   });
 
   it('refuses an ID without a provider', async () => {

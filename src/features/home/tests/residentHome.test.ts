@@ -57,6 +57,17 @@ describe('Resident home', () => {
     expect(await screen.findByText('Not in the bank')).toBeOnTheScreen();
   });
 
+  it('shows only the finances to a resident without a flat', async () => {
+    const { admin, owner } = await createUpiBuilding(server);
+    await admin.api.grantAdminRole({ query: admin.query, path: { userId: owner.userId } });
+    await owner.api.revokeAdminRole({ query: admin.query, path: { userId: admin.userId } });
+
+    await renderApp(admin.device);
+
+    expect(await screen.findByText('No flat to show')).toBeOnTheScreen();
+    expect(screen.getByText('Corpus balance')).toBeOnTheScreen();
+  });
+
   it("opens an earlier year of the building's finances", async () => {
     const admin = await createAdmin(server, { startMonth: '2026-03' });
     await recordPayment(admin, { month: '2026-03', paidOn: '2026-03-05' });
