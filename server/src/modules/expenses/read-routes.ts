@@ -4,9 +4,11 @@ import { ForbiddenError, NotFoundError } from '../../common/errors.ts';
 import { createPageSchema } from '../../common/pagination.ts';
 import { buildingQuerySchema, createListSchema, idParamsSchema } from '../../common/schemas.ts';
 import { isExpenseVisible } from './access.ts';
+import { findLinkedRequest } from './find-linked-request.ts';
 import { listRepeatCandidates } from './list-repeat-candidates.ts';
 import { getExpense, getExpenseSummary, listExpenses } from './queries.ts';
 import {
+  expenseDetailSchema,
   expenseMonthQuerySchema,
   expenseSchema,
   expensesQuerySchema,
@@ -77,7 +79,7 @@ export const expenseReadRoutes: FastifyPluginCallbackZod = app => {
         tags,
         params: idParamsSchema,
         querystring: buildingQuerySchema,
-        response: { 200: expenseSchema },
+        response: { 200: expenseDetailSchema },
       },
     },
     async ({ member, params }) => {
@@ -85,7 +87,7 @@ export const expenseReadRoutes: FastifyPluginCallbackZod = app => {
       if (!isExpenseVisible(member, expense)) {
         throw new NotFoundError('Expense', params.id);
       }
-      return expense;
+      return { ...expense, request: await findLinkedRequest(database, member, expense.id) };
     },
   );
 };

@@ -15,6 +15,7 @@ import {
 } from '../../common/schemas.ts';
 import { dateCursorSchema } from '../../database/date-cursor.ts';
 import { EXPENSE_CATEGORIES } from '../../database/schema/expenses.ts';
+import { REQUEST_SOURCES } from '../../database/schema/requests.ts';
 import { paymentMethodSchema } from '../payments/schemas.ts';
 
 export const expenseCategorySchema = z.enum(EXPENSE_CATEGORIES).meta({ id: 'ExpenseCategory' });
@@ -86,6 +87,15 @@ export const expenseSchema = z
   })
   .meta({ id: 'Expense' });
 
+export const expenseDetailSchema = z
+  .object({
+    ...expenseSchema.shape,
+    request: z
+      .object({ id: idSchema, title: z.string(), source: z.enum(REQUEST_SOURCES) })
+      .nullable(),
+  })
+  .meta({ id: 'ExpenseDetail' });
+
 const categoryTotalSchema = z
   .object({ category: expenseCategorySchema, amount: paiseSchema, expenseCount: z.int() })
   .meta({ id: 'ExpenseCategoryTotal' });
@@ -114,6 +124,7 @@ export type BulkExpenseItem = z.infer<typeof bulkExpenseItemSchema>;
 export type BulkExpenseResult = z.infer<typeof bulkExpenseResultSchema>;
 export type ExpensesQuery = z.infer<typeof expensesQuerySchema>;
 export type Expense = z.infer<typeof expenseSchema>;
+export type ExpenseDetail = z.infer<typeof expenseDetailSchema>;
 export type ExpenseSummary = z.infer<typeof expenseSummarySchema>;
 export type RepeatStatus = z.infer<typeof repeatStatusSchema>;
 export type RepeatCandidate = z.infer<typeof repeatCandidateSchema>;

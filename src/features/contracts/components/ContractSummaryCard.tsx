@@ -24,7 +24,6 @@ export function ContractSummaryCard({ contract }: { contract: Contract }): React
       status={<ContractStatusChip contract={contract} />}
     >
       <DetailRow label={t('startDate')} value={formatDate(contract.startDate)} />
-      <DetailRow label={t('endDate')} value={formatDate(contract.endDate)} />
       {amount !== null && <DetailRow label={t('amount')} value={formatAmount(amount)} />}
       {(status === 'active' || status === 'ending') && (
         <DetailRow

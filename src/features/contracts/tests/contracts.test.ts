@@ -61,7 +61,7 @@ describe('Contracts', () => {
     await pressControl('Save');
     await pressControl('See the new contract');
 
-    expect(await screen.findByText('31 Jan 2028')).toBeOnTheScreen();
+    expect(await screen.findByText('Until 31 Jan 2028')).toBeOnTheScreen();
   });
 
   it('deletes a contract after confirmation', async () => {

@@ -7,7 +7,6 @@ import { joinDetails } from '../../../shared/domain/text';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { Expense } from '../../../shared/infrastructure/api/generated';
 import { AmountListRow } from '../../../shared/ui/components/AmountListRow';
-import { FloatingButton } from '../../../shared/ui/components/FloatingButton';
 import { IconTile } from '../../../shared/ui/components/IconTile';
 import { PillButton } from '../../../shared/ui/components/PillButton';
 import { SectionHeader } from '../../../shared/ui/components/Section';
@@ -70,25 +69,17 @@ function MonthOverview({
 }
 
 export function ExpenseList(viewModel: ExpensesViewModel): ReactElement {
-  const { t } = useTranslation('expenses');
-  const { query, isAdmin, isFiltered, clearFilters, openAddForm } = viewModel;
+  const { query, isFiltered, clearFilters } = viewModel;
 
   return (
-    <>
-      <CardList
-        canRefresh
-        items={query.data ?? []}
-        getKey={expense => expense.id}
-        renderRow={expense => <ExpenseRow expense={expense} />}
-        header={isFiltered ? null : <MonthOverview {...viewModel} />}
-        emptyState={<NoResultsState onClearFilters={clearFilters} />}
-        footer={
-          <View className={isAdmin ? 'pb-[72px]' : ''}>
-            <LoadMoreButton query={query} />
-          </View>
-        }
-      />
-      {isAdmin && <FloatingButton label={t('add')} onPress={openAddForm} />}
-    </>
+    <CardList
+      canRefresh
+      items={query.data ?? []}
+      getKey={expense => expense.id}
+      renderRow={expense => <ExpenseRow expense={expense} />}
+      header={isFiltered ? null : <MonthOverview {...viewModel} />}
+      emptyState={<NoResultsState onClearFilters={clearFilters} />}
+      footer={<LoadMoreButton query={query} />}
+    />
   );
 }

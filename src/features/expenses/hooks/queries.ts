@@ -4,6 +4,7 @@ import type { Month } from '../../../shared/domain/calendar';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import type {
   Expense,
+  ExpenseDetail,
   ExpenseSummary,
   ListExpensesData,
   RepeatCandidate,
@@ -38,7 +39,7 @@ export function useExpenseSummaryQuery(month: Month): ApiQuery<ExpenseSummary> {
   );
 }
 
-export function useExpenseQuery(id: string): ApiQuery<Expense> {
+export function useExpenseQuery(id: string): ApiQuery<ExpenseDetail> {
   const api = useApi();
   const query = { buildingId: useBuilding().id };
   return useApiQuery(['expenses', { ...query, id }], () => api.getExpense({ query, path: { id } }));

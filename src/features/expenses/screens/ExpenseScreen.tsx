@@ -5,11 +5,10 @@ import { useBuilding } from '../../../shared/application/buildingContext';
 import { formatAmount } from '../../../shared/domain/money';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import type { Expense } from '../../../shared/infrastructure/api/generated';
-import { RowGroup } from '../../../shared/ui/components/Card';
 import { DeleteRecordButton } from '../../../shared/ui/components/DeleteRecordButton';
 import { RecordScreen } from '../../../shared/ui/layout/RecordScreen';
-import { AttachmentRow } from '../../files';
 import { ExpenseHistory } from '../components/ExpenseHistory';
+import { ExpenseLinks } from '../components/ExpenseLinks';
 import { ExpenseSummaryCard } from '../components/ExpenseSummaryCard';
 import { useExpenseQuery } from '../hooks/queries';
 
@@ -56,11 +55,7 @@ export function ExpenseScreen({ route }: StaticScreenProps<{ expenseId: string }
       {expense => (
         <>
           <ExpenseSummaryCard expense={expense} />
-          {expense.fileId ? (
-            <RowGroup>
-              <AttachmentRow fileId={expense.fileId} title={t('bill')} />
-            </RowGroup>
-          ) : null}
+          <ExpenseLinks expense={expense} />
           {isAdmin && <ExpenseHistory expense={expense} />}
           {canEdit && <DeleteExpenseButton expense={expense} />}
         </>

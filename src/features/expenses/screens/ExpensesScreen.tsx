@@ -1,5 +1,7 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/ui/components/Button';
 import { MonthSelector } from '../../../shared/ui/components/MonthSelector';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
@@ -15,6 +17,7 @@ export function ExpensesScreen(): ReactElement {
   const viewModel = useExpensesScreen();
   const { query, month, setMonth, isAdmin, isFiltered } = viewModel;
   const lastUpdated = useLastUpdatedText(query);
+  const hasRows = Boolean(query.data?.length);
 
   return (
     <Screen
@@ -25,6 +28,10 @@ export function ExpensesScreen(): ReactElement {
           action={<MonthSelector value={month} onChange={setMonth} />}
         />
       }
+      footer={
+        isAdmin &&
+        hasRows && <Button icon={Plus} label={t('add')} onPress={viewModel.openAddForm} />
+      }
     >
       {viewModel.canFilter && <ExpenseFilterBar {...viewModel} />}
       <QueryBoundary
@@ -32,8 +39,8 @@ export function ExpensesScreen(): ReactElement {
         skeleton={{ hasSummary: !isFiltered }}
         offlineMessage={isAdmin ? t('offline') : undefined}
       >
-        {expenses =>
-          expenses.length > 0 || isFiltered ? (
+        {() =>
+          hasRows || isFiltered ? (
             <ExpenseList {...viewModel} />
           ) : (
             <NoExpensesState {...viewModel} />

@@ -65,4 +65,8 @@ export const expenses = {
     emptyTitle: 'Nothing to repeat',
     emptyMessage: "{{month}} has no expenses. Add this month's once, and repeat them next month.",
   },
+  requestSources: {
+    resident: 'Request from a resident',
+    caretaker: 'Request from the caretaker',
+  },
 };

@@ -64,4 +64,8 @@ export const expenses = {
     emptyTitle: 'दोहराने को कुछ नहीं',
     emptyMessage: '{{month}} में कोई खर्च नहीं है। इस महीने के खर्च जोड़ें, फिर अगले महीने दोहराएँ।',
   },
+  requestSources: {
+    resident: 'निवासी की शिकायत',
+    caretaker: 'केयरटेकर की शिकायत',
+  },
 };

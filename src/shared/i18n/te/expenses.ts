@@ -64,4 +64,8 @@ export const expenses = {
     emptyTitle: 'మళ్లీ చేర్చడానికి ఏమీ లేదు',
     emptyMessage: '{{month}} లో ఖర్చులు లేవు. ఈ నెలవి ఒకసారి చేరిస్తే, వచ్చే నెల మళ్లీ వాడుకోవచ్చు.',
   },
+  requestSources: {
+    resident: 'నివాసి చేసిన ఫిర్యాదు',
+    caretaker: 'వాచ్‌మెన్ చేసిన ఫిర్యాదు',
+  },
 };

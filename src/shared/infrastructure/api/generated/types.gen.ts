@@ -366,6 +366,26 @@ export type ExpenseInput = {
     version: number;
 };
 
+export type ExpenseDetailInput = {
+    id: string;
+    category: ExpenseCategoryInput;
+    amount: number;
+    date: string;
+    vendorId: string | null;
+    vendorName: string | null;
+    method: PaymentMethodInput | null;
+    note: string | null;
+    fileId: string | null;
+    repeatedFromId: string | null;
+    deleted: boolean;
+    version: number;
+    request: {
+        id: string;
+        title: string;
+        source: 'resident' | 'caretaker';
+    } | null;
+};
+
 export type ExpenseCategoryTotalInput = {
     category: ExpenseCategoryInput;
     amount: number;
@@ -1698,6 +1718,26 @@ export type Expense = {
     repeatedFromId: string | null;
     deleted: boolean;
     version: number;
+};
+
+export type ExpenseDetail = {
+    id: string;
+    category: ExpenseCategory;
+    amount: number;
+    date: string;
+    vendorId: string | null;
+    vendorName: string | null;
+    method: PaymentMethod | null;
+    note: string | null;
+    fileId: string | null;
+    repeatedFromId: string | null;
+    deleted: boolean;
+    version: number;
+    request: {
+        id: string;
+        title: string;
+        source: 'resident' | 'caretaker';
+    } | null;
 };
 
 export type ExpenseCategoryTotal = {
@@ -4312,7 +4352,7 @@ export type GetExpenseResponses = {
     /**
      * Default Response
      */
-    200: Expense;
+    200: ExpenseDetail;
 };
 
 export type GetExpenseResponse = GetExpenseResponses[keyof GetExpenseResponses];
