@@ -1,4 +1,3 @@
-import type { Levy } from '../../shared/infrastructure/api/generated';
 import { AddLevyScreen } from './screens/AddLevyScreen';
 import { EditDueScreen } from './screens/EditDueScreen';
 import { EditOpeningBalanceScreen } from './screens/EditOpeningBalanceScreen';

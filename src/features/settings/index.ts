@@ -1,4 +1,3 @@
-import type { Settings } from '../../shared/infrastructure/api/generated';
 import { BuildingNameScreen } from './screens/BuildingNameScreen';
 import { CorpusOpeningScreen } from './screens/CorpusOpeningScreen';
 import { DueAmountScreen } from './screens/DueAmountScreen';

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, lt, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, isNotNull, lt, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { groupBy } from '../../common/arrays.ts';
 import { addDays, getInstantOnDate, type CalendarDate, type Month } from '../../common/calendar.ts';
 import type { QueryExecutor } from '../../database/connection.ts';

@@ -1,10 +1,12 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Month } from '../../../shared/domain/calendar';
 import { formatAmount } from '../../../shared/domain/money';
 import { joinDetails } from '../../../shared/domain/text';
 import type { FlatBalance } from '../../../shared/infrastructure/api/generated';
+import { IconButton } from '../../../shared/ui/components/IconButton';
 import { FormLoader } from '../../../shared/ui/forms/FormLoader';
 import { FormScreen } from '../../../shared/ui/forms/FormScreen';
 import { NothingDueNotice } from '../components/NothingDueNotice';
@@ -15,6 +17,20 @@ import { SettledFlatView } from '../components/SettledFlatView';
 import { UnpaidDuesCard } from '../components/UnpaidDuesCard';
 import { useFlatBalanceQuery } from '../hooks/queries';
 import { useRecordPaymentForm } from '../hooks/useRecordPaymentForm';
+
+function StatementButton({ flatId }: { flatId: string }): ReactElement {
+  const { t } = useTranslation('payments');
+  const navigation = useNavigation();
+
+  return (
+    <IconButton
+      hasOutline
+      icon={ScrollText}
+      label={t('statement')}
+      onPress={() => navigation.navigate('FlatStatement', { flatId })}
+    />
+  );
+}
 
 function RecordPaymentForm({
   balance,
@@ -39,6 +55,7 @@ function RecordPaymentForm({
     <FormScreen
       title={t('record.title')}
       subtitle={joinDetails(balance.flatLabel, balance.ownerName)}
+      action={<StatementButton flatId={balance.flatId} />}
       form={form}
       submitLabel={
         amount > 0 ? t('record.action', { amount: formatAmount(amount) }) : t('record.title')
