@@ -23,7 +23,7 @@ interface CandidateRowProps extends Pick<ShareDraft, 'setSelected' | 'setAmountT
 
 export const CandidateRow = memo((props: CandidateRowProps): ReactElement => {
   const { candidate, method, amountText, equalAmount, hasAttemptedSave } = props;
-  const { t } = useTranslation(['splits', 'common']);
+  const { t } = useTranslation('splits');
   const { name } = useParticipantLabels(candidate);
   const isSelected = amountText !== undefined;
   const hasInput = isSelected && method === 'custom';
@@ -71,7 +71,7 @@ export const CandidateRow = memo((props: CandidateRowProps): ReactElement => {
       </View>
       {isInvalid && (
         <Text size="detail" color="destructive" className="px-4 pb-2 text-right">
-          {t('common:validation.amountInvalid')}
+          {t('form.shareInvalid')}
         </Text>
       )}
     </View>

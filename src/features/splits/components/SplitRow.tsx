@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -7,6 +8,7 @@ import { formatAmount } from '../../../shared/domain/money';
 import { joinDetails } from '../../../shared/domain/text';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { Split } from '../../../shared/infrastructure/api/generated';
+import { StatusChip } from '../../../shared/ui/components/StatusChip';
 import { Text } from '../../../shared/ui/components/Text';
 import { SettlementChip } from './SettlementChip';
 
@@ -15,6 +17,7 @@ export function SplitRow({ split }: { split: Split }): ReactElement {
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { isCreator, myShare, unsettledAmount } = split;
+  const isCollecting = isCreator && unsettledAmount > 0;
   const payerText = isCreator
     ? t('paidByYou')
     : t('paidByName', { name: split.creatorName ?? t('neighbour') });
@@ -32,7 +35,7 @@ export function SplitRow({ split }: { split: Split }): ReactElement {
         <Text size="detail" color="muted-foreground" numberOfLines={2}>
           {joinDetails(formatDate(getCalendarDate(split.createdAt), 'dayMonth'), payerText)}
         </Text>
-        {isCreator && unsettledAmount > 0 && (
+        {isCollecting && (
           <Text size="detail" weight="medium" color="primary">
             {t('toCollect', { amount: formatAmount(unsettledAmount) })}
           </Text>
@@ -45,7 +48,11 @@ export function SplitRow({ split }: { split: Split }): ReactElement {
         <Text size="row" weight="bold">
           {formatAmount(myShare?.amount ?? 0)}
         </Text>
-        <SettlementChip isSettled={isCreator ? unsettledAmount === 0 : myShare?.settled === true} />
+        {isCollecting ? (
+          <StatusChip tone="accent" icon={HandCoins} label={t('collecting')} />
+        ) : (
+          <SettlementChip isSettled={myShare?.settled ?? true} />
+        )}
       </View>
     </Pressable>
   );

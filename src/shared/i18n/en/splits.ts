@@ -71,6 +71,7 @@ export const splits = {
     shareOf: 'Share: {{name}}',
     save: 'Save split',
     saved: 'Split saved',
+    shareInvalid: 'Enter an amount above zero, like 250.50.',
   },
   balance: {
     noNeighbour: 'Choose at least one neighbour.',
@@ -86,4 +87,5 @@ export const splits = {
     message: 'Every share is cancelled, and everyone in it is told.',
     deleted: 'Split deleted',
   },
+  collecting: 'Collecting',
 };

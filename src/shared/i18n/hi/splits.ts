@@ -70,6 +70,7 @@ export const splits = {
     shareOf: 'हिस्सा: {{name}}',
     save: 'बँटवारा सेव करें',
     saved: 'बँटवारा सेव हो गया',
+    shareInvalid: 'शून्य से बड़ी रकम लिखें, जैसे 250.50।',
   },
   balance: {
     noNeighbour: 'कम से कम एक पड़ोसी चुनें।',
@@ -85,4 +86,5 @@ export const splits = {
     message: 'सबका हिस्सा रद्द हो जाएगा और सबको सूचना मिलेगी।',
     deleted: 'बँटवारा हटा दिया गया',
   },
+  collecting: 'मिलना है',
 };

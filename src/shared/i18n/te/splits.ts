@@ -69,6 +69,7 @@ export const splits = {
     shareOf: 'వాటా: {{name}}',
     save: 'పంపకం సేవ్ చేయండి',
     saved: 'పంపకం సేవ్ అయింది',
+    shareInvalid: 'సున్నా కంటే ఎక్కువ మొత్తం రాయండి, ఉదా. 250.50.',
   },
   balance: {
     noNeighbour: 'కనీసం ఒక పొరుగువారిని ఎంచుకోండి.',
@@ -84,4 +85,5 @@ export const splits = {
     message: 'అందరి వాటాలు రద్దవుతాయి, అందరికీ తెలియజేస్తాం.',
     deleted: 'పంపకం తొలగించారు',
   },
+  collecting: 'రావాలి',
 };
