@@ -41,18 +41,24 @@ export async function createDatabaseIfMissing(): Promise<void> {
   }
 }
 
-/** Creates a migrated database on the server of `DATABASE_URL`, for a test or a benchmark. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** Creates a database without tables on the server of `DATABASE_URL`. */
+export async function createEmptyDatabase(): Promise<TemporaryDatabase> {
   const name = `nilayam_temporary_${randomUUID().replaceAll('-', '')}`;
   await runMaintenanceQuery(`create database ${name}`);
 
   const url = buildDatabaseUrl(name);
   const database = connectDatabase(url);
-  await migrateDatabase(database);
 
   async function dropDatabase(): Promise<void> {
     await database.$client.end();
     await runMaintenanceQuery(`drop database ${name}`);
   }
   return { url, database, dropDatabase };
+}
+
+/** Creates a migrated database, for a test or a benchmark. */
+export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+  const temporaryDatabase = await createEmptyDatabase();
+  await migrateDatabase(temporaryDatabase.database);
+  return temporaryDatabase;
 }

@@ -3,11 +3,12 @@ import helmet from '@fastify/helmet';
 import fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { LIMITS } from './common/limits.ts';
-import { serializeError } from './common/logging.ts';
+import { serializeError, serializeRequest } from './common/logging.ts';
 import type { Dependencies } from './dependencies.ts';
 import { registerAuthentication } from './plugins/authentication.ts';
 import { registerAuthorization } from './plugins/authorization.ts';
-import { registerErrorHandler } from './plugins/error-handler.ts';
+import { registerConnectionDraining } from './plugins/connection-draining.ts';
+import { handleError, registerErrorHandler } from './plugins/error-handler.ts';
 import { registerOpenApi } from './plugins/openapi.ts';
 import { registerRouteContract } from './plugins/route-contract.ts';
 import { ROUTE_PLUGINS } from './routes.ts';
@@ -16,10 +17,14 @@ const COMPRESSION_THRESHOLD_BYTES = 16 * 1024;
 
 export async function buildApp(dependencies: Dependencies): Promise<FastifyInstance> {
   const app = fastify({
-    logger: { level: dependencies.config.logLevel, serializers: { err: serializeError } },
+    logger: {
+      level: dependencies.config.logLevel,
+      serializers: { err: serializeError, req: serializeRequest },
+    },
     trustProxy: dependencies.config.trustedProxies,
     bodyLimit: LIMITS.maxJsonBodyBytes,
     exposeHeadRoutes: false,
+    frameworkErrors: (error, request, reply) => void handleError(error, request, reply),
   });
 
   app.decorate('dependencies', dependencies);
@@ -40,6 +45,7 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
     done();
   });
 
+  registerConnectionDraining(app);
   registerErrorHandler(app);
   registerRouteContract(app);
   registerAuthentication(app);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DEFAULT_POOL_SIZE } from './database/connection.ts';
 import type { HttpSmsSenderOptions } from './gateways/http-sms-sender.ts';
 
 export interface AppConfig {
@@ -11,11 +12,15 @@ export interface AppConfig {
 
 export interface ServerConfig extends AppConfig {
   databaseUrl: string;
+  databasePoolSize: number;
   filesDirectory: string;
   host: string;
   port: number;
   smsGateway: HttpSmsSenderOptions;
 }
+
+/** The job worker can hold four connections, and requests need at least one more. */
+const MIN_POOL_SIZE = 5;
 
 function createParsedStringSchema<Value>(
   parseText: (text: string) => Value,
@@ -36,6 +41,7 @@ const patternSchema = createParsedStringSchema(RegExp, 'Expected a regular expre
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(MIN_POOL_SIZE).default(DEFAULT_POOL_SIZE),
   FILES_DIRECTORY: z.string().min(1),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
@@ -62,6 +68,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv): ServerConfig {
 
   return {
     databaseUrl: variables.DATABASE_URL,
+    databasePoolSize: variables.DATABASE_POOL_SIZE,
     filesDirectory: variables.FILES_DIRECTORY,
     host: variables.HOST,
     port: variables.PORT,

@@ -9,17 +9,21 @@ import { createPostgresPushGateway } from './gateways/postgres-push-gateway.ts';
 import { serveUntilSignal } from './lifecycle.ts';
 
 const config = parseConfig(process.env);
-const database = connectDatabase(config.databaseUrl);
+const database = connectDatabase(config.databaseUrl, config.databasePoolSize);
 await migrateDatabase(database);
+
+// The delivery job sends pushes while it holds row locks. On a shared pool it would deadlock with
+// requests that hold the remaining connections while they wait for those locks.
+const pushDatabase = connectDatabase(config.databaseUrl, 1);
 
 const app = await buildApp({
   config,
   database,
   clock: systemClock,
   smsSender: createHttpSmsSender(config.smsGateway),
-  pushGateway: createPostgresPushGateway(database),
+  pushGateway: createPostgresPushGateway(pushDatabase),
   fileStorage: createDiskFileStorage(config.filesDirectory),
 });
 
 await serveUntilSignal(app, { host: config.host, port: config.port });
-await database.$client.end();
+await Promise.all([database.$client.end(), pushDatabase.$client.end()]);

@@ -50,15 +50,36 @@ function buildRequest(options: HttpSmsSenderOptions, phone: string, code: string
   return new Request(url, { method: options.method, headers, body });
 }
 
+/** Omits the error's message, which can contain the URL and with it the phone number and code. */
+function describeRequestFailure(error: Error, timeoutMs: number): string {
+  if (error.name === 'TimeoutError') {
+    return `SMS gateway did not respond within the timeout of ${timeoutMs} ms`;
+  }
+  const cause = error.cause as NodeJS.ErrnoException | undefined;
+  return `Request to SMS_GATEWAY_URL failed with ${cause?.code ?? error.name}`;
+}
+
+async function sendRequest(
+  options: HttpSmsSenderOptions,
+  phone: string,
+  code: string,
+): Promise<{ response: Response; responseBody: string }> {
+  const response = await fetch(buildRequest(options, phone, code), {
+    signal: AbortSignal.timeout(options.timeoutMs),
+    redirect: 'manual',
+  });
+  return { response, responseBody: await response.text() };
+}
+
 /** Never retries: a request that timed out may already have sent the SMS. */
 export function createHttpSmsSender(options: HttpSmsSenderOptions): SmsSender {
   return {
     async sendCode(phone, code) {
-      const response = await fetch(buildRequest(options, phone, code), {
-        signal: AbortSignal.timeout(options.timeoutMs),
-        redirect: 'error',
-      });
-      const responseBody = await response.text();
+      const { response, responseBody } = await sendRequest(options, phone, code).catch(
+        (error: Error) => {
+          throw new Error(describeRequestFailure(error, options.timeoutMs));
+        },
+      );
 
       if (!response.ok) {
         throw new Error(`SMS gateway returned status ${response.status}`);

@@ -17,7 +17,14 @@ declare module 'fastify' {
   }
 }
 
-function authorizeMember(request: FastifyRequest, allowedRoles: readonly BuildingRole[]): Member {
+export function assertRoleIsAllowed(request: FastifyRequest, role: BuildingRole): void {
+  const { access } = request.routeOptions.config;
+  if (typeof access === 'object' && !access.includes(role)) {
+    throw new ForbiddenError(`Route requires role ${access.join(' or ')}, user has ${role}`);
+  }
+}
+
+function authorizeMember(request: FastifyRequest): Member {
   const buildingId = buildingQuerySchema.safeParse(request.query).data?.buildingId;
   if (!buildingId) {
     throw new BadRequestError('validation_failed', 'querystring/buildingId must be a UUID');
@@ -31,9 +38,7 @@ function authorizeMember(request: FastifyRequest, allowedRoles: readonly Buildin
   }
 
   const role = getBuildingRole(memberships.map(membership => membership.role));
-  if (!allowedRoles.includes(role)) {
-    throw new ForbiddenError(`Route requires role ${allowedRoles.join(' or ')}, user has ${role}`);
-  }
+  assertRoleIsAllowed(request, role);
   return { userId: request.user.id, buildingId, role, memberships };
 }
 
@@ -41,9 +46,8 @@ export function registerAuthorization(app: FastifyInstance): void {
   app.decorateRequest('member');
 
   app.addHook('onRequest', (request, _reply, done) => {
-    const { access } = request.routeOptions.config;
-    if (typeof access === 'object') {
-      request.member = authorizeMember(request, access);
+    if (typeof request.routeOptions.config.access === 'object') {
+      request.member = authorizeMember(request);
     }
     done();
   });

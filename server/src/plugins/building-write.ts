@@ -1,7 +1,19 @@
 import type { FastifyRequest } from 'fastify';
 import { runBuildingTransaction, type UserWriteContext } from '../database/building-transaction.ts';
 import { billUnbilledMonths } from '../modules/dues/issue-maintenance-dues.ts';
+import { getActingMember } from '../modules/members/current-member.ts';
+import { assertRoleIsAllowed } from './authorization.ts';
 import { runIdempotentWrite } from './idempotency.ts';
+
+/** Updates `request.member`, whose memberships can end while the request waits for the lock. */
+async function reauthorizeMember(
+  request: FastifyRequest,
+  context: UserWriteContext,
+): Promise<void> {
+  const currentMember = await getActingMember(context);
+  assertRoleIsAllowed(request, currentMember.role);
+  Object.assign(request.member, currentMember);
+}
 
 /**
  * The transaction of every route that changes a building: locks the building, honours
@@ -17,6 +29,7 @@ export function runBuildingWrite<Result>(
     request.server.dependencies,
     { buildingId, actorId: userId },
     async context => {
+      await reauthorizeMember(request, context);
       await billUnbilledMonths(context);
       return runIdempotentWrite(request, context.transaction, () => write(context));
     },

@@ -45,13 +45,8 @@ export const deviceRoutes: FastifyPluginCallbackZod = app => {
         response: { 200: createListSchema(notificationSchema) },
       },
     },
-    async ({ user, query }, reply) => {
-      const items = await pollNotifications({ database, pushListener }, user.id, query);
-      if (pushListener.isClosed) {
-        // A kept-alive connection would delay the shutdown until its idle timeout.
-        reply.header('connection', 'close');
-      }
-      return { items };
-    },
+    async ({ user, query }) => ({
+      items: await pollNotifications({ database, pushListener }, user.id, query),
+    }),
   );
 };
