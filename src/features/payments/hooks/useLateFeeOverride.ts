@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Month } from '../../../shared/domain/calendar';
 import type { FlatBalance } from '../../../shared/infrastructure/api/generated';
 import { isLateFeeOfMonth } from '../domain/paymentValues';
-import { useMonthDuesQuery } from '..';
+import { useMonthDuesQuery } from './queries';
 
 export interface LateFeeOverride {
   /** The fee to send with the payment. Undefined leaves the stored fee as it is. */
