@@ -8,8 +8,7 @@ test('flats and blocks', async ({ app }) => {
   await app.captureScreen('flats', 'Meera Nair');
 
   await app.pressControl('A-203');
-  await app.pressControl(flats.ownerCode.issue);
-  await app.captureScreen('flat', flats.ownerCode.share);
+  await app.captureScreen('flat', app.text.members.household.ownerNotJoined);
 
   await app.pressControl(flats.edit);
   await app.captureScreen('flat-edit', flats.block);

@@ -1,5 +1,4 @@
 import { sql } from 'drizzle-orm';
-import type { CalendarDate } from '../../common/calendar.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { unpaidDueFilter } from '../dues/queries.ts';
 import { flatLabel, flatOrder } from '../flats/queries.ts';
@@ -13,7 +12,6 @@ import type { CollectionsQuery, FlatCollection } from './schemas.ts';
 export async function listCollections(
   executor: QueryExecutor,
   { buildingId, month, blockId }: CollectionsQuery,
-  today: CalendarDate,
 ): Promise<FlatCollection[]> {
   const { rows } = await executor.execute<Omit<FlatCollection, 'status'>>(sql`
     with month_dues as (
@@ -23,11 +21,9 @@ export async function listCollections(
       group by flat_id
     ),
     unpaid_dues as (
-      select flat_id,
-        sum(remaining_amount) filter (where month < ${month}) as arrears_amount,
-        bool_or(due_date < ${today}) as is_overdue
+      select flat_id, sum(remaining_amount) as arrears_amount
       from dues
-      where building_id = ${buildingId} and month <= ${month} and ${unpaidDueFilter}
+      where building_id = ${buildingId} and month < ${month} and ${unpaidDueFilter}
       group by flat_id
     ),
     last_payments as (
@@ -47,7 +43,6 @@ export async function listCollections(
       coalesce(month_dues.paid_amount, 0)::float8 as "paidAmount",
       coalesce(month_dues.remaining_amount, 0)::float8 as "remainingAmount",
       coalesce(unpaid_dues.arrears_amount, 0)::float8 as "arrearsAmount",
-      coalesce(unpaid_dues.is_overdue, false) as "isOverdue",
       last_payments.method as "lastPaymentMethod",
       last_payments.paid_on as "lastPaidOn"
     from flats

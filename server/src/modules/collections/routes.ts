@@ -1,11 +1,10 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
-import { getCalendarDate } from '../../common/calendar.ts';
 import { createListSchema } from '../../common/schemas.ts';
 import { listCollections } from './list-collections.ts';
 import { collectionsQuerySchema, flatCollectionSchema } from './schemas.ts';
 
 export const collectionRoutes: FastifyPluginCallbackZod = app => {
-  const { database, clock } = app.dependencies;
+  const { database } = app.dependencies;
 
   app.get(
     '/collections',
@@ -19,7 +18,7 @@ export const collectionRoutes: FastifyPluginCallbackZod = app => {
       },
     },
     async request => ({
-      items: await listCollections(database, request.query, getCalendarDate(clock.getNow())),
+      items: await listCollections(database, request.query),
     }),
   );
 };

@@ -26,7 +26,6 @@ export const flatCollectionSchema = z
     paidAmount: paiseSchema,
     remainingAmount: paiseSchema,
     arrearsAmount: paiseSchema.describe('Unpaid dues of earlier months'),
-    isOverdue: z.boolean(),
     lastPaymentMethod: paymentMethodSchema.nullable(),
     lastPaidOn: dateSchema.nullable(),
   })

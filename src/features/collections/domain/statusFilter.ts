@@ -1,6 +1,6 @@
 import type { FlatCollection } from '../../../shared/infrastructure/api/generated';
 
-export const STATUS_FILTERS = ['all', 'pending', 'partial', 'paid', 'overdue'] as const;
+export const STATUS_FILTERS = ['all', 'pending', 'partial', 'paid'] as const;
 
 export type StatusFilter = (typeof STATUS_FILTERS)[number];
 
@@ -8,7 +8,7 @@ export function filterByStatus(flats: FlatCollection[], filter: StatusFilter): F
   if (filter === 'all') {
     return flats;
   }
-  return flats.filter(flat => (filter === 'overdue' ? flat.isOverdue : flat.status === filter));
+  return flats.filter(flat => flat.status === filter);
 }
 
 export function isCollectable(flat: FlatCollection): boolean {

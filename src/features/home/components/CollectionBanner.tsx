@@ -19,7 +19,7 @@ export function CollectionBanner({
     pendingAmount === 0 ? 100 : (100 * collectedAmount) / (collectedAmount + pendingAmount);
 
   return (
-    <Pressable role="button" onPress={() => openCollections('all')} className="active:opacity-90">
+    <Pressable role="button" onPress={openCollections} className="active:opacity-90">
       <AmountBanner label={t('collected')} amount={collectedAmount}>
         <View className="h-2 overflow-hidden rounded-full bg-banner-track">
           <View

@@ -38,7 +38,7 @@ export function LatestPaymentsSection({ payments }: { payments: Payment[] }): Re
             title={t('firstPayment')}
             subtitle={t('recordPaymentHint')}
             leading={<IconTile icon={IndianRupee} tone="accent" />}
-            onPress={() => openCollections('all')}
+            onPress={openCollections}
           />
         )}
       </RowGroup>

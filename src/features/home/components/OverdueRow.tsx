@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactElement } from 'react';
@@ -7,12 +8,11 @@ import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { AdminHome } from '../../../shared/infrastructure/api/generated';
 import { IconTile } from '../../../shared/ui/components/IconTile';
 import { ListRow } from '../../../shared/ui/components/ListRow';
-import { useOpenCollections } from '../hooks/useOpenCollections';
 
 export function OverdueRow({ flatCount, amount, oldestMonth }: AdminHome['overdue']): ReactElement {
   const { t } = useTranslation('home');
   const { formatDate } = useFormatters();
-  const openCollections = useOpenCollections();
+  const navigation = useNavigation();
 
   if (!oldestMonth) {
     return (
@@ -31,7 +31,7 @@ export function OverdueRow({ flatCount, amount, oldestMonth }: AdminHome['overdu
         month: formatDate(oldestMonth, 'shortMonthYear'),
       })}
       leading={<IconTile icon={ClockAlert} tone="destructive" />}
-      onPress={() => openCollections('overdue')}
+      onPress={() => navigation.navigate('Overdue')}
     />
   );
 }

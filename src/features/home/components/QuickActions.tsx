@@ -21,7 +21,7 @@ export function QuickActions(): ReactElement {
       label: t('payments:record.title'),
       description: t('recordPaymentHint'),
       icon: IndianRupee,
-      onPress: () => openCollections('all'),
+      onPress: openCollections,
     },
     {
       label: t('addExpense'),

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../shared/domain/text';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
@@ -10,8 +10,14 @@ import { FlatDuesBanner } from './FlatDuesBanner';
 import { FlatPaymentsSection } from './FlatPaymentsSection';
 import { NoOwnFlatState } from './NoOwnFlatState';
 
+interface ResidentOverviewProps {
+  flatId?: string;
+  /** Rendered below the dues. */
+  children?: ReactNode;
+}
+
 /** The dues and payments of the user's flats, or only of `flatId`, and the building's finances. */
-export function ResidentOverview({ flatId }: { flatId?: string }): ReactElement {
+export function ResidentOverview({ flatId, children }: ResidentOverviewProps): ReactElement {
   const { t } = useTranslation('home');
   const query = useResidentHomeQuery();
   const flats = query.data?.flats.filter(flat => !flatId || flat.flatId === flatId) ?? [];
@@ -30,6 +36,7 @@ export function ResidentOverview({ flatId }: { flatId?: string }): ReactElement 
               ))}
             </Fragment>
           ))}
+          {children}
           {flats.map(flat => (
             <FlatPaymentsSection
               key={flat.flatId}

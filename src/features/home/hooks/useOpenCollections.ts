@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { StatusFilter } from '../../collections';
 
-export function useOpenCollections(): (statusFilter: StatusFilter) => void {
+export function useOpenCollections(): () => void {
   const navigation = useNavigation();
-  return statusFilter =>
-    navigation.navigate('AdminTabs', { screen: 'Collections', params: { statusFilter } });
+  return () =>
+    navigation.navigate('AdminTabs', { screen: 'Collections', params: { statusFilter: 'all' } });
 }

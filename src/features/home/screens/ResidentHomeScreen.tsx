@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useBuilding } from '../../../shared/application/buildingContext';
 import { Screen } from '../../../shared/ui/layout/Screen';
+import { LatestAnnouncementCard } from '../../announcements';
 import { useMembershipText } from '../../buildings';
 import { HomeHeader } from '../components/HomeHeader';
 import { ResidentOverview } from '../components/ResidentOverview';
@@ -11,7 +12,9 @@ export function ResidentHomeScreen(): ReactElement {
 
   return (
     <Screen header={<HomeHeader subtitle={getMembershipText(building)} />}>
-      <ResidentOverview />
+      <ResidentOverview>
+        <LatestAnnouncementCard />
+      </ResidentOverview>
     </Screen>
   );
 }

@@ -6,7 +6,6 @@ export const collections = {
     pending: 'Pending',
     partial: 'Partial',
     paid: 'Paid',
-    overdue: 'Overdue',
     notBilled: 'Not billed',
   },
   toCollect: '{{amount}} to collect',

@@ -63,17 +63,6 @@ export const flats = {
     emptyTitle: 'No flats for now',
     emptyMessage: 'Go back to list them, or add them later from Flats.',
   },
-  ownerCode: {
-    title: 'Owner code',
-    validity: 'For {{phone}}, until {{date}}',
-    share: 'Share invite',
-    expired: 'The last code is no longer valid.',
-    issue: 'Get a new code',
-    addPhone: "Add the owner's mobile",
-    addPhoneHint: 'A code works only for a listed number',
-    invite:
-      'Join {{buildingName}} on Nilayam as the owner of {{flatLabel}}. Sign in with {{phone}} and enter the code {{code}} by {{date}}.',
-  },
   archive: {
     action: 'Archive flat',
     title: 'Archive {{label}}?',

@@ -6,7 +6,6 @@ export const collections = {
     pending: 'बाकी',
     partial: 'आंशिक',
     paid: 'जमा',
-    overdue: 'देर से बाकी',
     notBilled: 'बिल नहीं',
   },
   toCollect: '{{amount}} बाकी',

@@ -63,17 +63,6 @@ export const flats = {
     emptyTitle: 'अभी कोई फ़्लैट नहीं',
     emptyMessage: 'वापस जाकर लिखें, या बाद में फ़्लैट सूची से जोड़ें।',
   },
-  ownerCode: {
-    title: 'मालिक का कोड',
-    validity: '{{phone}} के लिए, {{date}} तक',
-    share: 'न्योता भेजें',
-    expired: 'पिछला कोड अब नहीं चलेगा।',
-    issue: 'नया कोड लें',
-    addPhone: 'मालिक का मोबाइल जोड़ें',
-    addPhoneHint: 'कोड सिर्फ़ सूची वाले नंबर पर चलता है',
-    invite:
-      'निलयम पर {{buildingName}} से {{flatLabel}} के मालिक के रूप में जुड़ें। {{phone}} से साइन इन करें और {{date}} तक कोड {{code}} डालें।',
-  },
   archive: {
     action: 'फ़्लैट आर्काइव करें',
     title: '{{label}} आर्काइव करें?',

@@ -6,7 +6,6 @@ export const collections = {
     pending: 'బాకీ',
     partial: 'కొంత',
     paid: 'కట్టారు',
-    overdue: 'గడువు దాటినవి',
     notBilled: 'బిల్లు లేదు',
   },
   toCollect: '{{amount}} రావాలి',

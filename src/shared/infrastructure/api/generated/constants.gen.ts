@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = 'aaad3dbee25368bf';
+export const API_SCHEMA_HASH = 'c578c22a2547bec3';

@@ -694,7 +694,6 @@ export type FlatCollectionInput = {
      * Unpaid dues of earlier months
      */
     arrearsAmount: number;
-    isOverdue: boolean;
     lastPaymentMethod: PaymentMethodInput | null;
     lastPaidOn: string | null;
 };
@@ -2048,7 +2047,6 @@ export type FlatCollection = {
      * Unpaid dues of earlier months
      */
     arrearsAmount: number;
-    isOverdue: boolean;
     lastPaymentMethod: PaymentMethod | null;
     lastPaidOn: string | null;
 };
