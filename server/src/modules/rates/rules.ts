@@ -1,6 +1,5 @@
-import { addMonths, getCalendarMonth, type Month } from '../../common/calendar.ts';
+import { addMonths, getCalendarMonth, type Instant, type Month } from '../../common/calendar.ts';
 import { BadRequestError } from '../../common/errors.ts';
-import type { WriteContext } from '../../database/building-transaction.ts';
 
 const MAX_MONTHS_AHEAD = 12;
 
@@ -10,7 +9,7 @@ export function getMaxEffectiveMonth(currentMonth: Month): Month {
 
 /** Validates `requestedMonth`. Without one, returns next month. */
 export function resolveEffectiveMonth(
-  { building, now }: WriteContext,
+  { building, now }: { building: { startMonth: Month }; now: Instant },
   requestedMonth: Month | undefined,
 ): Month {
   const currentMonth = getCalendarMonth(now);
