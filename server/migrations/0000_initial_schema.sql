@@ -585,6 +585,7 @@ CREATE INDEX "audit_entries_type_index" ON "audit_entries" USING btree ("buildin
 CREATE INDEX "audit_entries_user_index" ON "audit_entries" USING btree ("building_id","by_user","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_entity_index" ON "audit_entries" USING btree ("entity_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "blocks_name_index" ON "blocks" USING btree ("building_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "flats_owner_phone_index" ON "flats" USING btree ("owner_phone");--> statement-breakpoint
 CREATE UNIQUE INDEX "flats_number_index" ON "flats" USING btree (coalesce("block_id", "building_id"),lower("number"));--> statement-breakpoint
 CREATE INDEX "visitors_building_index" ON "visitors" USING btree ("building_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "visitors_flat_index" ON "visitors" USING btree ("flat_id","at","sequence");--> statement-breakpoint

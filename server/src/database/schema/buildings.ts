@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  index,
   date,
   integer,
   pgTable,
@@ -71,6 +72,7 @@ export const flats = pgTable(
   table => [
     unique('flats_building_key').on(table.buildingId, table.id),
     referenceInBuilding('flats_block_fk', [table.buildingId, table.blockId], blocks),
+    index('flats_owner_phone_index').on(table.ownerPhone),
     uniqueIndex('flats_number_index').on(
       sql`coalesce(${table.blockId}, ${table.buildingId})`,
       sql`lower(${table.number})`,

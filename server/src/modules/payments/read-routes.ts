@@ -2,6 +2,7 @@ import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { ForbiddenError, NotFoundError } from '../../common/errors.ts';
 import { createPageSchema } from '../../common/pagination.ts';
 import { buildingQuerySchema, idParamsSchema } from '../../common/schemas.ts';
+import { getFlat } from '../flats/queries.ts';
 import { canReadFlat, getFlatHistoryStart } from '../members/access.ts';
 import { previewPayment } from './preview-payment.ts';
 import { getPayment, listCoveredDues, listPayments } from './queries.ts';
@@ -29,11 +30,12 @@ export const paymentReadRoutes: FastifyPluginCallbackZod = app => {
         response: { 200: createPageSchema(paymentSchema) },
       },
     },
-    ({ member, query }) => {
+    async ({ member, query }) => {
       if (!query.flatId && member.role !== 'admin') {
         throw new ForbiddenError('Listing payments without flatId requires role admin');
       }
-      const historyStart = query.flatId && getFlatHistoryStart(member, query.flatId);
+      const flat = query.flatId && (await getFlat(database, query.buildingId, query.flatId));
+      const historyStart = flat && getFlatHistoryStart(member, flat.id);
       return listPayments(database, { ...query, historyStart });
     },
   );
