@@ -5,8 +5,6 @@ import { WaterBillScreen } from './screens/WaterBillScreen';
 import { WaterBillsScreen } from './screens/WaterBillsScreen';
 import { WaterPreviewScreen } from './screens/WaterPreviewScreen';
 
-export { formatUnits } from './domain/units';
-
 export const WATER_ADMIN_SCREENS = {
   WaterBilling: WaterBillingScreen,
   EditReading: EditReadingScreen,

@@ -1,5 +1,7 @@
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Icon } from '../../../shared/ui/components/Icon';
 import { TextField } from '../../../shared/ui/forms/TextField';
 import { findMinimumReading, type ReadingFieldName } from '../domain/readingValues';
 import { formatUnits, parseReading } from '../domain/units';
@@ -32,6 +34,7 @@ export function ReadingField({ form, isFrozen, ...fieldProps }: ReadingFieldProp
       inputMode="decimal"
       isOptional={form.canSaveOneReading}
       readOnly={isFrozen}
+      trailing={isFrozen && <Icon source={Lock} size={18} color="muted-foreground" />}
       hint={isFrozen ? t('edit.frozen') : undefined}
       validate={validateReading}
     />

@@ -25,6 +25,9 @@ function ReadingNotice({ flat }: { flat: FlatReading }): ReactElement | null {
     });
     return <Notice tone="warning" icon={Droplet} title={t('possibleLeak')} message={message} />;
   }
+  if (flat.blockReason === 'reading_decreased') {
+    return <Notice tone="warning" icon={Info} message={t('edit.decreased')} />;
+  }
   return flat.previousReading === null ? <Notice icon={Info} message={t('edit.baseline')} /> : null;
 }
 

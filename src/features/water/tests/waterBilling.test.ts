@@ -98,6 +98,13 @@ describe('Water billing', () => {
     expect(screen.getAllByText('₹2,000.00')).toHaveLength(2);
   });
 
+  it('names blocked flats together by reason', async () => {
+    await openWaterBilling(await createWaterAdmin(server, [null, -1, null]));
+
+    const expectedText = 'A-101 and C-101 have no reading. B-101 is lower than last month.';
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('finds a flat by search', async () => {
     await openWaterBilling(await createWaterAdmin(server, Array(13).fill(10)));
 

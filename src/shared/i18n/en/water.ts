@@ -35,10 +35,13 @@ export const water = {
   blocked: {
     title_one: 'Fix {{count}} reading before posting',
     title_other: 'Fix {{count}} readings before posting',
-    reading_missing: '{{flatLabel}} has no reading.',
-    previous_reading_missing: '{{flatLabel}} has no reading for last month.',
-    reading_decreased: '{{flatLabel}} is lower than last month.',
-    remaining: 'See {{flatCount}} more below.',
+    remaining: '{{flatCount}} more to fix after these.',
+    reading_missing_one: '{{flatLabels}} has no reading.',
+    reading_missing_other: '{{flatLabels}} have no reading.',
+    previous_reading_missing_one: '{{flatLabels}} has no reading for last month.',
+    previous_reading_missing_other: '{{flatLabels}} have no reading for last month.',
+    reading_decreased_one: '{{flatLabels}} is lower than last month.',
+    reading_decreased_other: '{{flatLabels}} are lower than last month.',
   },
   readings: {
     title: 'Meter readings · {{readingCount}} of {{flatCount}}',
@@ -66,6 +69,8 @@ export const water = {
     tooLow: 'This is lower than the reading before it, {{minimum}}.',
     saveAndNext: 'Save and open {{flatLabel}}',
     saved: 'Reading saved for {{flatLabel}}',
+    decreased:
+      "This reading is lower than last month's. Correct it, or mark the meter as replaced.",
   },
   preview: {
     title: 'Preview shares',
@@ -94,7 +99,7 @@ export const water = {
   bills: {
     title: 'Past bills',
     emptyTitle: 'No water bills yet',
-    emptyMessage: "Each month's bill shows here once you post it.",
+    emptyMessage: 'Bills that you post will show here.',
     emptyAction: 'Prepare a bill',
   },
   reverse: {

@@ -34,10 +34,13 @@ export const water = {
   blocked: {
     title_one: 'बिल से पहले {{count}} रीडिंग ठीक करें',
     title_other: 'बिल से पहले {{count}} रीडिंग ठीक करें',
-    reading_missing: '{{flatLabel}} की रीडिंग नहीं है।',
-    previous_reading_missing: '{{flatLabel}} की पिछले महीने की रीडिंग नहीं है।',
-    reading_decreased: '{{flatLabel}} की रीडिंग पिछले महीने से कम है।',
-    remaining: 'बाकी {{flatCount}} नीचे देखें।',
+    remaining: 'इनके बाद {{flatCount}} और बाकी।',
+    reading_missing_one: '{{flatLabels}} की रीडिंग नहीं है।',
+    reading_missing_other: '{{flatLabels}} की रीडिंग नहीं है।',
+    previous_reading_missing_one: '{{flatLabels}} की पिछले महीने की रीडिंग नहीं है।',
+    previous_reading_missing_other: '{{flatLabels}} की पिछले महीने की रीडिंग नहीं है।',
+    reading_decreased_one: '{{flatLabels}} की रीडिंग पिछले महीने से कम है।',
+    reading_decreased_other: '{{flatLabels}} की रीडिंग पिछले महीने से कम है।',
   },
   readings: {
     title: 'मीटर रीडिंग · {{flatCount}} में से {{readingCount}}',
@@ -64,6 +67,7 @@ export const water = {
     tooLow: 'यह इससे पहले की रीडिंग {{minimum}} से कम है।',
     saveAndNext: 'सेव करें और {{flatLabel}} खोलें',
     saved: '{{flatLabel}} की रीडिंग सेव हो गई',
+    decreased: 'यह रीडिंग पिछले महीने से कम है। इसे ठीक करें, या बताएँ कि मीटर बदला गया है।',
   },
   preview: {
     title: 'हिस्से देखें',
@@ -92,7 +96,7 @@ export const water = {
   bills: {
     title: 'पिछले बिल',
     emptyTitle: 'अभी पानी का कोई बिल नहीं',
-    emptyMessage: 'हर महीने का बिल जारी होने पर यहाँ दिखेगा।',
+    emptyMessage: 'जारी किए हुए बिल यहाँ दिखेंगे।',
     emptyAction: 'बिल बनाएँ',
   },
   reverse: {

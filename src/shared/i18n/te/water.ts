@@ -34,10 +34,13 @@ export const water = {
   blocked: {
     title_one: 'ముందు {{count}} రీడింగ్ సరిచేయండి',
     title_other: 'ముందు {{count}} రీడింగ్‌లు సరిచేయండి',
-    reading_missing: '{{flatLabel}} రీడింగ్ లేదు.',
-    previous_reading_missing: '{{flatLabel}} గత నెల రీడింగ్ లేదు.',
-    reading_decreased: '{{flatLabel}} రీడింగ్ గత నెల కంటే తక్కువ.',
-    remaining: 'మిగతా {{flatCount}} కింద చూడండి.',
+    remaining: 'ఇవి కాక ఇంకా {{flatCount}} సరిచేయాలి.',
+    reading_missing_one: '{{flatLabels}} రీడింగ్ లేదు.',
+    reading_missing_other: '{{flatLabels}} రీడింగ్‌లు లేవు.',
+    previous_reading_missing_one: '{{flatLabels}} గత నెల రీడింగ్ లేదు.',
+    previous_reading_missing_other: '{{flatLabels}} గత నెల రీడింగ్‌లు లేవు.',
+    reading_decreased_one: '{{flatLabels}} రీడింగ్ గత నెల కంటే తక్కువ.',
+    reading_decreased_other: '{{flatLabels}} రీడింగ్‌లు గత నెల కంటే తక్కువ.',
   },
   readings: {
     title: 'మీటర్ రీడింగ్‌లు · {{flatCount}} లో {{readingCount}}',
@@ -64,6 +67,7 @@ export const water = {
     tooLow: 'ఇది ముందు రీడింగ్ {{minimum}} కంటే తక్కువ.',
     saveAndNext: 'సేవ్ చేసి {{flatLabel}} తెరవండి',
     saved: '{{flatLabel}} రీడింగ్ సేవ్ అయింది',
+    decreased: 'ఈ రీడింగ్ గత నెల కంటే తక్కువ. సరిచేయండి, లేదా మీటర్ మార్చారని గుర్తు పెట్టండి.',
   },
   preview: {
     title: 'వాటాలు చూడండి',
@@ -92,7 +96,7 @@ export const water = {
   bills: {
     title: 'పాత బిల్లులు',
     emptyTitle: 'ఇంకా నీటి బిల్లులు లేవు',
-    emptyMessage: 'ప్రతి నెల బిల్లు వేశాక ఇక్కడ కనిపిస్తుంది.',
+    emptyMessage: 'మీరు వేసిన బిల్లులు ఇక్కడ కనిపిస్తాయి.',
     emptyAction: 'బిల్లు తయారు చేయండి',
   },
   reverse: {
