@@ -12,6 +12,7 @@ import { createMember, recordPayment } from '../../dev/testing/testUsers';
 import { RESOURCES } from '../../src/shared/i18n/resources';
 
 interface RenderedNode {
+  type: unknown;
   props: Record<string, unknown>;
   children: (RenderedNode | string)[];
 }
@@ -33,7 +34,8 @@ function listRenderedTexts(node: RenderedNode | string): string[] {
   if (typeof node === 'string') {
     return [node];
   }
-  const { value, accessibilityLabel, 'aria-label': ariaLabel } = node.props;
+  const hostProps = typeof node.type === 'string' ? node.props : {};
+  const { value, accessibilityLabel, 'aria-label': ariaLabel } = hostProps;
   const ownTexts = [value, accessibilityLabel, ariaLabel].filter(text => typeof text === 'string');
   return [...ownTexts, ...node.children.flatMap(listRenderedTexts)];
 }

@@ -12,6 +12,8 @@ import { readBody } from '../api-client.ts';
 import { getDemoFlat, type DemoBuilding, type SeedEvent } from './demo-building.ts';
 import { DEMO_LOGINS } from './logins.ts';
 
+const SYNC_HOUR = 9;
+
 /** Each sync sends the days from `firstDaysAgo` to `lastDaysAgo`, on the day `syncDaysAgo`. */
 const SYNCS = [
   { firstDaysAgo: 28, lastDaysAgo: 15, syncDaysAgo: 14 },
@@ -53,7 +55,7 @@ function listItemsOfDay(building: DemoBuilding, daysAgo: number): SyncItem[] {
   }));
 
   for (const [index, { flatLabel, name, purpose, hour, everyDays }] of VISITS.entries()) {
-    if (daysAgo % everyDays === 0) {
+    if (daysAgo % everyDays === 0 && (daysAgo > 0 || hour < SYNC_HOUR)) {
       const flatId = getDemoFlat(building, flatLabel).id;
       items.push({
         ...buildCapture(date, hour, 5 + index * 13 + daysAgo),

@@ -5,7 +5,7 @@ import { DEMO_LOGINS } from '../../dev/seed/logins.ts';
 import { seedDemoData } from '../../dev/seed/seed-demo-data.ts';
 import { buildings } from '../../src/database/schema/buildings.ts';
 import type { CaretakerSnapshot } from '../../src/modules/caretaker/snapshot-schemas.ts';
-import { buildNewBuilding, createTestBuilding } from '../support/buildings.ts';
+import { buildNewBuilding, createTestBuilding, createTestUser } from '../support/buildings.ts';
 import { CURRENT_MONTH, setUpTestContext } from '../support/context.ts';
 import { createImage, uploadPhoto } from '../support/files.ts';
 import { listInbox } from '../support/notifications.ts';
@@ -14,6 +14,7 @@ import { signIn } from '../support/sign-in.ts';
 
 const SEED_TIMEOUT_MS = 180_000;
 const REPAIR_COST = 7_654_300;
+const FLAT_LIST = 'Block,Flat\nA,101';
 const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 const FORBIDDEN_PATTERNS = [
   /₹/,
@@ -57,6 +58,21 @@ const REQUESTS: Record<string, () => ReturnType<ApiClient['get']>> = {
     return caretaker.post('/join', { code });
   },
 };
+
+/** These return the caller's own flat list, so they have fields for amounts and phone numbers. */
+const PARSING_REQUESTS: Record<string, (client: ApiClient) => ReturnType<ApiClient['get']>> = {
+  'POST /imports/flats/preview': client =>
+    client.uploadFile('/imports/flats/preview', Buffer.from(FLAT_LIST)),
+  'POST /imports/flats/preview-text': previewFlatList,
+  'POST /imports/flats/validate': async client => {
+    const { rows } = await readBody<{ rows: object[] }>(previewFlatList(client));
+    return client.post('/imports/flats/validate', { rows });
+  },
+};
+
+function previewFlatList(client: ApiClient) {
+  return client.post('/imports/flats/preview-text', { text: FLAT_LIST });
+}
 
 function syncItem(item: { type: string; [field: string]: unknown }) {
   const items = [{ clientId: item.type, capturedAt: context.clock.getNow(), ...item }];
@@ -127,13 +143,27 @@ describe('a caretaker in a building with a year of money records', () => {
     expect(findLeaks(JSON.stringify(inbox))).toEqual([]);
   });
 
-  it.each([...routeNames.filter(name => !FINAL_ROUTE_NAMES.includes(name)), ...FINAL_ROUTE_NAMES])(
-    'receives no amount or phone number from %s',
-    async routeName => {
-      const response = await callRoute(routeName);
+  it.each(Object.entries(PARSING_REQUESTS))(
+    'receives no more from %s than a user without a building',
+    async (_routeName, sendRequest) => {
+      const expectedBody = await readBody(sendRequest(await createTestUser(context)));
 
-      expect(response.statusCode).toBeLessThan(300);
-      expect(findLeaks(response.body)).toEqual([]);
+      const body = await readBody(sendRequest(caretaker));
+
+      expect(body).toEqual(expectedBody);
+      expect(body).toMatchObject({
+        rows: [{ ownerPhone: null, dueAmount: null, openingBalance: 0 }],
+      });
     },
   );
+
+  it.each([
+    ...routeNames.filter(name => !FINAL_ROUTE_NAMES.includes(name) && !PARSING_REQUESTS[name]),
+    ...FINAL_ROUTE_NAMES,
+  ])('receives no amount or phone number from %s', async routeName => {
+    const response = await callRoute(routeName);
+
+    expect(response.statusCode).toBeLessThan(300);
+    expect(findLeaks(response.body)).toEqual([]);
+  });
 });

@@ -8,7 +8,7 @@ export function IllustrationTile({
   illustration: Illustration;
 }): ReactElement {
   return (
-    <View className="rounded-xl bg-muted p-0.5">
+    <View className="rounded-xl bg-thumbnail p-0.5">
       <Picture width={36} />
     </View>
   );

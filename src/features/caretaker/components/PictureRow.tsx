@@ -16,7 +16,7 @@ export function PictureRow({
 }: PictureRowProps): ReactElement {
   return (
     <View accessible className="flex-row items-center gap-3 p-3">
-      <View className="rounded-2xl bg-muted p-1">
+      <View className="rounded-2xl bg-thumbnail p-1">
         <Picture width={52} />
       </View>
       <View className="flex-1">

@@ -40,7 +40,7 @@ export function RejectionPanel({ entry, rejection }: RejectionPanelProps): React
   return (
     <View className="gap-2 bg-destructive-surface p-3">
       <Text size="large" weight="medium" color="destructive">
-        {getErrorMessage(rejection)}
+        {isPhotoRefused ? t('queue.photoRefused') : getErrorMessage(rejection)}
       </Text>
       <LargeButton
         label={isPhotoRefused ? t('queue.sendWithoutPhoto') : t('queue.sendAgain')}

@@ -23,7 +23,7 @@ export const caretaker = {
     rejected: 'Could not be sent',
   },
   queue: {
-    title: 'Not sent yet',
+    title: 'Work to send',
     explanation: 'Your work is safe on this phone. It is sent by itself when there is signal.',
     emptyMessage: 'The committee can see all your work.',
     sendNow: 'Send now',
@@ -32,6 +32,7 @@ export const caretaker = {
     sendWithoutPhoto: 'Send without photo',
     deleteTitle: 'Delete this?',
     deleteMessage: 'The committee will never get it.',
+    photoRefused: 'This photo is damaged or too large.',
   },
   jobs: {
     title: "Today's jobs",

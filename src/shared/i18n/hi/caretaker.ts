@@ -23,7 +23,7 @@ export const caretaker = {
     rejected: 'भेजा नहीं जा सका',
   },
   queue: {
-    title: 'भेजना बाकी',
+    title: 'भेजने वाला काम',
     explanation: 'आपका काम फ़ोन में सुरक्षित है। सिग्नल आने पर अपने आप चला जाएगा।',
     emptyMessage: 'कमेटी आपका सारा काम देख सकती है।',
     sendNow: 'अभी भेजें',
@@ -32,6 +32,7 @@ export const caretaker = {
     sendWithoutPhoto: 'बिना फ़ोटो भेजें',
     deleteTitle: 'इसे मिटाएँ?',
     deleteMessage: 'यह कमेटी तक नहीं पहुँचेगा।',
+    photoRefused: 'यह फ़ोटो खराब है या बहुत बड़ी है।',
   },
   jobs: {
     title: 'आज के काम',

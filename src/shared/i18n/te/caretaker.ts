@@ -23,7 +23,7 @@ export const caretaker = {
     rejected: 'పంపడం కుదరలేదు',
   },
   queue: {
-    title: 'ఇంకా పంపనివి',
+    title: 'పంపాల్సిన పని',
     explanation: 'మీ పని ఫోన్‌లో భద్రంగా ఉంది. సిగ్నల్ రాగానే దానంతట అదే వెళ్తుంది.',
     emptyMessage: 'మీ పని అంతా కమిటీకి కనిపిస్తుంది.',
     sendNow: 'ఇప్పుడే పంపండి',
@@ -32,6 +32,7 @@ export const caretaker = {
     sendWithoutPhoto: 'ఫోటో లేకుండా పంపండి',
     deleteTitle: 'దీన్ని తొలగించాలా?',
     deleteMessage: 'ఇది కమిటీకి చేరదు.',
+    photoRefused: 'ఈ ఫోటో పాడైంది లేదా చాలా పెద్దది.',
   },
   jobs: {
     title: 'ఈరోజు పనులు',

@@ -25,6 +25,7 @@ export const LIGHT_COLORS = {
   'tile-blue': '#E0F2FE',
   'tile-rose': '#FFE4E6',
   'tile-neutral': '#FFFFFF',
+  thumbnail: '#F1F5F9',
   done: '#BBF7D0',
   'done-foreground': '#14532D',
 };
@@ -59,6 +60,7 @@ export const DARK_COLORS: ThemeColors = {
   'tile-blue': '#16425F',
   'tile-rose': '#6B2C3E',
   'tile-neutral': '#475569',
+  thumbnail: '#64748B',
   done: '#14532D',
   'done-foreground': '#DCFCE7',
 };
