@@ -1,5 +1,5 @@
 import { AuditLogScreen } from './screens/AuditLogScreen';
 
-export { RecordHistory, type AuditedField } from './components/RecordHistory';
+export { RecordHistory } from './components/RecordHistory';
 
 export const AUDIT_SCREENS = { AuditLog: AuditLogScreen };

@@ -5,7 +5,6 @@ import { ExpensesScreen } from './screens/ExpensesScreen';
 import { RepeatExpensesScreen } from './screens/RepeatExpensesScreen';
 
 export { ExpenseCategoryField } from './components/ExpenseCategoryField';
-export { useBookEntryAuditFields } from './hooks/useBookEntryAuditFields';
 export { ExpensesScreen } from './screens/ExpensesScreen';
 
 export const EXPENSE_WRITE_SCREENS = {

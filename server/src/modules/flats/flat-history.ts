@@ -3,10 +3,13 @@ import type { QueryExecutor } from '../../database/connection.ts';
 import { flats } from '../../database/schema/buildings.ts';
 import { dues, payments } from '../../database/schema/ledger.ts';
 import { memberships } from '../../database/schema/members.ts';
+import { visitors } from '../../database/schema/caretaker.ts';
+import { requests } from '../../database/schema/requests.ts';
+import { waterShares } from '../../database/schema/water.ts';
 import { equalsAny } from '../../database/sql.ts';
 
 /** The tables in which any row that references a flat is history. */
-export const FLAT_HISTORY_TABLES = [payments, memberships];
+const FLAT_HISTORY_TABLES = [payments, memberships, requests, visitors, waterShares];
 
 /** The unchanged maintenance dues that were issued when a flat was added are not history. */
 export async function findFlatIdsWithHistory(

@@ -58,23 +58,7 @@ function DueForm({ due }: { due: Due }): ReactElement {
           label={t('amount')}
         />
       )}
-      {due.version > 1 && (
-        <RecordHistory
-          entityId={due.id}
-          fields={[
-            {
-              key: 'amount',
-              label: t('amount'),
-              formatValue: value => formatAmount(Number(value)),
-            },
-            {
-              key: 'waived',
-              label: t('edit.status'),
-              formatValue: value => t(value ? 'waived' : 'edit.charged'),
-            },
-          ]}
-        />
-      )}
+      {due.version > 1 && <RecordHistory entityId={due.id} />}
     </FormScreen>
   );
 }

@@ -7,7 +7,7 @@ import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import type { Expense } from '../../../shared/infrastructure/api/generated';
 import { DeleteRecordButton } from '../../../shared/ui/components/DeleteRecordButton';
 import { RecordScreen } from '../../../shared/ui/layout/RecordScreen';
-import { ExpenseHistory } from '../components/ExpenseHistory';
+import { RecordHistory } from '../../audit';
 import { ExpenseLinks } from '../components/ExpenseLinks';
 import { ExpenseSummaryCard } from '../components/ExpenseSummaryCard';
 import { useExpenseQuery } from '../hooks/queries';
@@ -56,7 +56,7 @@ export function ExpenseScreen({ route }: StaticScreenProps<{ expenseId: string }
         <>
           <ExpenseSummaryCard expense={expense} />
           <ExpenseLinks expense={expense} />
-          {isAdmin && <ExpenseHistory expense={expense} />}
+          {isAdmin && <RecordHistory entityId={expense.id} />}
           {canEdit && <DeleteExpenseButton expense={expense} />}
         </>
       )}

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useBuilding } from '../../../shared/application/buildingContext';
 import { formatAmount } from '../../../shared/domain/money';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
-import type { IncomeCategory, IncomeEntry } from '../../../shared/infrastructure/api/generated';
+import type { IncomeEntry } from '../../../shared/infrastructure/api/generated';
 import { DeleteRecordButton } from '../../../shared/ui/components/DeleteRecordButton';
 import { RecordScreen } from '../../../shared/ui/layout/RecordScreen';
-import { RecordHistory, type AuditedField } from '../../audit';
-import { useBookEntryAuditFields } from '../../expenses';
+import { RecordHistory } from '../../audit';
 import { IncomeSummaryCard } from '../components/IncomeSummaryCard';
 import { useIncomeEntryQuery } from '../hooks/queries';
 
@@ -38,12 +37,6 @@ export function IncomeEntryScreen({ route }: StaticScreenProps<{ entryId: string
   const { t } = useTranslation('income');
   const navigation = useNavigation();
   const query = useIncomeEntryQuery(route.params.entryId);
-  const commonFields = useBookEntryAuditFields();
-  const categoryField: AuditedField = {
-    key: 'category',
-    label: t('category'),
-    formatValue: category => t(`categories.${category as IncomeCategory}`),
-  };
 
   return (
     <RecordScreen
@@ -56,7 +49,7 @@ export function IncomeEntryScreen({ route }: StaticScreenProps<{ entryId: string
       {entry => (
         <>
           <IncomeSummaryCard entry={entry} />
-          <RecordHistory entityId={entry.id} fields={[...commonFields, categoryField]} />
+          <RecordHistory entityId={entry.id} />
           {!entry.deleted && <DeleteIncomeButton entry={entry} />}
         </>
       )}

@@ -43,4 +43,9 @@ export const navigation = {
     Reports: 'Reports',
     WaterBilling: 'Water billing',
   },
+  recovery: {
+    title: 'Something went wrong',
+    message: 'This screen stopped working. Everything you saved is safe.',
+    action: 'Start again',
+  },
 };

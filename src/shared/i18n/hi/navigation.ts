@@ -43,4 +43,9 @@ export const navigation = {
     Reports: 'रिपोर्ट',
     WaterBilling: 'पानी का बिल',
   },
+  recovery: {
+    title: 'कुछ गड़बड़ हो गई',
+    message: 'यह स्क्रीन रुक गई। आपका सेव किया हुआ सब सुरक्षित है।',
+    action: 'फिर शुरू करें',
+  },
 };
