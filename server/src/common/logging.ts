@@ -8,8 +8,8 @@ interface SerializedError {
   stack: string;
 }
 
-/** Eight or more digits, optionally spaced, that are not part of an identifier such as a UUID. */
-const PHONE_NUMBER_PATTERN = /(?<![\w-])\d(?:[ -]?\d){7,}(?![\w-])/g;
+/** 8 to 15 digits, optionally spaced, that are not part of an identifier such as a UUID. */
+const PHONE_NUMBER_PATTERN = /(?<![\w-])\d(?:[ -]?\d){7,14}(?![\w-])/g;
 
 function redactPhoneNumbers(text: string): string {
   return text.replace(PHONE_NUMBER_PATTERN, '[redacted]');

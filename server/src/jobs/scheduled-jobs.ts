@@ -16,8 +16,19 @@ const SCHEDULED_JOBS = [
   deleteUnattachedFiles,
 ];
 
+/** Runs every job even if an earlier one fails. Throws if any failed, so that the run is retried. */
 export async function runScheduledJobs(context: JobContext): Promise<void> {
+  const failedJobNames: string[] = [];
   for (const runJob of SCHEDULED_JOBS) {
-    await runJob(context);
+    try {
+      await runJob(context);
+    } catch (error) {
+      context.logger.error({ err: error }, `Scheduled job ${runJob.name} failed`);
+      failedJobNames.push(runJob.name);
+    }
+  }
+
+  if (failedJobNames.length > 0) {
+    throw new Error(`Scheduled jobs failed: ${failedJobNames.join(', ')}`);
   }
 }

@@ -17,14 +17,7 @@ declare module 'fastify' {
   }
 }
 
-export function assertRoleIsAllowed(request: FastifyRequest, role: BuildingRole): void {
-  const { access } = request.routeOptions.config;
-  if (typeof access === 'object' && !access.includes(role)) {
-    throw new ForbiddenError(`Route requires role ${access.join(' or ')}, user has ${role}`);
-  }
-}
-
-function authorizeMember(request: FastifyRequest): Member {
+function authorizeMember(request: FastifyRequest, allowedRoles: readonly BuildingRole[]): Member {
   const buildingId = buildingQuerySchema.safeParse(request.query).data?.buildingId;
   if (!buildingId) {
     throw new BadRequestError('validation_failed', 'querystring/buildingId must be a UUID');
@@ -38,7 +31,9 @@ function authorizeMember(request: FastifyRequest): Member {
   }
 
   const role = getBuildingRole(memberships.map(membership => membership.role));
-  assertRoleIsAllowed(request, role);
+  if (!allowedRoles.includes(role)) {
+    throw new ForbiddenError(`Route requires role ${allowedRoles.join(' or ')}, user has ${role}`);
+  }
   return { userId: request.user.id, buildingId, role, memberships };
 }
 
@@ -46,8 +41,9 @@ export function registerAuthorization(app: FastifyInstance): void {
   app.decorateRequest('member');
 
   app.addHook('onRequest', (request, _reply, done) => {
-    if (typeof request.routeOptions.config.access === 'object') {
-      request.member = authorizeMember(request);
+    const { access } = request.routeOptions.config;
+    if (typeof access === 'object') {
+      request.member = authorizeMember(request, access);
     }
     done();
   });

@@ -1,18 +1,22 @@
 import type { FastifyRequest } from 'fastify';
+import { ForbiddenError } from '../common/errors.ts';
 import { runBuildingTransaction, type UserWriteContext } from '../database/building-transaction.ts';
 import { billUnbilledMonths } from '../modules/dues/issue-maintenance-dues.ts';
+import type { Member } from '../modules/members/access.ts';
 import { getActingMember } from '../modules/members/current-member.ts';
-import { assertRoleIsAllowed } from './authorization.ts';
 import { runIdempotentWrite } from './idempotency.ts';
 
-/** Updates `request.member`, whose memberships can end while the request waits for the lock. */
-async function reauthorizeMember(
-  request: FastifyRequest,
+/** A membership that authorized the request can end while the request waits for the lock. */
+async function assertMembershipsAreActive(
   context: UserWriteContext,
+  member: Member,
 ): Promise<void> {
-  const currentMember = await getActingMember(context);
-  assertRoleIsAllowed(request, currentMember.role);
-  Object.assign(request.member, currentMember);
+  const { memberships } = await getActingMember(context);
+  for (const { id, role } of member.memberships) {
+    if (!memberships.some(current => current.id === id && current.role === role)) {
+      throw new ForbiddenError(`User lost role ${role} before the write started`);
+    }
+  }
 }
 
 /**
@@ -29,7 +33,7 @@ export function runBuildingWrite<Result>(
     request.server.dependencies,
     { buildingId, actorId: userId },
     async context => {
-      await reauthorizeMember(request, context);
+      await assertMembershipsAreActive(context, request.member);
       await billUnbilledMonths(context);
       return runIdempotentWrite(request, context.transaction, () => write(context));
     },

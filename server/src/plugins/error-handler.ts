@@ -5,6 +5,9 @@ import { LIMITS } from '../common/limits.ts';
 
 const UNIQUE_VIOLATION = '23505';
 
+/** The multipart parser's errors have neither a code nor a status. */
+const MULTIPART_ERROR_PATTERN = /^Multipart: |unexpected end of multipart data$/i;
+
 export function handleError(
   error: FastifyError | ApiError,
   request: FastifyRequest,
@@ -31,6 +34,10 @@ export function handleError(
   if (error.cause instanceof pg.DatabaseError && error.cause.code === UNIQUE_VIOLATION) {
     const message = `Value violates unique constraint ${error.cause.constraint}`;
     return reply.code(409).send({ code: 'record_duplicate', message });
+  }
+
+  if (MULTIPART_ERROR_PATTERN.test(error.message)) {
+    return reply.code(400).send({ code: 'validation_failed', message: error.message });
   }
 
   if (error.statusCode !== undefined && error.statusCode < 500) {
