@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   'nativewind',
   'lucide-react-native',
+  'uqr',
   'uuid',
 ];
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { formatAmount } from '../../../shared/domain/money';
+import { QrCode } from '../../../shared/ui/components/QrCode';
 import { Text } from '../../../shared/ui/components/Text';
 import { Sheet } from '../../../shared/ui/overlays/Sheet';
 import { LIGHT_COLORS } from '../../../shared/ui/theme/tokens';
@@ -28,12 +28,7 @@ export function UpiQrSheet({ payment, onClose }: UpiQrSheetProps): ReactElement 
         className="self-center rounded-2xl border border-border p-5"
         style={{ backgroundColor: LIGHT_COLORS.card }}
       >
-        <QRCode
-          value={buildUpiLink(ANY_UPI_APP, payment)}
-          size={QR_SIZE}
-          color={LIGHT_COLORS.foreground}
-          backgroundColor={LIGHT_COLORS.card}
-        />
+        <QrCode value={buildUpiLink(ANY_UPI_APP, payment)} size={QR_SIZE} />
       </View>
       <Text size="row" weight="bold" className="text-center">
         {payment.upiId}
