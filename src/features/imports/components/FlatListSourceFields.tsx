@@ -36,6 +36,7 @@ export function FlatListSourceFields({ source }: { source: FlatListSource }): Re
       <ErrorNotice error={source.error} />
       <TextField
         multiline
+        numberOfLines={7}
         control={source.control}
         name="text"
         label={t('flats.paste')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FilterChips } from '../../../shared/ui/components/FilterChips';
 import { SectionHeader } from '../../../shared/ui/components/Section';
+import { Text } from '../../../shared/ui/components/Text';
 import { TextButton } from '../../../shared/ui/components/TextButton';
 import type { StatementReviewModel } from '../hooks/useStatementReview';
 
@@ -25,6 +26,11 @@ export function StatementFilters({ review }: { review: StatementReviewModel }): 
           onChange={review.setStatus}
         />
       </View>
+      {review.status === 'unmatched' && visibleRows.length > 0 && (
+        <Text color="muted-foreground" className="pb-3">
+          {t('statement.unmatchedHint')}
+        </Text>
+      )}
       {review.status === 'suggested' && visibleRows.length > 0 && (
         <View className="-mt-2">
           <SectionHeader

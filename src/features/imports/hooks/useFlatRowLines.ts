@@ -5,7 +5,7 @@ import { joinDetails } from '../../../shared/domain/text';
 import type { FlatListRow } from '../../../shared/infrastructure/api/generated';
 import { DETAIL_FIELDS } from '../domain/flatListRows';
 
-const EMPTY_VALUE = '–';
+const NO_BREAK_SPACE = '\u00A0';
 
 type DetailField = (typeof DETAIL_FIELDS)[number];
 
@@ -22,7 +22,7 @@ export function useFlatRowLines(row: FlatListRow): string[] {
     });
     return {
       ownerName,
-      ownerPhone: ownerPhone && formatPhone(ownerPhone),
+      ownerPhone: ownerPhone && formatPhone(ownerPhone).replaceAll(' ', NO_BREAK_SPACE),
       dueAmount: dueAmount === null ? null : formatAmount(dueAmount),
       openingBalance: openingBalance === 0 ? null : balanceText,
     };
@@ -34,12 +34,11 @@ export function useFlatRowLines(row: FlatListRow): string[] {
   }
   if (row.status === 'changed' && row.stored) {
     const storedDetails = formatDetails(row.stored);
-    return DETAIL_FIELDS.filter(field => details[field] !== storedDetails[field]).map(field =>
-      joinDetails(
-        `${t(`flats.fields.${field}`)}: ${storedDetails[field] ?? EMPTY_VALUE} → ${details[field] ?? EMPTY_VALUE}`,
-        field === 'dueAmount' && t('flats.fromNextMonth'),
-      ),
-    );
+    return DETAIL_FIELDS.filter(field => details[field] !== storedDetails[field]).map(field => {
+      const label = field === 'dueAmount' ? t('flats.nextMonthDue') : t(`flats.fields.${field}`);
+      const values = [storedDetails[field], details[field] ?? formatAmount(0)];
+      return `${label}: ${values.filter(Boolean).join(' → ')}`;
+    });
   }
   return [
     joinDetails(details.ownerName, details.ownerPhone),

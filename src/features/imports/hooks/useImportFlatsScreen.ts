@@ -37,6 +37,7 @@ export function useImportFlatsScreen(): ImportFlatsViewModel {
   const pendingRows = draft.rows.filter(row => row.status !== 'unchanged');
 
   const mutation = useApiMutation({
+    event: 'flatsChanged',
     sendRequest: (values: ImportValues, headers) =>
       api.importFlats({
         query: { buildingId: building.id },

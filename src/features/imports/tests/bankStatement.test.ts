@@ -6,11 +6,15 @@ import { pickFile, readSample } from './pickFile';
 
 const SAMPLE = readSample('statement-axis.csv').toString();
 const HEADER = 'Date,Narration,Amount\n';
+const FLATS = [
+  { blockName: 'A', number: '101' },
+  { blockName: 'B', number: '102' },
+];
 
 const server = setUpTestServer();
 
 async function openStatement(content = SAMPLE) {
-  const admin = await createAdmin(server);
+  const admin = await createAdmin(server, { flats: FLATS });
   await renderApp(admin.device);
   await openTab('More');
   await pressControl('Bank statement');
@@ -50,7 +54,7 @@ describe('Bank statement', () => {
 
     await pressControl(/700212345601/);
     await pressControl(/^A flat's payment/);
-    await pressControl(/^B-101/);
+    await pressControl(/^B-102/);
     await pressControl('Confirm 1 transaction');
 
     expect(await screen.findByText('Paid for this flat before')).toBeOnTheScreen();

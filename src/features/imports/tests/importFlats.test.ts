@@ -42,6 +42,15 @@ describe('Import flat list', () => {
     expect(screen.getByRole('radio', { name: 'Unchanged 1' })).toBeOnTheScreen();
   });
 
+  it('lists the imported flats in Flats', async () => {
+    await openImport();
+    await pasteRows('Block,Flat,Owner\nC,1,Mary');
+
+    await pressControl('Import 1 flat');
+
+    expect(await screen.findByText('4 flats')).toBeOnTheScreen();
+  });
+
   it('shows the row, column and cause of an error', async () => {
     await pickFile(await openImport(), readSample('flats-errors.csv'));
 

@@ -61,7 +61,6 @@ export const imports = {
     perMonth: '{{amount}} a month',
     owed: '{{amount}} owed',
     advance: '{{amount}} advance',
-    fromNextMonth: 'from next month',
     balanceHint: 'Put a minus before an advance, like -2500.',
     skipRow: 'Leave this row out',
     fixRows_one: 'Fix {{count}} row',
@@ -86,6 +85,7 @@ export const imports = {
       text_damaged:
         'Some letters were lost. Type it again, or save the file as Excel or CSV UTF-8.',
     },
+    nextMonthDue: 'Due from next month',
   },
   statement: {
     title: 'Bank statement',
@@ -155,5 +155,6 @@ export const imports = {
       failed: '{{resultCount}} not saved',
     },
     selected: '{{selectedCount}} of {{rowCount}} selected',
+    unmatchedHint: 'Tap a line to say what it is, or to ignore it.',
   },
 };

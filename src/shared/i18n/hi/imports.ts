@@ -56,7 +56,6 @@ export const imports = {
     perMonth: '{{amount}} हर महीने',
     owed: '{{amount}} बकाया',
     advance: '{{amount}} एडवांस',
-    fromNextMonth: 'अगले महीने से',
     balanceHint: 'एडवांस से पहले माइनस लगाएँ, जैसे -2500।',
     skipRow: 'यह लाइन छोड़ दें',
     fixRows_one: '{{count}} लाइन ठीक करें',
@@ -80,6 +79,7 @@ export const imports = {
       text_too_long: 'ज़्यादा से ज़्यादा {{maxLength}} अक्षर लिखें।',
       text_damaged: 'कुछ अक्षर बिगड़ गए हैं। फिर लिखें, या फ़ाइल Excel या CSV UTF-8 में सेव करें।',
     },
+    nextMonthDue: 'अगले महीने से मासिक रकम',
   },
   statement: {
     title: 'बैंक स्टेटमेंट',
@@ -149,5 +149,6 @@ export const imports = {
       failed: '{{resultCount}} सेव नहीं',
     },
     selected: '{{rowCount}} में से {{selectedCount}} चुने',
+    unmatchedHint: 'लाइन पर टैप करके बताएँ कि यह क्या है, या उसे छोड़ दें।',
   },
 };

@@ -53,7 +53,6 @@ export const imports = {
     perMonth: 'నెలకు {{amount}}',
     owed: '{{amount}} బకాయి',
     advance: '{{amount}} అడ్వాన్స్',
-    fromNextMonth: 'వచ్చే నెల నుంచి',
     balanceHint: 'అడ్వాన్స్‌కు ముందు మైనస్ పెట్టండి, ఉదా: -2500.',
     skipRow: 'ఈ వరుస వదిలేయండి',
     fixRows_one: '{{count}} వరుస సరిచేయండి',
@@ -77,6 +76,7 @@ export const imports = {
       text_too_long: '{{maxLength}} అక్షరాలకు మించకూడదు.',
       text_damaged: 'కొన్ని అక్షరాలు పోయాయి. మళ్లీ రాయండి, లేదా ఫైల్‌ను Excel లేదా CSV UTF-8గా సేవ్ చేయండి.',
     },
+    nextMonthDue: 'వచ్చే నెల నుంచి నెలవారీ మొత్తం',
   },
   statement: {
     title: 'బ్యాంక్ స్టేట్‌మెంట్',
@@ -146,5 +146,6 @@ export const imports = {
       failed: '{{resultCount}} సేవ్ కాలేదు',
     },
     selected: '{{rowCount}}లో {{selectedCount}} ఎంపిక',
+    unmatchedHint: 'వరుసను నొక్కి అది ఏమిటో ఎంచుకోండి, లేదా వదిలేయండి.',
   },
 };

@@ -19,7 +19,10 @@ import type { ColumnChoices, FlatField, FlatListPreview } from './schemas.ts';
 
 const HEADER_RULES: HeaderRules<FlatField> = {
   titlePatterns: FLAT_TITLE_PATTERNS,
-  isHeader: columns => columns.number.length > 0 || countMatchedColumns(columns) > 1,
+  // One other title is not enough in a row with a digit, which can be data such as `101, Owner`.
+  isHeader: (columns, titles) =>
+    columns.number.length > 0 ||
+    countMatchedColumns(columns) >= (/\d/.test(titles.join('')) ? 2 : 1),
 };
 
 function hasSeveralColumns({ rows }: Table): boolean {

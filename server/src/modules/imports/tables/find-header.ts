@@ -15,7 +15,7 @@ export interface Header<Field extends string> {
 export interface HeaderRules<Field extends string> {
   /** Matched against lower-case words without punctuation or a currency: `flat no`. */
   titlePatterns: Record<Field, RegExp>;
-  isHeader: (columns: ColumnMatches<Field>) => boolean;
+  isHeader: (columns: ColumnMatches<Field>, titles: string[]) => boolean;
 }
 
 function normalizeTitle(title: string): string {
@@ -54,7 +54,7 @@ function findTableHeader<Field extends string>(
       titles: cells,
       columns: matchColumns(cells, rules.titlePatterns),
     }))
-    .filter(({ columns }) => rules.isHeader(columns))
+    .filter(({ columns, titles }) => rules.isHeader(columns, titles))
     .sort(compareByMatchCount);
   if (!bestMatch) {
     return undefined;
