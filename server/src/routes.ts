@@ -13,9 +13,11 @@ import { contractRoutes } from './modules/contracts/routes.ts';
 import { dueRoutes } from './modules/dues/routes.ts';
 import { expenseReadRoutes } from './modules/expenses/read-routes.ts';
 import { expenseWriteRoutes } from './modules/expenses/write-routes.ts';
+import { exportRoutes } from './modules/exports/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
 import { financeRoutes } from './modules/finances/routes.ts';
 import { flatRoutes } from './modules/flats/routes.ts';
+import { handoverRoutes } from './modules/handovers/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
 import { flatListRoutes } from './modules/imports/flat-list-routes.ts';
@@ -36,7 +38,9 @@ import { paymentWriteRoutes } from './modules/payments/write-routes.ts';
 import { profileRoutes } from './modules/profile/routes.ts';
 import { rateRoutes } from './modules/rates/routes.ts';
 import { readingRoutes } from './modules/readings/routes.ts';
+import { receiptRoutes } from './modules/receipts/routes.ts';
 import { reminderRoutes } from './modules/reminders/routes.ts';
+import { reportRoutes } from './modules/reports/routes.ts';
 import { requestRoutes } from './modules/requests/routes.ts';
 import { settingsRoutes } from './modules/settings/routes.ts';
 import { splitReadRoutes } from './modules/splits/read-routes.ts';
@@ -66,11 +70,13 @@ export const ROUTE_PLUGINS = [
   dueRoutes,
   expenseReadRoutes,
   expenseWriteRoutes,
+  exportRoutes,
   fileRoutes,
   financeRoutes,
   flatListRoutes,
   flatRoutes,
   flatStatementRoutes,
+  handoverRoutes,
   healthRoutes,
   homeRoutes,
   inboxRoutes,
@@ -87,7 +93,9 @@ export const ROUTE_PLUGINS = [
   profileRoutes,
   rateRoutes,
   readingRoutes,
+  receiptRoutes,
   reminderRoutes,
+  reportRoutes,
   requestRoutes,
   settingsRoutes,
   splitReadRoutes,

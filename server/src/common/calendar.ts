@@ -69,3 +69,8 @@ export function getLastDateOfMonth(month: Month): CalendarDate {
 export function getInstantOnDate(date: CalendarDate, hour = 0): Instant {
   return dayjs.utc(date).hour(hour).subtract(INDIA_UTC_OFFSET_MINUTES, 'minute').toISOString();
 }
+
+/** `12 Jan 2027, 10:05 am` in Asia/Kolkata. */
+export function formatInstant(instant: Instant): string {
+  return dayjs.utc(instant).add(INDIA_UTC_OFFSET_MINUTES, 'minute').format('D MMM YYYY, h:mm a');
+}

@@ -21,3 +21,12 @@ export function formatDate(date: CalendarDate, language: Language): string {
 export function formatMonth(month: Month, language: Language): string {
   return dayjs(month).locale(language).format('MMMM YYYY');
 }
+
+export function formatShortMonth(month: Month, language: Language): string {
+  return dayjs(month).locale(language).format('MMM YYYY');
+}
+
+/** `2026-27` for the year from April 2026 to March 2027. */
+export function formatFinancialYear(year: number): string {
+  return `${year}-${String(year + 1).slice(-2)}`;
+}

@@ -1,3 +1,6 @@
 import { ReportsScreen } from './screens/ReportsScreen';
 
+export { BalanceBanner } from './components/BalanceBanner';
+export { ShareDocumentButton, ShareDocumentIconButton } from './components/ShareDocumentButton';
+
 export const REPORT_SCREENS = { Reports: ReportsScreen };

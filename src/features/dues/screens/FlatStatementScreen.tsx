@@ -11,6 +11,7 @@ import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
 import { EmptyState } from '../../../shared/ui/states/EmptyState';
 import { useFlatBalanceQuery } from '../../payments';
+import { ShareStatementButton } from '../../receipts';
 import { StatementHeader } from '../components/StatementHeader';
 import { StatementRow } from '../components/StatementRow';
 import { useStatementQuery } from '../hooks/queries';
@@ -31,6 +32,7 @@ export function FlatStatementScreen({
         <ScreenHeader
           title={t('payments:statement')}
           subtitle={joinDetails(balance?.flatLabel, balance?.ownerName)}
+          action={balance && <ShareStatementButton flatId={flatId} flatLabel={balance.flatLabel} />}
         />
       }
       footer={

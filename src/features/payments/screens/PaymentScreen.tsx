@@ -10,6 +10,7 @@ import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
+import { ShareReceiptButton } from '../../receipts';
 import { CoveredDuesSection } from '../components/CoveredDuesSection';
 import { PaymentAuditHistory } from '../components/PaymentAuditHistory';
 import { PaymentSummaryCard } from '../components/PaymentSummaryCard';
@@ -32,7 +33,10 @@ export function PaymentScreen({ route }: StaticScreenProps<{ paymentId: string }
   );
 
   return (
-    <Screen header={<ScreenHeader title={t('payment')} action={editButton} />}>
+    <Screen
+      header={<ScreenHeader title={t('payment')} action={editButton} />}
+      footer={query.data && <ShareReceiptButton payment={query.data} />}
+    >
       <QueryBoundary query={query} skeleton={{ hasSummary: true, rowCount: 2 }}>
         {payment => (
           <ScrollContent canRefresh>

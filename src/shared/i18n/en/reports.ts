@@ -1,1 +1,45 @@
-export const reports = { errors: {} };
+export const reports = {
+  errors: {
+    report_period_out_of_range: 'The books have no such month. Choose another.',
+    document_timed_out: 'The report took too long to prepare. Try again in a minute.',
+    handover_to_self: 'Choose someone other than yourself.',
+    handover_books_changed: 'The books changed just now. Check the figures and hand over again.',
+  },
+  title: 'Reports',
+  kind: 'Report',
+  kinds: {
+    monthly: 'Monthly',
+    yearly: 'Yearly',
+  },
+  wholeBuilding: 'Whole building',
+  balanceOn: 'Balance on {{date}}',
+  sharePdf: 'Share PDF',
+  exportWorkbook: 'Export to Excel',
+  preparing: 'Preparing…',
+  downloading: 'Downloading {{percentage}}%',
+  shareReceipt: 'Share receipt',
+  shareStatement: 'Share statement',
+  collection: {
+    title: 'Collection',
+    paidFlats: '{{paidCount}} of {{flatCount}} flats paid',
+    due: 'Dues for the month',
+    collected: 'Collected',
+    outstanding: 'Owed by flats',
+    advance: 'Paid in advance',
+  },
+  corrections:
+    'Old records corrected since: {{correctionCount}}. These figures include the changes, and the PDF lists them.',
+  noActivity:
+    'No money came in or went out in this period. The PDF still lists what the flats owe.',
+  incomeKinds: {
+    maintenance: 'Maintenance',
+    water: 'Water',
+    late_fee: 'Late fees',
+    opening_balance: 'Earlier dues',
+    levy: 'Special charges',
+    advance: 'Advances',
+    interest: 'Bank interest',
+    rent: 'Rent',
+    other: 'Other income',
+  },
+};

@@ -14,6 +14,7 @@ export { expenses } from './expenses';
 export { files } from './files';
 export { finances } from './finances';
 export { flats } from './flats';
+export { handover } from './handover';
 export { home } from './home';
 export { imports } from './imports';
 export { income } from './income';

@@ -5,7 +5,7 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
-export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
+export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'report_period_out_of_range' | 'document_timed_out' | 'handover_to_self' | 'handover_books_changed' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponseInput = {
     code: ErrorCodeInput;
@@ -755,12 +755,6 @@ export type ContractInput = {
     version: number;
 };
 
-export type StoredFileInput = {
-    id: string;
-    contentType: 'image/jpeg' | 'application/pdf';
-    byteCount: number;
-};
-
 export type MonthTotalsInput = {
     month: string;
     incomeAmount: number;
@@ -801,6 +795,93 @@ export type YearlyFinancesInput = {
      * Newest first, within the start month and the current month
      */
     months: Array<MonthBalanceInput>;
+};
+
+export type ReportCollectionInput = {
+    paidCount: number;
+    partialCount: number;
+    pendingCount: number;
+    /**
+     * The dues of the period's last month
+     */
+    dueAmount: number;
+    /**
+     * The part of dueAmount that was paid by asOfDate
+     */
+    paidAmount: number;
+    /**
+     * What the flats owed on asOfDate, for any month
+     */
+    outstandingAmount: number;
+    advanceAmount: number;
+};
+
+/**
+ * blockId limits collection and correctionCount. The rest is building-wide.
+ */
+export type ReportSummaryInput = {
+    /**
+     * The last day of the period, or today if it has not ended
+     */
+    asOfDate: string;
+    openingBalance: number;
+    incomeAmount: number;
+    expenseAmount: number;
+    closingBalance: number;
+    incomeByKind: Array<{
+        key: 'maintenance' | 'water' | 'late_fee' | 'opening_balance' | 'levy' | 'advance' | 'interest' | 'rent' | 'other';
+        amount: number;
+    }>;
+    incomeByMethod: Array<{
+        key: 'upi' | 'cash' | 'bank' | 'cheque' | 'unspecified';
+        amount: number;
+    }>;
+    expensesByCategory: Array<{
+        key: ExpenseCategoryInput;
+        amount: number;
+    }>;
+    /**
+     * Oldest first: the months of the year, or up to six that end with the month
+     */
+    months: Array<MonthTotalsInput>;
+    collection: ReportCollectionInput;
+    correctionCount: number;
+};
+
+export type StoredFileInput = {
+    id: string;
+    contentType: 'image/jpeg' | 'application/pdf';
+    byteCount: number;
+};
+
+export type HandoverInput = {
+    id: string;
+    fromUserName: string | null;
+    toUserName: string | null;
+    createdAt: string;
+    /**
+     * Null unless the caller is an admin or a party
+     */
+    reportFileId: string | null;
+};
+
+export type HandoverSummaryInput = {
+    /**
+     * The date of the previous handover, or the start of the books
+     */
+    sinceDate: string;
+    openingBalance: number;
+    incomeAmount: number;
+    expenseAmount: number;
+    closingBalance: number;
+    arrearsAmount: number;
+    advanceAmount: number;
+    pendingClaimCount: number;
+    openRequestCount: number;
+    contractCount: number;
+    vendorCount: number;
+    transactionCount: number;
+    changeCount: number;
 };
 
 export type AdminHomeInput = {
@@ -1358,7 +1439,7 @@ export type WaterMonthInput = {
     flats: Array<FlatReadingInput>;
 };
 
-export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
+export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'report_period_out_of_range' | 'document_timed_out' | 'handover_to_self' | 'handover_books_changed' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponse = {
     code: ErrorCode;
@@ -2108,12 +2189,6 @@ export type Contract = {
     version: number;
 };
 
-export type StoredFile = {
-    id: string;
-    contentType: 'image/jpeg' | 'application/pdf';
-    byteCount: number;
-};
-
 export type MonthTotals = {
     month: string;
     incomeAmount: number;
@@ -2154,6 +2229,93 @@ export type YearlyFinances = {
      * Newest first, within the start month and the current month
      */
     months: Array<MonthBalance>;
+};
+
+export type ReportCollection = {
+    paidCount: number;
+    partialCount: number;
+    pendingCount: number;
+    /**
+     * The dues of the period's last month
+     */
+    dueAmount: number;
+    /**
+     * The part of dueAmount that was paid by asOfDate
+     */
+    paidAmount: number;
+    /**
+     * What the flats owed on asOfDate, for any month
+     */
+    outstandingAmount: number;
+    advanceAmount: number;
+};
+
+/**
+ * blockId limits collection and correctionCount. The rest is building-wide.
+ */
+export type ReportSummary = {
+    /**
+     * The last day of the period, or today if it has not ended
+     */
+    asOfDate: string;
+    openingBalance: number;
+    incomeAmount: number;
+    expenseAmount: number;
+    closingBalance: number;
+    incomeByKind: Array<{
+        key: 'maintenance' | 'water' | 'late_fee' | 'opening_balance' | 'levy' | 'advance' | 'interest' | 'rent' | 'other';
+        amount: number;
+    }>;
+    incomeByMethod: Array<{
+        key: 'upi' | 'cash' | 'bank' | 'cheque' | 'unspecified';
+        amount: number;
+    }>;
+    expensesByCategory: Array<{
+        key: ExpenseCategory;
+        amount: number;
+    }>;
+    /**
+     * Oldest first: the months of the year, or up to six that end with the month
+     */
+    months: Array<MonthTotals>;
+    collection: ReportCollection;
+    correctionCount: number;
+};
+
+export type StoredFile = {
+    id: string;
+    contentType: 'image/jpeg' | 'application/pdf';
+    byteCount: number;
+};
+
+export type Handover = {
+    id: string;
+    fromUserName: string | null;
+    toUserName: string | null;
+    createdAt: string;
+    /**
+     * Null unless the caller is an admin or a party
+     */
+    reportFileId: string | null;
+};
+
+export type HandoverSummary = {
+    /**
+     * The date of the previous handover, or the start of the books
+     */
+    sinceDate: string;
+    openingBalance: number;
+    incomeAmount: number;
+    expenseAmount: number;
+    closingBalance: number;
+    arrearsAmount: number;
+    advanceAmount: number;
+    pendingClaimCount: number;
+    openRequestCount: number;
+    contractCount: number;
+    vendorCount: number;
+    transactionCount: number;
+    changeCount: number;
 };
 
 export type AdminHome = {
@@ -4444,6 +4606,37 @@ export type CreateExpensesInBulkResponses = {
 
 export type CreateExpensesInBulkResponse = CreateExpensesInBulkResponses[keyof CreateExpensesInBulkResponses];
 
+export type DownloadWorkbookData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        /**
+         * 2026 is April 2026 to March 2027
+         */
+        year: number;
+    };
+    url: '/exports/books';
+};
+
+export type DownloadWorkbookErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type DownloadWorkbookError = DownloadWorkbookErrors[keyof DownloadWorkbookErrors];
+
+export type DownloadWorkbookResponses = {
+    /**
+     * Default Response
+     */
+    200: Blob | File;
+};
+
+export type DownloadWorkbookResponse = DownloadWorkbookResponses[keyof DownloadWorkbookResponses];
+
 export type UploadFileData = {
     body: {
         file: Blob | File;
@@ -5065,6 +5258,101 @@ export type ListStatementEntriesResponses = {
 };
 
 export type ListStatementEntriesResponse = ListStatementEntriesResponses[keyof ListStatementEntriesResponses];
+
+export type ListHandoversData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/handovers';
+};
+
+export type ListHandoversErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListHandoversError = ListHandoversErrors[keyof ListHandoversErrors];
+
+export type ListHandoversResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<Handover>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListHandoversResponse = ListHandoversResponses[keyof ListHandoversResponses];
+
+export type GetHandoverSummaryData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/handover/summary';
+};
+
+export type GetHandoverSummaryErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetHandoverSummaryError = GetHandoverSummaryErrors[keyof GetHandoverSummaryErrors];
+
+export type GetHandoverSummaryResponses = {
+    /**
+     * Default Response
+     */
+    200: HandoverSummary;
+};
+
+export type GetHandoverSummaryResponse = GetHandoverSummaryResponses[keyof GetHandoverSummaryResponses];
+
+export type CreateHandoverData = {
+    body: {
+        toUserId: string;
+    };
+    headers?: {
+        'idempotency-key'?: string;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/handover';
+};
+
+export type CreateHandoverErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CreateHandoverError = CreateHandoverErrors[keyof CreateHandoverErrors];
+
+export type CreateHandoverResponses = {
+    /**
+     * Default Response
+     */
+    201: {
+        id: string;
+        reportFileId: string;
+        createdAt: string;
+    };
+};
+
+export type CreateHandoverResponse = CreateHandoverResponses[keyof CreateHandoverResponses];
 
 export type GetHealthData = {
     body?: never;
@@ -6465,6 +6753,64 @@ export type CorrectReadingResponses = {
 
 export type CorrectReadingResponse = CorrectReadingResponses[keyof CorrectReadingResponses];
 
+export type DownloadReceiptData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/payments/{id}/receipt';
+};
+
+export type DownloadReceiptErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type DownloadReceiptError = DownloadReceiptErrors[keyof DownloadReceiptErrors];
+
+export type DownloadReceiptResponses = {
+    /**
+     * Default Response
+     */
+    200: Blob | File;
+};
+
+export type DownloadReceiptResponse = DownloadReceiptResponses[keyof DownloadReceiptResponses];
+
+export type DownloadFlatStatementData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/flats/{id}/statement/pdf';
+};
+
+export type DownloadFlatStatementErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type DownloadFlatStatementError = DownloadFlatStatementErrors[keyof DownloadFlatStatementErrors];
+
+export type DownloadFlatStatementResponses = {
+    /**
+     * Default Response
+     */
+    200: Blob | File;
+};
+
+export type DownloadFlatStatementResponse = DownloadFlatStatementResponses[keyof DownloadFlatStatementResponses];
+
 export type SendRemindersData = {
     body: {
         flatIds: Array<string>;
@@ -6498,6 +6844,126 @@ export type SendRemindersResponses = {
 };
 
 export type SendRemindersResponse = SendRemindersResponses[keyof SendRemindersResponses];
+
+export type DownloadMonthlyReportData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        month: string;
+        blockId?: string;
+    };
+    url: '/reports/monthly';
+};
+
+export type DownloadMonthlyReportErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type DownloadMonthlyReportError = DownloadMonthlyReportErrors[keyof DownloadMonthlyReportErrors];
+
+export type DownloadMonthlyReportResponses = {
+    /**
+     * Default Response
+     */
+    200: Blob | File;
+};
+
+export type DownloadMonthlyReportResponse = DownloadMonthlyReportResponses[keyof DownloadMonthlyReportResponses];
+
+export type GetMonthlyReportSummaryData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        month: string;
+        blockId?: string;
+    };
+    url: '/reports/monthly/summary';
+};
+
+export type GetMonthlyReportSummaryErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetMonthlyReportSummaryError = GetMonthlyReportSummaryErrors[keyof GetMonthlyReportSummaryErrors];
+
+export type GetMonthlyReportSummaryResponses = {
+    /**
+     * Default Response
+     */
+    200: ReportSummary;
+};
+
+export type GetMonthlyReportSummaryResponse = GetMonthlyReportSummaryResponses[keyof GetMonthlyReportSummaryResponses];
+
+export type DownloadYearlyReportData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        /**
+         * 2026 is April 2026 to March 2027
+         */
+        year: number;
+    };
+    url: '/reports/yearly';
+};
+
+export type DownloadYearlyReportErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type DownloadYearlyReportError = DownloadYearlyReportErrors[keyof DownloadYearlyReportErrors];
+
+export type DownloadYearlyReportResponses = {
+    /**
+     * Default Response
+     */
+    200: Blob | File;
+};
+
+export type DownloadYearlyReportResponse = DownloadYearlyReportResponses[keyof DownloadYearlyReportResponses];
+
+export type GetYearlyReportSummaryData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        /**
+         * 2026 is April 2026 to March 2027
+         */
+        year: number;
+    };
+    url: '/reports/yearly/summary';
+};
+
+export type GetYearlyReportSummaryErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type GetYearlyReportSummaryError = GetYearlyReportSummaryErrors[keyof GetYearlyReportSummaryErrors];
+
+export type GetYearlyReportSummaryResponses = {
+    /**
+     * Default Response
+     */
+    200: ReportSummary;
+};
+
+export type GetYearlyReportSummaryResponse = GetYearlyReportSummaryResponses[keyof GetYearlyReportSummaryResponses];
 
 export type ListRequestsData = {
     body?: never;

@@ -1,0 +1,84 @@
+import { formatInstant, type Instant } from '../../common/calendar.ts';
+import { NotFoundError } from '../../common/errors.ts';
+import { formatDate } from '../../common/formatting.ts';
+import type { Transaction } from '../../database/connection.ts';
+import { getBuilding } from '../buildings/queries.ts';
+import { canReadFlat, getFlatHistoryStart, type Member } from '../members/access.ts';
+import { getPayment, listCoveredDues, type StoredPayment } from '../payments/queries.ts';
+import type { CoveredDue } from '../payments/schemas.ts';
+import { INCOME_KIND_LABELS, METHOD_LABELS, UNNAMED_MEMBER_LABEL } from '../reports/labels.ts';
+import type { PdfDocument, Section } from '../reports/pdf/document.ts';
+import { buildAmountFigure } from '../reports/pdf/summary-sections.ts';
+import { buildOptionalTableSection } from '../reports/pdf/table-section.ts';
+import { buildTable, defineColumn, type Table } from '../reports/tables/table.ts';
+import { formatAmountInWords } from './amount-in-words.ts';
+import { getPaymentAuthorName } from './queries.ts';
+
+function buildAmountSections({ amount, deleted, deletionReason }: StoredPayment): Section[] {
+  if (!deleted) {
+    return [
+      {
+        type: 'figures',
+        items: [{ ...buildAmountFigure('Amount received', amount), isPrimary: true }],
+      },
+    ];
+  }
+  return [
+    {
+      type: 'notice',
+      tone: 'destructive',
+      text: `This receipt is void and is not proof of payment. Reason: ${deletionReason}`,
+    },
+    { type: 'figures', items: [buildAmountFigure('Void amount', amount)] },
+  ];
+}
+
+function buildDetails(payment: StoredPayment, authorName: string | null): Section {
+  return {
+    type: 'details',
+    items: [
+      { label: 'In words', value: formatAmountInWords(payment.amount) },
+      { label: 'From flat', value: payment.flatLabel },
+      { label: 'Paid on', value: formatDate(payment.paidOn, 'en') },
+      { label: 'Method', value: METHOD_LABELS[payment.method] },
+      ...(payment.ref ? [{ label: 'Reference', value: payment.ref }] : []),
+      { label: 'Recorded by', value: authorName ?? UNNAMED_MEMBER_LABEL },
+    ],
+  };
+}
+
+function buildCoveredDueTable(dues: CoveredDue[], advanceAmount: number): Table {
+  const advance = { kind: 'advance', levyName: null, month: null, amount: advanceAmount } as const;
+
+  return buildTable('What it pays', advanceAmount > 0 ? [...dues, advance] : dues, [
+    defineColumn('Charge', 'text', due => due.levyName ?? INCOME_KIND_LABELS[due.kind]),
+    defineColumn('Month', 'month', due => due.month),
+    defineColumn('Amount', 'amount', due => due.amount),
+  ]);
+}
+
+export async function buildReceiptDocument(
+  snapshot: Transaction,
+  { member, paymentId, now }: { member: Member; paymentId: string; now: Instant },
+): Promise<PdfDocument> {
+  const payment = await getPayment(snapshot, member.buildingId, paymentId);
+  const { flatId, createdAt } = payment;
+  if (!canReadFlat(member, flatId) || createdAt < getFlatHistoryStart(member, flatId)) {
+    throw new NotFoundError('Payment', paymentId);
+  }
+
+  const building = await getBuilding(snapshot, member.buildingId);
+  const coveredDues = await listCoveredDues(snapshot, paymentId);
+
+  return {
+    buildingName: building.name,
+    title: `Receipt No. ${payment.receiptNumber}${payment.deleted ? ' · VOID' : ''}`,
+    subtitle: 'This receipt is computer-generated and needs no signature.',
+    generatedAt: formatInstant(now),
+    sections: [
+      ...buildAmountSections(payment),
+      buildDetails(payment, await getPaymentAuthorName(snapshot, paymentId)),
+      ...buildOptionalTableSection(buildCoveredDueTable(coveredDues, payment.advanceAmount)),
+    ],
+  };
+}

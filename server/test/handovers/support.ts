@@ -1,0 +1,10 @@
+import { readBody, type ApiClient } from '../../dev/api-client.ts';
+import type { CreatedHandover } from '../../src/modules/handovers/schemas.ts';
+
+export function sendHandover(admin: ApiClient, successor: ApiClient) {
+  return admin.post('/handover', { toUserId: successor.identity.userId });
+}
+
+export function createHandover(admin: ApiClient, successor: ApiClient) {
+  return readBody<CreatedHandover>(sendHandover(admin, successor));
+}

@@ -1,0 +1,2 @@
+export { ShareReceiptButton } from './components/ShareReceiptButton';
+export { ShareStatementButton } from './components/ShareStatementButton';
