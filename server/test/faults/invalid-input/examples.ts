@@ -48,7 +48,7 @@ export async function createRouteExamples(
     revokeSession: { refreshToken },
     joinBuilding: { code: fixture.joinCode },
     createJoinCode: { flatId: fixture.flatId },
-    pollNotifications: { afterId: 0 },
+    pollNotifications: { afterId: 0, timeoutSeconds: 0 },
     postWaterBill: fixture.newWaterBill,
     correctReading: { reading: 40 },
     updateProfile: { name: 'Asha' },
