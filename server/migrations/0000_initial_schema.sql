@@ -266,6 +266,7 @@ CREATE TABLE "payments" (
 	"allocated_amount" bigint DEFAULT 0 NOT NULL,
 	"covered_months" text[] DEFAULT '{}' NOT NULL,
 	"advance_amount" bigint GENERATED ALWAYS AS (case when deleted then 0 else amount - allocated_amount end) STORED NOT NULL,
+	"last_payable_month" text GENERATED ALWAYS AS (case when allocated_amount < amount then '9999-12' else greatest(month, covered_months[cardinality(covered_months)]) end) STORED NOT NULL,
 	"method" text,
 	"ref" text,
 	"paid_on" date NOT NULL,
@@ -630,6 +631,7 @@ CREATE INDEX "dues_unpaid_index" ON "dues" USING btree ("building_id","flat_id")
 CREATE UNIQUE INDEX "payments_opening_advance_index" ON "payments" USING btree ("flat_id") WHERE "payments"."kind" = 'opening_advance';--> statement-breakpoint
 CREATE INDEX "payments_sequence_index" ON "payments" USING btree ("building_id","sequence");--> statement-breakpoint
 CREATE INDEX "payments_flat_index" ON "payments" USING btree ("flat_id","sequence");--> statement-breakpoint
+CREATE INDEX "payments_payable_index" ON "payments" USING btree ("flat_id","last_payable_month","paid_on");--> statement-breakpoint
 CREATE INDEX "payments_ref_index" ON "payments" USING btree ("building_id",lower("ref")) WHERE "payments"."ref" is not null;--> statement-breakpoint
 CREATE INDEX "payments_unallocated_index" ON "payments" USING btree ("building_id","flat_id") WHERE "payments"."advance_amount" > 0;--> statement-breakpoint
 CREATE INDEX "levies_sequence_index" ON "levies" USING btree ("building_id","sequence");--> statement-breakpoint
@@ -638,6 +640,7 @@ CREATE INDEX "join_codes_flat_index" ON "join_codes" USING btree ("building_id",
 CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_flat_index" ON "memberships" USING btree ("building_id","flat_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "notifications_created_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_undelivered_index" ON "notifications" USING btree ("id") WHERE "notifications"."delivered_at" is null;--> statement-breakpoint
 CREATE INDEX "push_devices_user_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "request_events_request_index" ON "request_events" USING btree ("request_id","id");--> statement-breakpoint

@@ -1,9 +1,16 @@
-import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
-import type { QueryExecutor } from './connection.ts';
+import {
+  fillPlaceholders,
+  getTableColumns,
+  sql,
+  type Placeholder,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import { PgDialect, type PgTable } from 'drizzle-orm/pg-core';
+import type { Database, QueryExecutor } from './connection.ts';
 
 /** Like `inArray`, with one parameter for any number of values. */
-export function equalsAny(column: SQLWrapper, values: readonly string[]): SQL {
+export function equalsAny(column: SQLWrapper, values: readonly string[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
 
@@ -48,6 +55,17 @@ export async function insertRows<Table extends PgTable>(
   `);
 }
 
+/** A select that is either awaited or, with placeholders, prepared for `memoizeQuery`. */
+export interface PreparableQuery<Row> extends Promise<Row[]> {
+  prepare: (name: string) => { execute: (values: Record<string, unknown>) => Promise<Row[]> };
+}
+
+/**
+ * The `prepare` name of a query that PostgreSQL must plan for each call's values. A named statement
+ * gets one plan for a building of average size, which can read a whole building to find one flat.
+ */
+export const UNNAMED_STATEMENT = '';
+
 /** Builds a frequently run query once per executor, instead of on every call. */
 export function memoizeQuery<Query>(
   buildQuery: (executor: QueryExecutor) => Query,
@@ -57,5 +75,18 @@ export function memoizeQuery<Query>(
     const query = queries.get(executor) ?? buildQuery(executor);
     queries.set(executor, query);
     return query;
+  };
+}
+
+/** A named statement for a long list. Its rows skip Drizzle's mapping, so cast dates to text. */
+export function prepareRawQuery<Row extends object>(
+  name: string,
+  query: SQL,
+): (database: Database, placeholderValues: Record<string, unknown>) => Promise<Row[]> {
+  const { sql: text, params } = new PgDialect().sqlToQuery(query);
+  return async (database, placeholderValues) => {
+    const values = fillPlaceholders(params, placeholderValues);
+    const { rows } = await database.$client.query<Row>({ name, text, values });
+    return rows;
   };
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createTestBuilding, listItems } from '../support/buildings.ts';
 import { CURRENT_MONTH, runJobsOn, setUpTestContext } from '../support/context.ts';
-import { getCollection, recordPayment } from '../support/ledger.ts';
+import { deletePayment, getCollection, recordPayment } from '../support/ledger.ts';
 
 const context = setUpTestContext();
 
@@ -17,6 +17,26 @@ describe('GET /collections', () => {
       remainingAmount: 150_000,
       arrearsAmount: 400_000,
       lastPaymentMethod: 'upi',
+      lastPaidOn: '2027-01-03',
+    });
+  });
+
+  it('shows the latest payment that went to the month, whichever month it names', async () => {
+    const building = await createTestBuilding(context, { startMonth: '2026-12' });
+    await recordPayment(building, { month: '2026-12', amount: 50_000, paidOn: '2026-12-05' });
+    await recordPayment(building, { amount: 350_000, paidOn: '2027-01-03' });
+    await recordPayment(building, { paidOn: '2027-01-08' });
+
+    expect(await getCollection(building, '2026-12')).toMatchObject({ lastPaidOn: '2027-01-03' });
+  });
+
+  it('does not show a deleted payment as the latest', async () => {
+    const building = await createTestBuilding(context);
+    await recordPayment(building, { amount: 50_000, paidOn: '2027-01-03' });
+
+    await deletePayment(building, await recordPayment(building, { paidOn: '2027-01-08' }));
+
+    expect(await getCollection(building, CURRENT_MONTH)).toMatchObject({
       lastPaidOn: '2027-01-03',
     });
   });

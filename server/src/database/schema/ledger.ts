@@ -90,6 +90,12 @@ export const payments = pgTable(
     advanceAmount: paise('advance_amount')
       .notNull()
       .generatedAlwaysAs(sql`case when deleted then 0 else amount - allocated_amount end`),
+    /** The latest month that this payment can count toward. An advance counts toward any month. */
+    lastPayableMonth: text('last_payable_month')
+      .notNull()
+      .generatedAlwaysAs(
+        sql`case when allocated_amount < amount then '9999-12' else greatest(month, covered_months[cardinality(covered_months)]) end`,
+      ),
     method: text('method', { enum: PAYMENT_METHODS }),
     ref: text('ref'),
     paidOn: date('paid_on').notNull(),
@@ -119,6 +125,7 @@ export const payments = pgTable(
       .where(sql`${table.kind} = 'opening_advance'`),
     index('payments_sequence_index').on(table.buildingId, table.sequence),
     index('payments_flat_index').on(table.flatId, table.sequence),
+    index('payments_payable_index').on(table.flatId, table.lastPayableMonth, table.paidOn),
     index('payments_ref_index')
       .on(table.buildingId, sql`lower(${table.ref})`)
       .where(sql`${table.ref} is not null`),

@@ -39,6 +39,7 @@ export const notifications = pgTable(
   },
   table => [
     index('notifications_user_index').on(table.userId, table.id),
+    index('notifications_created_index').on(table.createdAt),
     index('notifications_undelivered_index')
       .on(table.id)
       .where(sql`${table.deliveredAt} is null`),

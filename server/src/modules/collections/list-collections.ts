@@ -1,60 +1,61 @@
 import { sql } from 'drizzle-orm';
-import type { QueryExecutor } from '../../database/connection.ts';
+import type { Database } from '../../database/connection.ts';
+import { prepareRawQuery } from '../../database/sql.ts';
 import { unpaidDueFilter } from '../dues/queries.ts';
 import { flatLabel, flatOrder } from '../flats/queries.ts';
 import { getPaymentStatus } from './payment-status.ts';
 import type { CollectionsQuery, FlatCollection } from './schemas.ts';
 
-/**
- * Lists the flats that have dues in `month` or unpaid dues before it. Sums are cast to `float8`,
- * which is exact below 2^53 and which the driver returns as a number.
- */
-export async function listCollections(
-  executor: QueryExecutor,
-  { buildingId, month, blockId }: CollectionsQuery,
-): Promise<FlatCollection[]> {
-  const { rows } = await executor.execute<Omit<FlatCollection, 'status'>>(sql`
-    with month_dues as (
-      select flat_id, sum(paid_amount) as paid_amount, sum(remaining_amount) as remaining_amount
+const buildingId = sql.placeholder('buildingId');
+const month = sql.placeholder('month');
+const blockId = sql.placeholder('blockId');
+
+/** Sums are cast to `float8`, which is exact below 2^53 and which the driver returns as a number. */
+const selectCollections = prepareRawQuery<Omit<FlatCollection, 'status'>>(
+  'list_collections',
+  sql`
+    with totals as (
+      select
+        flat_id,
+        coalesce(sum(paid_amount) filter (where month = ${month}), 0)::float8 as paid,
+        coalesce(sum(remaining_amount) filter (where month = ${month}), 0)::float8 as remaining,
+        coalesce(sum(remaining_amount) filter (where month <> ${month}), 0)::float8 as arrears
       from dues
-      where building_id = ${buildingId} and month = ${month}
+      where building_id = ${buildingId}
+        and (month = ${month} or (month < ${month} and ${unpaidDueFilter}))
       group by flat_id
-    ),
-    unpaid_dues as (
-      select flat_id, sum(remaining_amount) as arrears_amount
-      from dues
-      where building_id = ${buildingId} and month < ${month} and ${unpaidDueFilter}
-      group by flat_id
-    ),
-    last_payments as (
-      select distinct on (dues.flat_id) dues.flat_id, payments.method, payments.paid_on
-      from dues
-      join allocations on allocations.due_id = dues.id
-      join payments on payments.id = allocations.payment_id
-      where dues.building_id = ${buildingId} and dues.month = ${month} and dues.paid_amount > 0
-      order by dues.flat_id, payments.paid_on desc, payments.sequence desc
     )
     select
       flats.id as "flatId",
       ${flatLabel} as "flatLabel",
       blocks.name as "blockName",
       flats.owner_name as "ownerName",
-      coalesce(month_dues.paid_amount + month_dues.remaining_amount, 0)::float8 as "totalDueAmount",
-      coalesce(month_dues.paid_amount, 0)::float8 as "paidAmount",
-      coalesce(month_dues.remaining_amount, 0)::float8 as "remainingAmount",
-      coalesce(unpaid_dues.arrears_amount, 0)::float8 as "arrearsAmount",
-      last_payments.method as "lastPaymentMethod",
-      last_payments.paid_on as "lastPaidOn"
-    from flats
-    left join blocks on blocks.id = flats.block_id and blocks.building_id = ${buildingId}
-    left join month_dues on month_dues.flat_id = flats.id
-    left join unpaid_dues on unpaid_dues.flat_id = flats.id
-    left join last_payments on last_payments.flat_id = flats.id
-    where flats.building_id = ${buildingId}
-      and (month_dues.flat_id is not null or unpaid_dues.flat_id is not null)
-      ${sql`and flats.block_id = ${blockId}`.if(blockId)}
+      totals.paid + totals.remaining as "totalDueAmount",
+      totals.paid as "paidAmount",
+      totals.remaining as "remainingAmount",
+      totals.arrears as "arrearsAmount",
+      last_payment.method as "lastPaymentMethod",
+      last_payment.paid_on::text as "lastPaidOn"
+    from totals
+    join flats on flats.id = totals.flat_id
+    left join blocks on blocks.id = flats.block_id
+    left join lateral (
+      select method, paid_on from payments
+      where totals.paid > 0 and payments.flat_id = totals.flat_id
+        and last_payable_month >= ${month} and ${month} = any(covered_months)
+      order by paid_on desc, sequence desc
+      limit 1
+    ) as last_payment on true
+    where ${blockId}::uuid is null or flats.block_id = ${blockId}
     order by ${flatOrder}
-  `);
+  `,
+);
 
-  return rows.map(row => ({ ...row, status: getPaymentStatus(row) }));
+/** Lists the flats that have dues in `query.month` or unpaid dues before it. */
+export async function listCollections(
+  database: Database,
+  query: CollectionsQuery,
+): Promise<FlatCollection[]> {
+  const rows = await selectCollections(database, { blockId: null, ...query });
+  return rows.map(row => ({ status: getPaymentStatus(row), ...row }));
 }

@@ -1,11 +1,16 @@
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { sumBy } from '../../common/arrays.ts';
 import type { Instant } from '../../common/calendar.ts';
 import { NotFoundError } from '../../common/errors.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { dues } from '../../database/schema/ledger.ts';
 import { levies } from '../../database/schema/levies.ts';
-import { equalsAny } from '../../database/sql.ts';
+import {
+  equalsAny,
+  memoizeQuery,
+  UNNAMED_STATEMENT,
+  type PreparableQuery,
+} from '../../database/sql.ts';
 import { listUnallocatedPayments } from '../allocations/queries.ts';
 import { getFlat } from '../flats/queries.ts';
 import type { Due, DuesQuery, FlatBalance } from './schemas.ts';
@@ -23,9 +28,9 @@ export function buildVisibleDueFilter(historyStart: Instant): SQL {
 
 function selectOldestDues(
   executor: QueryExecutor,
-  buildingId: string,
+  buildingId: string | Placeholder,
   filter: SQL | undefined,
-): Promise<Due[]> {
+): PreparableQuery<Due> {
   return executor
     .select({ ...getTableColumns(dues), levyName: levies.name })
     .from(dues)
@@ -46,13 +51,19 @@ export function listDues(
   return selectOldestDues(executor, buildingId, filter);
 }
 
+const getUnpaidDuesQuery = memoizeQuery(executor => {
+  const filter = and(equalsAny(dues.flatId, sql.placeholder('flatIds')), unpaidDueFilter);
+  return selectOldestDues(executor, sql.placeholder('buildingId'), filter).prepare(
+    UNNAMED_STATEMENT,
+  );
+});
+
 export function listUnpaidDues(
   executor: QueryExecutor,
   buildingId: string,
   flatIds: string[],
 ): Promise<Due[]> {
-  const filter = and(equalsAny(dues.flatId, flatIds), unpaidDueFilter);
-  return selectOldestDues(executor, buildingId, filter);
+  return getUnpaidDuesQuery(executor).execute({ buildingId, flatIds });
 }
 
 export async function getDue(

@@ -1,58 +1,72 @@
-import { eq, sql } from 'drizzle-orm';
+import { between, eq, lt, sql } from 'drizzle-orm';
 import { sumBy } from '../../common/arrays.ts';
 import { addMonths, listMonths, type Month } from '../../common/calendar.ts';
 import { NotFoundError } from '../../common/errors.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { buildings } from '../../database/schema/buildings.ts';
 import { monthlyTotals } from '../../database/schema/ledger.ts';
-import { memoizeQuery } from '../../database/sql.ts';
+import { memoizeQuery, sumPaise } from '../../database/sql.ts';
 import type { Finances, MonthTotals, YearlyFinances, YearlyFinancesQuery } from './schemas.ts';
 
+/** A building's books for a period of months. */
 interface Books {
   startMonth: Month;
-  corpusOpening: number;
-  allTotals: MonthTotals[];
+  corpusBalance: number;
+  openingBalance: number;
+  periodTotals: MonthTotals[];
 }
 
 const RECENT_MONTH_COUNT = 6;
 
-const getTotalsQuery = memoizeQuery(executor =>
-  executor
+const getBooksQuery = memoizeQuery(executor => {
+  const { month, incomeAmount, expenseAmount } = monthlyTotals;
+  const netAmount = sql`${incomeAmount} - ${expenseAmount}`;
+  const firstMonth = sql.placeholder('firstMonth');
+
+  return executor
     .select({
-      corpusOpening: buildings.corpusOpening,
       startMonth: buildings.startMonth,
-      totals: {
-        month: monthlyTotals.month,
-        incomeAmount: monthlyTotals.incomeAmount,
-        expenseAmount: monthlyTotals.expenseAmount,
-      },
+      corpusBalance: sql`${buildings.corpusOpening} + ${sumPaise(netAmount)}`.mapWith(Number),
+      openingBalance:
+        sql`${buildings.corpusOpening} + ${sumPaise(netAmount, lt(month, firstMonth))}`.mapWith(
+          Number,
+        ),
+      periodTotals: sql<MonthTotals[]>`coalesce(
+        json_agg(
+          json_build_object('month', ${month}, 'incomeAmount', ${incomeAmount}, 'expenseAmount', ${expenseAmount})
+        ) filter (where ${between(month, firstMonth, sql.placeholder('lastMonth'))}),
+        '[]'
+      )`,
     })
     .from(buildings)
     .leftJoin(monthlyTotals, eq(monthlyTotals.buildingId, buildings.id))
     .where(eq(buildings.id, sql.placeholder('buildingId')))
-    .prepare('list_monthly_totals'),
-);
+    .groupBy(buildings.id)
+    .prepare('get_books');
+});
 
 function sumNetAmount(totals: MonthTotals[]): number {
   return sumBy(totals, ({ incomeAmount, expenseAmount }) => incomeAmount - expenseAmount);
 }
 
-function getMonthTotals(allTotals: MonthTotals[], month: Month): MonthTotals {
-  const monthTotals = allTotals.find(totals => totals.month === month);
+function getMonthTotals({ periodTotals }: Books, month: Month): MonthTotals {
+  const monthTotals = periodTotals.find(totals => totals.month === month);
   return monthTotals ?? { month, incomeAmount: 0, expenseAmount: 0 };
 }
 
-async function loadBooks(executor: QueryExecutor, buildingId: string): Promise<Books> {
-  const rows = await getTotalsQuery(executor).execute({ buildingId });
-  if (!rows[0]) {
-    throw new NotFoundError('Building', buildingId);
+async function loadBooks(
+  executor: QueryExecutor,
+  period: { buildingId: string; firstMonth: Month; lastMonth: Month },
+): Promise<Books> {
+  const [books] = await getBooksQuery(executor).execute(period);
+  if (!books) {
+    throw new NotFoundError('Building', period.buildingId);
   }
-  const { startMonth, corpusOpening } = rows[0];
-  return { startMonth, corpusOpening, allTotals: rows.flatMap(row => row.totals ?? []) };
+  return books;
 }
 
-function calculateClosingBalance({ corpusOpening, allTotals }: Books, month: Month): number {
-  return corpusOpening + sumNetAmount(allTotals.filter(totals => totals.month <= month));
+function calculateClosingBalance({ openingBalance, periodTotals }: Books, month: Month): number {
+  return openingBalance + sumNetAmount(periodTotals.filter(totals => totals.month <= month));
 }
 
 export async function getFinances(
@@ -60,15 +74,16 @@ export async function getFinances(
   buildingId: string,
   month: Month,
 ): Promise<Finances> {
-  const books = await loadBooks(executor, buildingId);
-  const { corpusOpening, allTotals } = books;
-  const recentMonths = listMonths(addMonths(month, 1 - RECENT_MONTH_COUNT), month);
+  const firstMonth = addMonths(month, 1 - RECENT_MONTH_COUNT);
+  const books = await loadBooks(executor, { buildingId, firstMonth, lastMonth: month });
 
   return {
-    ...getMonthTotals(allTotals, month),
-    corpusBalance: corpusOpening + sumNetAmount(allTotals),
+    ...getMonthTotals(books, month),
+    corpusBalance: books.corpusBalance,
     closingBalance: calculateClosingBalance(books, month),
-    recentMonths: recentMonths.map(recentMonth => getMonthTotals(allTotals, recentMonth)),
+    recentMonths: listMonths(firstMonth, month).map(recentMonth =>
+      getMonthTotals(books, recentMonth),
+    ),
   };
 }
 
@@ -77,17 +92,17 @@ export async function getYearlyFinances(
   { buildingId, year }: YearlyFinancesQuery,
   currentMonth: Month,
 ): Promise<YearlyFinances> {
-  const books = await loadBooks(executor, buildingId);
   const [firstMonth, lastMonth] = [`${year}-04`, `${year + 1}-03`];
+  const books = await loadBooks(executor, { buildingId, firstMonth, lastMonth });
   const months = listMonths(firstMonth, lastMonth)
     .filter(month => month >= books.startMonth && month <= currentMonth)
     .map(month => ({
-      ...getMonthTotals(books.allTotals, month),
+      ...getMonthTotals(books, month),
       closingBalance: calculateClosingBalance(books, month),
     }));
 
   return {
-    openingBalance: calculateClosingBalance(books, addMonths(firstMonth, -1)),
+    openingBalance: books.openingBalance,
     incomeAmount: sumBy(months, totals => totals.incomeAmount),
     expenseAmount: sumBy(months, totals => totals.expenseAmount),
     closingBalance: calculateClosingBalance(books, lastMonth),

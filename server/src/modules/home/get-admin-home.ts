@@ -5,10 +5,8 @@ import { getPendingClaimSummary } from '../claims/queries.ts';
 import { getCollectionSummary, getOverdueSummary } from '../collections/summaries.ts';
 import { listEndingContracts } from '../contracts/queries.ts';
 import { getFinances } from '../finances/queries.ts';
-import { listPayments } from '../payments/queries.ts';
+import { listLatestPayments } from '../payments/queries.ts';
 import type { AdminHome } from './schemas.ts';
-
-const RECENT_PAYMENT_COUNT = 3;
 
 export async function getAdminHome(
   database: Database,
@@ -21,7 +19,7 @@ export async function getAdminHome(
       getCollectionSummary(database, buildingId, month),
       getOverdueSummary(database, buildingId, today),
       getFinances(database, buildingId, month),
-      listPayments(database, { buildingId, limit: RECENT_PAYMENT_COUNT }),
+      listLatestPayments(database, buildingId),
       getPendingClaimSummary(database, buildingId),
       listEndingContracts(database, buildingId, today),
       getBuilding(database, buildingId),
@@ -32,7 +30,7 @@ export async function getAdminHome(
     collection,
     overdue,
     finances,
-    recentPayments: payments.items,
+    recentPayments: payments,
     pendingClaims,
     endingContracts,
     hasUpiId: building.upiId !== null,

@@ -3,7 +3,7 @@ import type { Instant } from '../../common/calendar.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { claims } from '../../database/schema/claims.ts';
 import { payments } from '../../database/schema/ledger.ts';
-import { equalsAny } from '../../database/sql.ts';
+import { equalsAny, memoizeQuery, UNNAMED_STATEMENT } from '../../database/sql.ts';
 import { pendingClaimFilter, selectNewestClaims } from '../claims/queries.ts';
 import type { Claim } from '../claims/schemas.ts';
 import { getFlatHistoryStart, type Member } from '../members/access.ts';
@@ -12,16 +12,10 @@ export type PaymentRow = typeof payments.$inferSelect;
 
 const RECENT_PAYMENTS_PER_FLAT = 2;
 
-/** The newest payments of each flat that `member` may read, newest first. */
-export function listRecentPayments(
-  executor: QueryExecutor,
-  member: Member,
-  flatIds: string[],
-): Promise<PaymentRow[]> {
-  const historyStarts = flatIds.map(flatId => getFlatHistoryStart(member, flatId));
+const getRecentPaymentsQuery = memoizeQuery(executor => {
   const recentIds = sql`
     select recent.id
-    from unnest(${sql.param(flatIds)}::uuid[], ${sql.param(historyStarts)}::timestamptz[])
+    from unnest(${sql.placeholder('flatIds')}::uuid[], ${sql.placeholder('historyStarts')}::timestamptz[])
       as flat (id, history_start)
     cross join lateral (
       select id from ${payments}
@@ -33,8 +27,25 @@ export function listRecentPayments(
   return executor
     .select()
     .from(payments)
-    .where(and(eq(payments.buildingId, member.buildingId), sql`${payments.id} in (${recentIds})`))
-    .orderBy(desc(payments.sequence));
+    .where(
+      and(
+        eq(payments.buildingId, sql.placeholder('buildingId')),
+        sql`${payments.id} in (${recentIds})`,
+      ),
+    )
+    .orderBy(desc(payments.sequence))
+    .prepare(UNNAMED_STATEMENT);
+});
+
+/** The newest payments of each flat that `member` may read, newest first. */
+export function listRecentPayments(
+  executor: QueryExecutor,
+  member: Member,
+  flatIds: string[],
+): Promise<PaymentRow[]> {
+  const { buildingId } = member;
+  const historyStarts = flatIds.map(flatId => getFlatHistoryStart(member, flatId));
+  return getRecentPaymentsQuery(executor).execute({ buildingId, flatIds, historyStarts });
 }
 
 /** The claims that `member` may read and that are pending or were resolved after `resolvedSince`. */

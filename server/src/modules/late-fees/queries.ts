@@ -1,4 +1,4 @@
-import { and, isNotNull, lt, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, gt, isNotNull, lt, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { groupBy } from '../../common/arrays.ts';
 import { addDays, getInstantOnDate, type CalendarDate, type Month } from '../../common/calendar.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
@@ -36,18 +36,15 @@ function buildShortfall({ flatId, month, assessedOn }: Assessment): SQL {
       where cause.flat_id = ${flatId} and cause.month = ${month} and cause.kind <> 'late_fee'
         and not cause.waived and cause.due_date < ${assessedOn}
     ) - (
-      select coalesce(sum(case when payments.month = ${month} then payments.amount else advance_amount end), 0)
+      select coalesce(sum(case when payments.month = ${month} then payments.amount else advance_amount + (
+        select coalesce(sum(allocations.amount), 0)
+        from allocations join dues as covered on covered.id = allocations.due_id
+        where allocations.payment_id = payments.id
+          and covered.month >= ${month} and covered.month <> payments.month
+      ) end), 0)
       from payments
-      where payments.flat_id = ${flatId} and not deleted and paid_on < ${assessedOn}
-    ) - (
-      select coalesce(sum(allocated.amount), 0) from dues as covered
-      cross join lateral (
-        select sum(allocations.amount) as amount
-        from allocations join payments on payments.id = allocations.payment_id
-        where allocations.due_id = covered.id and payments.flat_id = covered.flat_id
-          and payments.month not in (${month}, covered.month) and paid_on < ${assessedOn}
-      ) as allocated
-      where covered.flat_id = ${flatId} and covered.month >= ${month} and covered.paid_amount > 0
+      where payments.flat_id = ${flatId} and not deleted
+        and last_payable_month >= ${month} and paid_on < ${assessedOn}
     )
   )`;
 }
@@ -74,6 +71,7 @@ export function listFlatsToCharge(
 export function listOutdatedLateFees(
   executor: QueryExecutor,
   flatIds: string[],
+  assessedAfter?: CalendarDate,
 ): Promise<(typeof dues.$inferSelect)[]> {
   return executor
     .select()
@@ -82,7 +80,7 @@ export function listOutdatedLateFees(
       and(
         equalsAny(dues.flatId, flatIds),
         sql`${dues.kind} = 'late_fee'`,
-        isNotNull(dues.assessedOn),
+        assessedAfter ? gt(dues.assessedOn, assessedAfter) : isNotNull(dues.assessedOn),
         sql`${dues.waived} = (${buildShortfall(dues)} > 0)`,
       ),
     );

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../../common/calendar.ts';
 import type { WriteContext } from '../../database/building-transaction.ts';
 import { storeDueChanges } from '../dues/store-due-changes.ts';
 import { listOutdatedLateFees } from './queries.ts';
@@ -5,9 +6,14 @@ import { listOutdatedLateFees } from './queries.ts';
 /**
  * Waives each automatic late fee whose dues were paid on time, and restores each whose dues no
  * longer are. Repeats, because the money that a waiver releases can cover a later month.
+ * `assessedAfter` excludes earlier fees, which a new payment of that date cannot affect.
  */
-export async function reconcileLateFees(context: WriteContext, flatIds: string[]): Promise<void> {
-  const outdatedFees = await listOutdatedLateFees(context.transaction, flatIds);
+export async function reconcileLateFees(
+  context: WriteContext,
+  flatIds: string[],
+  assessedAfter?: CalendarDate,
+): Promise<void> {
+  const outdatedFees = await listOutdatedLateFees(context.transaction, flatIds, assessedAfter);
   if (outdatedFees.length === 0) {
     return;
   }

@@ -49,10 +49,11 @@ export async function insertPayments(
     createdAt: context.now,
   }));
   const flatIds = rows.map(row => row.flatId);
+  const [earliestPaidOn] = rows.map(row => row.paidOn).sort();
 
   await insertRows(context.transaction, payments, rows);
   await allocatePayments(context, flatIds);
-  await reconcileLateFees(context, flatIds);
+  await reconcileLateFees(context, flatIds, earliestPaidOn);
   await adjustMonthlyTotals(
     context,
     rows.map(row => ({ date: row.paidOn, incomeAmount: row.amount })),

@@ -1,4 +1,15 @@
-import { and, desc, eq, getTableColumns, gte, lt, not, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  lt,
+  not,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import type { Instant } from '../../common/calendar.ts';
 import { NotFoundError } from '../../common/errors.ts';
 import { buildPage, type Page } from '../../common/pagination.ts';
@@ -6,6 +17,7 @@ import type { QueryExecutor } from '../../database/connection.ts';
 import { blocks, flats } from '../../database/schema/buildings.ts';
 import { allocations, dues, payments } from '../../database/schema/ledger.ts';
 import { levies } from '../../database/schema/levies.ts';
+import { memoizeQuery, type PreparableQuery } from '../../database/sql.ts';
 import { flatLabel } from '../flats/queries.ts';
 import type {
   CoveredDue,
@@ -20,6 +32,8 @@ export type StoredPayment = Omit<PaymentDetail, 'coveredDues'> & {
   createdAt: Instant;
 };
 
+const LATEST_PAYMENT_COUNT = 3;
+
 /** `method` and `receiptNumber` are null only on opening advances, which these queries exclude. */
 const paymentFields = {
   ...getTableColumns(payments),
@@ -30,8 +44,8 @@ const paymentFields = {
 
 function selectNewestPayments(
   executor: QueryExecutor,
-  { buildingId, filter, limit }: { buildingId: string; filter?: SQL; limit: number },
-): Promise<StoredPayment[]> {
+  { buildingId, filter, limit }: { buildingId: string | Placeholder; filter?: SQL; limit: number },
+): PreparableQuery<StoredPayment> {
   return executor
     .select(paymentFields)
     .from(payments)
@@ -54,6 +68,20 @@ export async function listPayments(
   );
   const rows = await selectNewestPayments(executor, { buildingId, filter, limit: limit + 1 });
   return buildPage(rows, limit, payment => payment.sequence);
+}
+
+const getLatestPaymentsQuery = memoizeQuery(executor =>
+  selectNewestPayments(executor, {
+    buildingId: sql.placeholder('buildingId'),
+    limit: LATEST_PAYMENT_COUNT,
+  }).prepare('list_latest_payments'),
+);
+
+export function listLatestPayments(
+  executor: QueryExecutor,
+  buildingId: string,
+): Promise<Payment[]> {
+  return getLatestPaymentsQuery(executor).execute({ buildingId });
 }
 
 export async function getPayment(
