@@ -13,6 +13,7 @@ import {
 } from '../support/buildings.ts';
 import { listDuesOfKind } from '../support/dues.ts';
 import { buildPayment } from '../support/ledger.ts';
+import { listBuildings } from '../support/members.ts';
 import { getServer, setUpCluster } from './support/cluster.ts';
 import { sendHttpRequest, type HttpRequest, type HttpResponse } from './support/http.ts';
 import { lockBuilding, waitForBlockedQueries } from './support/locks.ts';
@@ -147,5 +148,23 @@ describe('two server processes', () => {
 
     expect(responses.map(response => response.status).sort()).toEqual([201, 409]);
     expect(await listDuesOfKind(building, 'water')).toHaveLength(1);
+  });
+
+  it('complete one of two handovers by the same admin', async () => {
+    const building = await createTestBuilding(cluster.context);
+    const firstOwner = await addTestMember(building, 'owner');
+    const secondOwner = await addTestMember(building, 'owner');
+    const request = { caller: building.admin, method: 'POST', path: '/handover' };
+
+    const responses = await raceForBuildingLock(building, [
+      { ...request, body: { toUserId: firstOwner.identity.userId } },
+      { ...request, body: { toUserId: secondOwner.identity.userId } },
+    ]);
+
+    const buildings = await Promise.all(
+      [building.admin, firstOwner, secondOwner].map(listBuildings),
+    );
+    expect(listOutcomes(responses)).toEqual(['accepted', 'forbidden']);
+    expect(buildings.flat().filter(({ role }) => role === 'admin')).toHaveLength(1);
   });
 });
