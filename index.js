@@ -1,6 +1,7 @@
 import 'react-native-get-random-values';
 import './global.css';
 import { API_URL } from '@env';
+import { APP_INSTALL_URL } from '@env/optional';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
@@ -9,7 +10,7 @@ import { createNativeDependencies } from './src/app/bootstrap/createNativeDepend
 import { sendQueuesInBackground } from './src/app/bootstrap/sendQueuesInBackground';
 import { registerBackgroundTask } from './src/shared/infrastructure/device/registerBackgroundTask';
 
-const dependencies = createNativeDependencies(API_URL);
+const dependencies = createNativeDependencies({ apiUrl: API_URL, appInstallUrl: APP_INSTALL_URL });
 
 function NativeApp() {
   return <App dependencies={dependencies} />;

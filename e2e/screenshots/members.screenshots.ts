@@ -22,8 +22,13 @@ async function captureHouseholds(app: PreviewPage) {
   await app.pressControl(flats.edit);
   await app.fillField(flats.ownerPhone, '91234 56789');
   await app.pressControl(common.save);
+  await app.captureScreen('flat-owner-change', members.ownerChange.title);
+  await app.pressControl(members.ownerChange.newOwner);
   await waitForToast(app, flats.outcomes.saved);
   await app.captureScreen('household-sold', members.unlisted.message);
+  await app.pressControl(members.replaceOwner.title);
+  await app.captureScreen('replace-owner', members.replaceOwner.access);
+  await app.goBack();
   await app.goBack();
 }
 

@@ -68,6 +68,7 @@ CREATE TABLE "flats" (
 	"sort_key" text NOT NULL,
 	"owner_name" text,
 	"owner_phone" text,
+	"owner_replaced_at" timestamp with time zone,
 	"start_month" text NOT NULL,
 	"archived" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,

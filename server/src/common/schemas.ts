@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ERROR_CODES } from './error-codes.ts';
 import { LIMITS } from './limits.ts';
-import { normalizePhone } from './phone.ts';
+import { normalizeBusinessPhone, normalizePhone } from './phone.ts';
 
 const MAX_TYPED_PHONE_LENGTH = 32;
 
@@ -34,10 +34,13 @@ export function createTextSchema(maxLength: number): z.ZodString {
 export const nameSchema = createTextSchema(LIMITS.maxNameLength);
 export const noteSchema = createTextSchema(LIMITS.maxNoteLength);
 
-export const phoneSchema = z
-  .string()
-  .trim()
-  .max(MAX_TYPED_PHONE_LENGTH)
+const typedPhoneSchema = z.string().trim().max(MAX_TYPED_PHONE_LENGTH);
+
+export const businessPhoneSchema = typedPhoneSchema
+  .transform(normalizeBusinessPhone)
+  .pipe(z.string('Expected a mobile, landline or toll-free number'));
+
+export const phoneSchema = typedPhoneSchema
   .transform(normalizePhone)
   .pipe(z.string('Expected a mobile number'));
 

@@ -17,6 +17,29 @@ describe('vendors', () => {
     ]);
   });
 
+  it.each([
+    ['040 2345 6789', '+914023456789'],
+    ['1800 425 1234', '+9118004251234'],
+    ['1800 1234', '+9118001234'],
+    ['1860-266-1234', '+9118602661234'],
+  ])('accept the number %s', async (phone, expectedPhone) => {
+    const vendor = await createVendor(await createTestBuilding(context), { phone });
+
+    expect(vendor.phone).toBe(expectedPhone);
+  });
+
+  it('refuse a landline without its area code', async () => {
+    const { admin } = await createTestBuilding(context);
+
+    const response = await admin.post('/vendors', {
+      name: 'Apex',
+      trade: 'Lift',
+      phone: '23456789',
+    });
+
+    expect(response.statusCode).toBe(400);
+  });
+
   it('refuse an edit with a stale version', async () => {
     const building = await createTestBuilding(context);
     const { id } = await createVendor(building);

@@ -1,7 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import type { ApiClient } from '../../dev/api-client.ts';
+import { readBody, type ApiClient } from '../../dev/api-client.ts';
 import { SECONDS_PER_DAY } from '../../src/common/calendar.ts';
-import { createTestBuilding, DUE_AMOUNT, listItems } from '../support/buildings.ts';
+import {
+  createTestBuilding,
+  createTestUser,
+  DUE_AMOUNT,
+  generatePhone,
+  listItems,
+  type TestBuilding,
+} from '../support/buildings.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { recordPayment } from '../support/ledger.ts';
 import { createInvite, joinWithInvite, replaceListedOwner } from '../support/members.ts';
@@ -24,6 +31,19 @@ async function createFlatHistory() {
 async function createOwnedFlatHistory() {
   const history = await createFlatHistory();
   return { ...history, owner: await joinWithInvite(history.building, { role: 'owner' }) };
+}
+
+function updateFlat({ admin, flatId }: TestBuilding, changes: object) {
+  return readBody(admin.patch(`/flats/${flatId}`, changes));
+}
+
+async function joinWithCorrectedNumber(building: TestBuilding) {
+  const invitee = await createTestUser(context);
+  await updateFlat(building, {
+    ownerPhone: invitee.identity.phone,
+    ownerChange: 'corrected_number',
+  });
+  return joinWithInvite(building, { role: 'owner', invitee });
 }
 
 describe("a flat's earlier payments", () => {
@@ -55,6 +75,38 @@ describe("a flat's earlier payments", () => {
     const { building, listPaymentIds } = await createOwnedFlatHistory();
 
     expect(await listPaymentIds(await replaceListedOwner(building))).toEqual([]);
+  });
+
+  it('are hidden from a buyer whose seller never joined', async () => {
+    const { building, listPaymentIds } = await createFlatHistory();
+    await updateFlat(building, { ownerPhone: generatePhone() });
+
+    expect(await listPaymentIds(await replaceListedOwner(building))).toEqual([]);
+  });
+
+  it("are hidden from a buyer who is listed after the seller's number was cleared", async () => {
+    const { building, listPaymentIds } = await createFlatHistory();
+    await updateFlat(building, { ownerPhone: generatePhone() });
+    await updateFlat(building, { ownerPhone: null });
+
+    expect(await listPaymentIds(await replaceListedOwner(building))).toEqual([]);
+  });
+
+  it('are visible to a first owner whose number was corrected', async () => {
+    const { building, payment, listPaymentIds } = await createOwnedFlatHistory();
+
+    expect(await listPaymentIds(await joinWithCorrectedNumber(building))).toEqual([payment.id]);
+  });
+
+  it("are visible from a buyer's first day after their number was corrected", async () => {
+    const { building, listPaymentIds } = await createOwnedFlatHistory();
+    await replaceListedOwner(building);
+    const buyerPayment = await recordPayment(building);
+    context.clock.advanceSeconds(SECONDS_PER_DAY);
+
+    const buyer = await joinWithCorrectedNumber(building);
+
+    expect(await listPaymentIds(buyer)).toEqual([buyerPayment.id]);
   });
 
   it("are hidden from that owner's co-owner", async () => {

@@ -37,13 +37,26 @@ describe('tenant codes', () => {
     expect((await getHousehold(building)).ownerPhone).toBeNull();
   });
 
-  it('refuses an owner of the same flat', async () => {
+  it('refuses the number of the inviting owner', async () => {
     const building = await createTestBuilding(context);
     const owner = await addTestMember(building, 'owner');
-    const invite = await createInvite(building, { role: 'tenant', issuer: owner, invitee: owner });
+    const body = { role: 'tenant', flatId: building.flatId, phone: owner.identity.phone };
 
-    expect((await invite.redeemCode()).json()).toEqual(JOIN_REFUSAL);
+    expect((await owner.post('/join-codes', body)).json().code).toBe('invitee_is_owner');
   });
+
+  it.each(['owner', 'caretaker'] as const)(
+    "refuses another %s's number only on redemption",
+    async role => {
+      const building = await createTestBuilding(context);
+      const issuer = await addTestMember(building, 'owner');
+      const invitee = await addTestMember(building, role);
+
+      const invite = await createInvite(building, { role: 'tenant', issuer, invitee });
+
+      expect((await invite.redeemCode()).json()).toEqual(JOIN_REFUSAL);
+    },
+  );
 
   it('returns 403 to the owner of another flat', async () => {
     const building = await createTestBuilding(context);
@@ -63,22 +76,33 @@ describe('caretaker codes', () => {
     expect(await listBuildings(caretaker)).toMatchObject([{ role: 'caretaker', flats: [] }]);
   });
 
-  it.each([
-    ['owner', 'caretaker'],
-    ['admin', 'caretaker'],
-    ['caretaker', 'owner'],
-  ] as const)('refuses a current %s who joins as %s', async (currentRole, role) => {
+  it('refuses an invitee who has become a resident since', async () => {
     const building = await createTestBuilding(context);
-    const invite = await createInvite(building, {
-      role,
-      invitee: await addTestMember(building, currentRole),
-    });
+    const { invitee, redeemCode } = await createInvite(building, { role: 'caretaker' });
+    await joinWithInvite(building, { role: 'owner', invitee });
 
-    expect((await invite.redeemCode()).json()).toEqual(JOIN_REFUSAL);
+    expect((await redeemCode()).json()).toEqual(JOIN_REFUSAL);
   });
 });
 
 describe('POST /join-codes', () => {
+  it.each([
+    ['owner', 'caretaker', 'invitee_is_resident'],
+    ['admin', 'caretaker', 'invitee_is_resident'],
+    ['caretaker', 'owner', 'invitee_is_caretaker'],
+  ] as const)('refuses to invite a current %s as %s', async (currentRole, role, expectedCode) => {
+    const building = await createTestBuilding(context);
+    const { phone } = (await addTestMember(building, currentRole)).identity;
+
+    const response = await building.admin.post('/join-codes', {
+      role,
+      flatId: building.flatId,
+      phone,
+    });
+
+    expect(response.json().code).toBe(expectedCode);
+  });
+
   it.each([
     ['admin', 'tenant'],
     ['tenant', 'tenant'],
@@ -102,6 +126,24 @@ describe('POST /join-codes', () => {
 });
 
 describe('households', () => {
+  it("refuses to list a caretaker's number as the owner's", async () => {
+    const building = await createTestBuilding(context);
+    const ownerPhone = (await addTestMember(building, 'caretaker')).identity.phone;
+
+    const response = await building.admin.patch(`/flats/${building.flatId}`, { ownerPhone });
+
+    expect(response.json().code).toBe('invitee_is_caretaker');
+  });
+
+  it('reports that the listed owner has left', async () => {
+    const building = await createTestBuilding(context);
+    const owner = await joinWithInvite(building, { role: 'owner' });
+
+    await owner.post('/leave');
+
+    expect((await getHousehold(building)).hasListedOwnerLeft).toBe(true);
+  });
+
   it('marks a second owner as a co-owner', async () => {
     const building = await createTestBuilding(context);
     await joinWithInvite(building, { role: 'owner' });

@@ -12,9 +12,13 @@ import { nativeFileStore } from '../../shared/infrastructure/device/nativeFileSt
 import { nativePhotoPicker } from '../../shared/infrastructure/device/nativePhotoPicker';
 import { nativeShareSheet } from '../../shared/infrastructure/device/nativeShareSheet';
 
-export function createNativeDependencies(apiUrl: string): AppDependencies {
+export function createNativeDependencies({
+  apiUrl,
+  appInstallUrl,
+}: Pick<AppDependencies, 'apiUrl' | 'appInstallUrl'>): AppDependencies {
   return {
     apiUrl,
+    appInstallUrl,
     initialSafeAreaMetrics: initialWindowMetrics,
     clock: { getNow: Date.now },
     storage: durableStorage,

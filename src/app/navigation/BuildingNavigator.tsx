@@ -1,5 +1,6 @@
 import { useNavigationContainerRef, type ParamListBase } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useResumeUpiLaunch } from '../../features/claims';
 import { usePermissionPrompt } from '../../features/notifications';
 import { BuildingProvider } from '../../shared/application/buildingContext';
 import type { Building } from '../../shared/infrastructure/api/generated';
@@ -11,7 +12,9 @@ export function BuildingNavigator({ building }: { building: Building }): ReactEl
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef<ParamListBase>();
   const [isReady, setIsReady] = useState(false);
-  useOpenTappedNotification(building, isReady ? navigationRef : null);
+  const readyNavigation = isReady ? navigationRef : null;
+  useOpenTappedNotification(building, readyNavigation);
+  useResumeUpiLaunch(building, readyNavigation);
   usePermissionPrompt();
 
   const RoleNavigation = ROLE_NAVIGATIONS[building.role];

@@ -1,30 +1,24 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useBuildingsQuery } from '../../features/buildings';
 import { useNotificationPolling } from '../../features/notifications';
 import { useLanguageSync, useProfileQuery } from '../../features/profile';
 import type { Session } from '../../shared/application/SessionStore';
-import { useAccountCache } from '../providers/AccountCacheProvider';
 import { StartupScreen } from '../screens/StartupScreen';
 import { BuildingNavigator } from './BuildingNavigator';
 import { BuildingPickerNavigation, JoinNavigation, WelcomeNavigation } from './navigationRoots';
+import { useLostAccessCleanup } from './useLostAccessCleanup';
 import { useNavigationTheme } from './useNavigationTheme';
 
 /** Selects the navigator from the user's memberships, profile and open building. */
 export function SignedInNavigator({ session }: { session: Session }): ReactElement {
   const theme = useNavigationTheme();
-  const accountCache = useAccountCache();
   const profileQuery = useProfileQuery();
   const buildingsQuery = useBuildingsQuery();
   const { data: profile } = profileQuery;
   const { data: buildings } = buildingsQuery;
   useLanguageSync();
   useNotificationPolling(session.userId);
-
-  useEffect(() => {
-    if (buildings) {
-      accountCache.eraseOtherBuildings(buildings.map(({ id }) => id));
-    }
-  }, [accountCache, buildings]);
+  useLostAccessCleanup(buildings);
 
   if (!profile || !buildings) {
     return <StartupScreen error={profileQuery.error ?? buildingsQuery.error} />;

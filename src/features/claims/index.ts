@@ -3,6 +3,8 @@ import { PayScreen } from './screens/PayScreen';
 import { RejectClaimsScreen } from './screens/RejectClaimsScreen';
 import { UpiIdScreen } from './screens/UpiIdScreen';
 
+export { useResumeUpiLaunch } from './hooks/useResumeUpiLaunch';
+
 export const CLAIM_ADMIN_SCREENS = {
   Claims: ClaimsScreen,
   RejectClaims: RejectClaimsScreen,

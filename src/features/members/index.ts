@@ -7,11 +7,13 @@ import { MemberScreen } from './screens/MemberScreen';
 import { MembersScreen } from './screens/MembersScreen';
 import { MyTenantScreen } from './screens/MyTenantScreen';
 import { PrivacyScreen } from './screens/PrivacyScreen';
+import { ReplaceOwnerScreen } from './screens/ReplaceOwnerScreen';
 
 export const MEMBER_ADMIN_SCREENS = {
   Members: MembersScreen,
   Member: MemberScreen,
   Household: HouseholdScreen,
+  ReplaceOwner: ReplaceOwnerScreen,
   AppointAdmin: AppointAdminScreen,
 };
 export const MEMBERSHIP_SCREENS = {

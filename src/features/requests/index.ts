@@ -2,7 +2,6 @@ import { RaiseRequestScreen } from './screens/RaiseRequestScreen';
 import { RequestScreen } from './screens/RequestScreen';
 import { UpdateRequestScreen } from './screens/UpdateRequestScreen';
 
-export { LinkedRequestCard } from './components/LinkedRequestCard';
 export { RequestsScreen } from './screens/RequestsScreen';
 
 export const REQUEST_ADMIN_SCREENS = { UpdateRequest: UpdateRequestScreen };

@@ -16,6 +16,8 @@ import type { UrlOpener } from './ports/UrlOpener';
 
 export interface AppDependencies {
   apiUrl: string;
+  /** The page from which an invitee installs the app. */
+  appInstallUrl?: string;
   /** Defaults to the XMLHttpRequest adapter of axios. */
   httpAdapter?: AxiosAdapter;
   initialSafeAreaMetrics: Metrics | null;

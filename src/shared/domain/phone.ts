@@ -4,6 +4,9 @@ export const INDIA_CALLING_CODE = '+91';
 
 const INDIAN_NUMBER_LENGTH = 10;
 const INDIAN_MOBILE_PATTERN = /^[6-9]\d{9}$/;
+/** A mobile number, or a landline with its area code. */
+const INDIAN_SUBSCRIBER_PATTERN = /^\+91[1-9]\d{9}$/;
+const INDIAN_SERVICE_PATTERN = /^\+91(1800\d{4,9}|1860\d{7})$/;
 
 /** `callingCode` is empty while the typed digits do not yet identify a country. */
 export function splitPhone(phone: string): { callingCode: string; nationalNumber: string } {
@@ -41,6 +44,20 @@ export function isValidPhone(phone: string): boolean {
     : isPossiblePhoneNumber(phone);
 }
 
+/** Also accepts Indian landlines, and 1800 and 1860 service numbers. */
+export function isValidBusinessPhone(phone: string): boolean {
+  return (
+    isValidPhone(phone) ||
+    INDIAN_SUBSCRIBER_PATTERN.test(phone) ||
+    INDIAN_SERVICE_PATTERN.test(phone)
+  );
+}
+
+/** An Indian service number is dialled without the calling code. */
+export function getDialString(phone: string): string {
+  return INDIAN_SERVICE_PATTERN.test(phone) ? phone.slice(INDIA_CALLING_CODE.length) : phone;
+}
+
 export function formatPhone(phone: string): string {
-  return new AsYouType().input(phone);
+  return new AsYouType('IN').input(getDialString(phone));
 }

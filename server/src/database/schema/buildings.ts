@@ -65,6 +65,8 @@ export const flats = pgTable(
     sortKey: text('sort_key').notNull(),
     ownerName: text('owner_name'),
     ownerPhone: text('owner_phone'),
+    /** When a new owner last replaced the listed one. Null while the flat has its first owner. */
+    ownerReplacedAt: instant('owner_replaced_at'),
     startMonth: text('start_month').notNull(),
     archived: boolean('archived').notNull().default(false),
     createdAt: instant('created_at').notNull(),

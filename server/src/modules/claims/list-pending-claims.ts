@@ -4,6 +4,7 @@ import type { QueryExecutor } from '../../database/connection.ts';
 import { claims } from '../../database/schema/claims.ts';
 import { payments } from '../../database/schema/ledger.ts';
 import { findFlatIdsWithCancellableLateFee } from '../late-fees/queries.ts';
+import { findFlatIdsWithPossibleDuplicates } from './find-possible-duplicates.ts';
 import { findClaimIdsWithRecordedRef, pendingClaimFilter, selectNewestClaims } from './queries.ts';
 import type { Claim, PendingClaim } from './schemas.ts';
 
@@ -45,16 +46,16 @@ export async function listPendingClaims(
     findClaimIdsPaidSince(executor, buildingId),
     findClaimIdsWithRecordedRef(executor, buildingId),
   ]);
-  const lateFeeFlatIds = await findFlatIdsWithCancellableLateFee(
-    executor,
-    buildingId,
-    pendingClaims,
-  );
+  const [lateFeeFlatIds, duplicateFlatIds] = await Promise.all([
+    findFlatIdsWithCancellableLateFee(executor, buildingId, pendingClaims),
+    findFlatIdsWithPossibleDuplicates(executor, buildingId, pendingClaims),
+  ]);
 
   return pendingClaims.map(claim => ({
     ...claim,
     isPaidSince: idsPaidSince.has(claim.id),
     isRefRecorded: idsWithRecordedRef.has(claim.id),
+    isPossibleDuplicate: duplicateFlatIds.has(claim.flatId),
     canCancelLateFee: isBackdated(claim) && lateFeeFlatIds.has(claim.flatId),
   }));
 }

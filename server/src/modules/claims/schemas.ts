@@ -54,6 +54,9 @@ export const pendingClaimSchema = z
     ...claimSchema.shape,
     isPaidSince: z.boolean().describe('A payment of the flat was recorded after the claim'),
     isRefRecorded: z.boolean().describe('The ref is on a payment of the flat, so confirming fails'),
+    isPossibleDuplicate: z
+      .boolean()
+      .describe('Another pending claim of the flat may be for the same dues'),
     canCancelLateFee: z.boolean().describe('It is backdated, and confirming waives a late fee'),
   })
   .meta({ id: 'PendingClaim' });

@@ -1,11 +1,11 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
-import { NotFoundError } from '../../common/errors.ts';
 import {
   buildingQuerySchema,
   idempotencyHeadersSchema,
   idParamsSchema,
 } from '../../common/schemas.ts';
 import { runBuildingWrite } from '../../plugins/building-write.ts';
+import { assertOwnFlat } from '../members/access.ts';
 import { confirmClaims } from './confirm-claims.ts';
 import { rejectClaims } from './reject-claims.ts';
 import {
@@ -38,9 +38,7 @@ export const claimWriteRoutes: FastifyPluginCallbackZod = app => {
     },
     async (request, reply) => {
       const { member, body } = request;
-      if (!member.memberships.some(membership => membership.flatId === body.flatId)) {
-        throw new NotFoundError('Flat', body.flatId);
-      }
+      assertOwnFlat(member, body.flatId);
       const claim = await runBuildingWrite(request, context => submitClaim(context, body));
       return reply.code(201).send(claim);
     },

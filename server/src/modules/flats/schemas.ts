@@ -17,12 +17,20 @@ export const newFlatsSchema = z.object({
   startMonth: monthSchema.optional(),
 });
 
+const ownerChangeSchema = z.enum(['new_owner', 'corrected_number']).meta({
+  id: 'OwnerChange',
+  description:
+    "Why ownerPhone changes. new_owner hides the flat's earlier records from the new number, " +
+    'and is the default if the flat has a listed number or has had another owner as a member.',
+});
+
 export const flatChangesSchema = z
   .object({
     blockId: idSchema.nullable(),
     number: nameSchema,
     ownerName: nameSchema.nullable(),
     ownerPhone: phoneSchema.nullable(),
+    ownerChange: ownerChangeSchema,
   })
   .partial();
 
@@ -56,12 +64,14 @@ export const householdSchema = z
     ...flatSchema.shape,
     residents: z.array(flatResidentSchema),
     ownerInvites: z.array(inviteSchema),
+    hasListedOwnerLeft: z.boolean().describe('The listed owner joined, then left or was removed'),
   })
   .meta({ id: 'Household' });
 
 export const removalResultSchema = z.object({ outcome: z.enum(['archived', 'deleted']) });
 
 export type NewFlats = z.infer<typeof newFlatsSchema>;
+export type OwnerChange = z.infer<typeof ownerChangeSchema>;
 export type FlatChanges = z.infer<typeof flatChangesSchema>;
 export type Flat = z.infer<typeof flatSchema>;
 export type FlatDetail = z.infer<typeof flatDetailSchema>;

@@ -5,6 +5,7 @@ import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { flats } from '../../database/schema/buildings.ts';
 import { getBlock } from '../blocks/queries.ts';
 import { ensureBlocks } from '../blocks/save-block.ts';
+import { assertCodeIsRedeemable } from '../join-codes/role-conflict.ts';
 import { getFlat, listFlats } from './queries.ts';
 import { assertUniqueFlatNumbers } from './rules.ts';
 import type { Flat, FlatChanges } from './schemas.ts';
@@ -25,11 +26,14 @@ export async function updateFlat(
   const { transaction, building } = context;
   const flat = await getFlat(transaction, building.id, flatId);
   assertFlatIsActive(flat);
-  const { blockId, number, ownerName, ownerPhone } = { ...flat, ...changes };
+  const { blockId, number, ownerName, ownerPhone, ownerChange } = { ...flat, ...changes };
 
   const block = blockId ? await getBlock(transaction, building.id, blockId) : null;
   const otherFlats = await listFlats(transaction, building.id, ne(flats.id, flatId));
   assertUniqueFlatNumbers([...otherFlats, { blockName: block?.name, number }]);
+  if (ownerPhone && ownerPhone !== flat.ownerPhone) {
+    await assertCodeIsRedeemable(context, { role: 'owner', flatId, phone: ownerPhone });
+  }
 
   if (block?.archived) {
     await ensureBlocks(context, [block.name]);
@@ -38,7 +42,7 @@ export async function updateFlat(
     .update(flats)
     .set({ blockId, number, sortKey: buildNaturalSortKey(number) })
     .where(eq(flats.id, flatId));
-  await updateFlatOwners(context, [{ stored: flat, ownerName, ownerPhone }]);
+  await updateFlatOwners(context, [{ stored: flat, ownerName, ownerPhone, ownerChange }]);
 
   return getFlat(transaction, building.id, flatId);
 }

@@ -5,6 +5,7 @@ import { assertFlatIsActive, updateFlat } from '../flats/update-flat.ts';
 import { getActingMember } from '../members/current-member.ts';
 import { assertCanInvite } from './access.ts';
 import { issueJoinCodes, revokeJoinCodes } from './issue-join-codes.ts';
+import { assertCodeIsRedeemable } from './role-conflict.ts';
 import type { JoinCode, NewJoinCode } from './schemas.ts';
 
 /** Replaces the invitee's unused code. A flat without a listed number gets its invited owner's. */
@@ -17,6 +18,7 @@ export async function createJoinCode(
     ? await getFlat(context.transaction, context.building.id, invitee.flatId)
     : null;
   assertCanInvite(await getActingMember(context), invitee);
+  await assertCodeIsRedeemable(context, invitee);
 
   if (flat) {
     assertFlatIsActive(flat);

@@ -6,15 +6,14 @@ import { joinCodes } from '../../database/schema/members.ts';
 import { users } from '../../database/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { fillMissingOwnerNames } from '../flats/fill-missing-owner-names.ts';
-import { isFlatOwner, type Member } from '../members/access.ts';
 import { addMembership } from '../members/add-membership.ts';
 import { deactivateMemberships } from '../members/change-memberships.ts';
 import { findMember } from '../members/current-member.ts';
 import { getUser } from '../profile/queries.ts';
 import { enforceRateLimit, type RateLimit } from '../rate-limits/rate-limit.ts';
 import { normalizeJoinCode } from './code-format.ts';
-import type { Invitee } from './issue-join-codes.ts';
 import { buildRedeemableFilter } from './queries.ts';
+import { findRoleConflict } from './role-conflict.ts';
 
 const JOIN_ATTEMPT_LIMIT: RateLimit = {
   name: 'join_attempts',
@@ -25,14 +24,6 @@ const JOIN_ATTEMPT_LIMIT: RateLimit = {
 /** Every refusal has this error, so that a response reveals nothing about other people's codes. */
 function createInvalidCodeError(): ConflictError {
   return new ConflictError('join_code_invalid', 'Code not valid');
-}
-
-/** A caretaker has no other role in the building, and an owner is not their own tenant. */
-function hasRoleConflict(member: Member, { role, flatId }: Invitee): boolean {
-  if (member.role === 'caretaker' || role === 'caretaker') {
-    return member.role !== role;
-  }
-  return role === 'tenant' && flatId !== null && isFlatOwner(member, flatId);
 }
 
 export async function redeemJoinCode(context: UserWriteContext, joinCodeId: string): Promise<void> {
@@ -49,7 +40,7 @@ export async function redeemJoinCode(context: UserWriteContext, joinCodeId: stri
 
   const { role, flatId } = joinCode;
   const member = await findMember(context, actorId);
-  if (member && hasRoleConflict(member, joinCode)) {
+  if (member && findRoleConflict(member, joinCode)) {
     throw createInvalidCodeError();
   }
   const flatMembership = member?.memberships.find(current => current.flatId === flatId);

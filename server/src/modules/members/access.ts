@@ -40,10 +40,19 @@ export function isFlatOwner(member: Member, flatId: string): boolean {
   return listOwnedFlatIds(member).includes(flatId);
 }
 
+function isFlatResident(member: Member, flatId: string): boolean {
+  return member.memberships.some(membership => membership.flatId === flatId);
+}
+
+/** Requires that the member owns or rents the flat, even if they are an admin. */
+export function assertOwnFlat(member: Member, flatId: string): void {
+  if (!isFlatResident(member, flatId)) {
+    throw new NotFoundError('Membership of flat', flatId);
+  }
+}
+
 export function canReadFlat(member: Member, flatId: string): boolean {
-  return (
-    member.role === 'admin' || member.memberships.some(membership => membership.flatId === flatId)
-  );
+  return member.role === 'admin' || isFlatResident(member, flatId);
 }
 
 export function assertCanReadFlat(member: Member, flatId: string): void {

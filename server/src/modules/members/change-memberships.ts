@@ -4,6 +4,7 @@ import type { AuditSnapshot } from '../../database/schema/audit.ts';
 import { memberships, type MembershipRole } from '../../database/schema/members.ts';
 import { equalsAny } from '../../database/sql.ts';
 import { recordAuditEntries } from '../audit/record-audit-entries.ts';
+import { interruptPolls } from '../notifications/interrupt-polls.ts';
 import type { ActiveMembership } from './access.ts';
 
 function buildAuditSnapshot({ userId, role, flatId }: ActiveMembership): AuditSnapshot {
@@ -29,6 +30,7 @@ export async function changeMembershipRole(
       after: buildAuditSnapshot({ ...membership, role }),
     },
   ]);
+  await interruptPolls(context, [membership.userId]);
 }
 
 export async function deactivateMemberships(
@@ -49,5 +51,9 @@ export async function deactivateMemberships(
       before: buildAuditSnapshot(membership),
       after: null,
     })),
+  );
+  await interruptPolls(
+    context,
+    targets.map(membership => membership.userId),
   );
 }

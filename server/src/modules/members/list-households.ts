@@ -1,22 +1,47 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { groupBy } from '../../common/arrays.ts';
 import type { Instant } from '../../common/calendar.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { flats } from '../../database/schema/buildings.ts';
+import { memberships } from '../../database/schema/members.ts';
+import { users } from '../../database/schema/users.ts';
 import { getFlat, listFlats } from '../flats/queries.ts';
 import type { Household } from '../flats/schemas.ts';
 import { listInvites } from '../join-codes/queries.ts';
 import { listFlatResidents } from './queries.ts';
+
+async function findFlatIdsLeftByListedOwner(
+  executor: QueryExecutor,
+  buildingId: string,
+  flatId?: string,
+): Promise<Set<string>> {
+  const rows = await executor
+    .select({ id: flats.id })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .innerJoin(flats, and(eq(flats.id, memberships.flatId), eq(flats.ownerPhone, users.phone)))
+    .where(
+      and(
+        eq(memberships.buildingId, buildingId),
+        eq(memberships.role, 'owner'),
+        flatId ? eq(memberships.flatId, flatId) : undefined,
+      ),
+    )
+    .groupBy(flats.id)
+    .having(sql`not bool_or(${memberships.active})`);
+  return new Set(rows.map(row => row.id));
+}
 
 /** Omits archived flats. */
 export async function listHouseholds(
   executor: QueryExecutor,
   { buildingId, now }: { buildingId: string; now: Instant },
 ): Promise<Household[]> {
-  const [activeFlats, residents, invites] = await Promise.all([
+  const [activeFlats, residents, invites, leftFlatIds] = await Promise.all([
     listFlats(executor, buildingId, eq(flats.archived, false)),
     listFlatResidents(executor, buildingId),
     listInvites(executor, { buildingId, role: 'owner', now }),
+    findFlatIdsLeftByListedOwner(executor, buildingId),
   ]);
   const residentsByFlatId = groupBy(residents, resident => resident.flatId);
   const invitesByFlatId = groupBy(invites, invite => invite.flatId);
@@ -25,6 +50,7 @@ export async function listHouseholds(
     ...flat,
     residents: residentsByFlatId.get(flat.id) ?? [],
     ownerInvites: invitesByFlatId.get(flat.id) ?? [],
+    hasListedOwnerLeft: leftFlatIds.has(flat.id),
   }));
 }
 
@@ -32,10 +58,11 @@ export async function getHousehold(
   executor: QueryExecutor,
   { buildingId, flatId, now }: { buildingId: string; flatId: string; now: Instant },
 ): Promise<Household> {
-  const [flat, residents, ownerInvites] = await Promise.all([
+  const [flat, residents, ownerInvites, leftFlatIds] = await Promise.all([
     getFlat(executor, buildingId, flatId),
     listFlatResidents(executor, buildingId, [flatId]),
     listInvites(executor, { buildingId, role: 'owner', flatIds: [flatId], now }),
+    findFlatIdsLeftByListedOwner(executor, buildingId, flatId),
   ]);
-  return { ...flat, residents, ownerInvites };
+  return { ...flat, residents, ownerInvites, hasListedOwnerLeft: leftFlatIds.has(flatId) };
 }

@@ -1,5 +1,4 @@
 import { and, eq, gte, or, sql, type SQL } from 'drizzle-orm';
-import { NotFoundError } from '../../common/errors.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { requests } from '../../database/schema/requests.ts';
 import { getFlatHistoryStart, type Member } from '../members/access.ts';
@@ -38,11 +37,4 @@ export async function canReadRequest(
     accessFilter,
   );
   return (await executor.$count(requests, filter)) > 0;
-}
-
-/** Applies to admins too: a request is raised only for a flat that its author owns or rents. */
-export function assertOwnFlat(member: Member, flatId: string): void {
-  if (!member.memberships.some(membership => membership.flatId === flatId)) {
-    throw new NotFoundError('Membership of flat', flatId);
-  }
 }

@@ -42,12 +42,11 @@ function selectNewestRequests(
 export async function listRequests(
   executor: QueryExecutor,
   member: Member,
-  { buildingId, state, expenseId, cursor, limit }: RequestsQuery,
+  { buildingId, state, cursor, limit }: RequestsQuery,
 ): Promise<Page<MaintenanceRequest>> {
   const filter = and(
     buildRequestAccessFilter(member),
     state ? eq(requests.state, state) : undefined,
-    expenseId ? eq(requests.expenseId, expenseId) : undefined,
     cursor ? lt(requests.sequence, cursor) : undefined,
   );
   const rows = await selectNewestRequests(executor, { buildingId, filter, limit: limit + 1 });

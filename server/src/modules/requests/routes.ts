@@ -6,7 +6,7 @@ import {
   idParamsSchema,
 } from '../../common/schemas.ts';
 import { runBuildingWrite } from '../../plugins/building-write.ts';
-import { assertOwnFlat } from './access.ts';
+import { assertOwnFlat } from '../members/access.ts';
 import { createRequest } from './create-request.ts';
 import { countRequests, getRequestDetail, listRequests } from './queries.ts';
 import {

@@ -43,7 +43,6 @@ export const requestChangesSchema = z.object({
 
 export const requestsQuerySchema = buildingQuerySchema.extend({
   state: z.enum(REQUEST_STATES).optional(),
-  expenseId: idSchema.optional(),
   cursor: sequenceCursorSchema.optional(),
   limit: pageSizeSchema,
 });

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { idSchema, nameSchema, phoneSchema, versionSchema } from '../../common/schemas.ts';
+import { businessPhoneSchema, idSchema, nameSchema, versionSchema } from '../../common/schemas.ts';
 
 export const newVendorSchema = z.object({
   name: nameSchema,
   trade: nameSchema,
-  phone: phoneSchema.nullish(),
+  phone: businessPhoneSchema.nullish(),
 });
 
 export const vendorChangesSchema = newVendorSchema.partial().extend({ version: versionSchema });

@@ -174,3 +174,56 @@ describe('Announcement for an admin', () => {
     expect(await screen.findByText('Nothing posted yet')).toBeOnTheScreen();
   });
 });
+
+describe("a resident's Home", () => {
+  it('opens the newest announcement', async () => {
+    await publishAnnouncement();
+    const body = { title: 'Water cut', body: 'No water on Friday.' };
+    await admin.api.publishAnnouncement({ query: admin.query, body });
+    await renderApp(owner.device);
+    await screen.findByText(body.title);
+    expect(screen.queryByText(CONTENT.title)).toBeNull();
+
+    await pressControl(/Water cut/);
+
+    await screen.findByRole('button', { name: /^Share/ });
+    expect(screen.getByText(body.body)).toBeOnTheScreen();
+  });
+
+  it('offers no retry for an announcement that was deleted', async () => {
+    const { id } = (await publishAnnouncement()).data;
+    await renderApp(owner.device);
+    await screen.findByText(CONTENT.title);
+    await admin.api.deleteAnnouncement({ query: admin.query, path: { id } });
+
+    await pressControl(/Lift service/);
+
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+});
+
+describe('a version conflict', () => {
+  it("keeps the draft and the other admin's title", async () => {
+    const { id, version } = (await publishAnnouncement()).data;
+    const target = { query: admin.query, path: { id } };
+    await openAdminList();
+    await pressControl(/Lift service/);
+    await pressControl('Edit announcement');
+    await fillField('Message', 'Moved to Tuesday.');
+    await admin.api.updateAnnouncement({
+      ...target,
+      body: { version, title: 'Lift repair', body: 'Cancelled.' },
+    });
+    await pressControl('Save');
+    await screen.findByText('Someone else just changed this');
+
+    await pressControl('Save');
+
+    await screen.findByText('Announcement updated');
+    expect((await admin.api.getAnnouncement(target)).data).toMatchObject({
+      title: 'Lift repair',
+      body: 'Moved to Tuesday.',
+    });
+  });
+});

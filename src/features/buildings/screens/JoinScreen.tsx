@@ -13,6 +13,7 @@ import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { ErrorNotice } from '../../../shared/ui/states/ErrorNotice';
 import { CreateBuildingRow } from '../components/CreateBuildingRow';
 import { AccountLinks } from '../components/AccountLinks';
+import { extractJoinCode } from '../domain/extractJoinCode';
 import { useJoinForm } from '../hooks/useJoinForm';
 
 export function JoinScreen(): ReactElement {
@@ -28,6 +29,7 @@ export function JoinScreen(): ReactElement {
           control={control}
           name="code"
           label={t('join.code')}
+          parseText={extractJoinCode}
           placeholder="XXXX XXXX"
           autoCapitalize="characters"
           autoCorrect={false}

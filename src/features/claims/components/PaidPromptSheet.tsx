@@ -6,14 +6,17 @@ import { Button } from '../../../shared/ui/components/Button';
 import { Text } from '../../../shared/ui/components/Text';
 import { Sheet } from '../../../shared/ui/overlays/Sheet';
 import type { ClaimFormModel } from '../hooks/useClaimForm';
+import { PayableAmountNotice } from './PayableAmountNotice';
 import { ReferenceField } from './ReferenceField';
 
 interface PaidPromptSheetProps {
   form: ClaimFormModel;
   onClose: () => void;
+  /** Replaces `onClose` when the user closes the sheet without claiming. */
+  onDismiss: () => void;
 }
 
-export function PaidPromptSheet({ form, onClose }: PaidPromptSheetProps): ReactElement {
+export function PaidPromptSheet({ form, onClose, onDismiss }: PaidPromptSheetProps): ReactElement {
   const { t } = useTranslation('claims');
 
   function submitClaim(): void {
@@ -22,13 +25,14 @@ export function PaidPromptSheet({ form, onClose }: PaidPromptSheetProps): ReactE
   }
 
   return (
-    <Sheet title={t('prompt.title')} onClose={onClose}>
+    <Sheet title={t('prompt.title')} onClose={onDismiss}>
       <Text size="row" color="muted-foreground">
         {t('prompt.message', { amount: formatAmount(form.amount) })}
       </Text>
+      <PayableAmountNotice form={form} />
       <ReferenceField control={form.control} />
       <Button icon={Check} label={t('prompt.confirm')} onPress={submitClaim} />
-      <Button variant="secondary" label={t('prompt.cancel')} onPress={onClose} />
+      <Button variant="secondary" label={t('prompt.cancel')} onPress={onDismiss} />
     </Sheet>
   );
 }

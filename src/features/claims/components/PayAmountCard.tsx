@@ -11,7 +11,10 @@ import type { ClaimFormModel } from '../hooks/useClaimForm';
 
 export function PayAmountCard({ form }: { form: ClaimFormModel }): ReactElement {
   const { t } = useTranslation('claims');
-  const [isEditing, setIsEditing] = useState(form.amount === 0);
+  const [isEditing, setIsEditing] = useState(false);
+  if (form.amount === 0 && !isEditing) {
+    setIsEditing(true);
+  }
 
   return (
     <Card>

@@ -8,7 +8,12 @@ import { Icon } from '../../../shared/ui/components/Icon';
 import { Text } from '../../../shared/ui/components/Text';
 import { ClaimSummary } from './ClaimSummary';
 
-const WARNING_FIELDS = ['isRefRecorded', 'isPaidSince', 'canCancelLateFee'] as const;
+const WARNING_FIELDS = [
+  'isRefRecorded',
+  'isPaidSince',
+  'isPossibleDuplicate',
+  'canCancelLateFee',
+] as const;
 
 interface PendingClaimRowProps {
   claim: PendingClaim;

@@ -11,16 +11,22 @@ import { ListRow } from '../../../shared/ui/components/ListRow';
 import { Notice } from '../../../shared/ui/components/Notice';
 import { PillButton } from '../../../shared/ui/components/PillButton';
 import { Text } from '../../../shared/ui/components/Text';
-import { useCopyText } from '../../../shared/ui/hooks/useCopyText';
 import type { UpiPayment } from '../domain/upiLink';
 import type { PayViewModel } from '../hooks/usePayScreen';
 import { UpiQrSheet } from './UpiQrSheet';
 
-type UpiOptionsProps = Pick<PayViewModel, 'apps' | 'openApp' | 'qrSheet'> & { payment: UpiPayment };
+type UpiOptionsProps = Pick<PayViewModel, 'apps' | 'openApp' | 'copyUpiId' | 'qrSheet'> & {
+  payment: UpiPayment;
+};
 
-export function UpiOptions({ payment, apps, openApp, qrSheet }: UpiOptionsProps): ReactElement {
+export function UpiOptions({
+  payment,
+  apps,
+  openApp,
+  copyUpiId,
+  qrSheet,
+}: UpiOptionsProps): ReactElement {
   const { t } = useTranslation(['claims', 'common']);
-  const copyText = useCopyText();
   const hasNoApp = apps?.length === 0;
 
   return (
@@ -55,7 +61,7 @@ export function UpiOptions({ payment, apps, openApp, qrSheet }: UpiOptionsProps)
           <PillButton
             icon={Copy}
             label={t('common:copy')}
-            onPress={() => copyText(payment.upiId)}
+            onPress={() => copyUpiId(payment.upiId)}
           />
         </View>
         <ListRow

@@ -14,7 +14,8 @@ import {
 interface UpiApps {
   /** Null until the installed apps are known. */
   apps: UpiApp[] | null;
-  openApp: (app: UpiApp, payment: UpiPayment) => Promise<void>;
+  /** Returns whether the app opened. */
+  openApp: (app: UpiApp, payment: UpiPayment) => Promise<boolean>;
 }
 
 async function listUpiApps(urlOpener: UrlOpener): Promise<UpiApp[]> {
@@ -52,12 +53,14 @@ export function useUpiApps(onReturn: () => void): UpiApps {
     }
   }, [isForeground]);
 
-  async function openApp(app: UpiApp, payment: UpiPayment): Promise<void> {
+  async function openApp(app: UpiApp, payment: UpiPayment): Promise<boolean> {
     launch.isAwaitingReturn = true;
-    if (!(await urlOpener.openUrl(buildUpiLink(app, payment)))) {
+    const isOpened = await urlOpener.openUrl(buildUpiLink(app, payment));
+    if (!isOpened) {
       launch.isAwaitingReturn = false;
       setApps(previousApps => previousApps?.filter(candidate => candidate !== app) ?? []);
     }
+    return isOpened;
   }
 
   return { apps, openApp };

@@ -12,16 +12,28 @@ import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
 import { NoOwnFlatState, useResidentHomeQuery } from '../../home';
 import { NoUpiIdNotice } from '../components/NoUpiIdNotice';
 import { PaidPromptSheet } from '../components/PaidPromptSheet';
+import { PayableAmountNotice } from '../components/PayableAmountNotice';
 import { PayAmountCard } from '../components/PayAmountCard';
 import { ReferenceField } from '../components/ReferenceField';
 import { StepHeading } from '../components/StepHeading';
 import { UpiOptions } from '../components/UpiOptions';
 import { usePayScreen } from '../hooks/usePayScreen';
+import type { UpiLaunch } from '../hooks/useUpiLaunchStorage';
 
-function PayForm({ flat, upiId }: { flat: ResidentFlat; upiId: string | null }): ReactElement {
+interface PayFormProps {
+  flat: ResidentFlat;
+  upiId: string | null;
+  launch?: UpiLaunch;
+}
+
+function PayForm({ flat, upiId, launch }: PayFormProps): ReactElement {
   const { t } = useTranslation('claims');
   const building = useBuilding();
-  const { form, payment, paidPrompt, ...upiOptions } = usePayScreen(flat, upiId);
+  const { form, payment, paidPrompt, dismissPrompt, ...upiOptions } = usePayScreen(
+    flat,
+    upiId,
+    launch,
+  );
 
   return (
     <FormScreen
@@ -32,13 +44,14 @@ function PayForm({ flat, upiId }: { flat: ResidentFlat; upiId: string | null }):
       submitVariant={payment && upiOptions.apps?.length !== 0 ? 'secondary' : 'primary'}
       offlineMessage={t('pay.offline')}
     >
+      <PayableAmountNotice form={form} />
       <PayAmountCard form={form} />
       <StepHeading number={1} title={payment ? t('pay.payStep') : t('pay.payStepWithoutId')} />
       {payment ? <UpiOptions {...upiOptions} payment={payment} /> : <NoUpiIdNotice />}
       <StepHeading number={2} title={t('pay.claimStep')} />
       {/* The prompt contains the reference field, and a form value has one input at a time. */}
       {paidPrompt.isOpen ? (
-        <PaidPromptSheet form={form} onClose={paidPrompt.close} />
+        <PaidPromptSheet form={form} onClose={paidPrompt.close} onDismiss={dismissPrompt} />
       ) : (
         <ReferenceField control={form.control} />
       )}
@@ -47,7 +60,9 @@ function PayForm({ flat, upiId }: { flat: ResidentFlat; upiId: string | null }):
   );
 }
 
-export function PayScreen({ route }: StaticScreenProps<{ flatId: string }>): ReactElement {
+export function PayScreen({
+  route,
+}: StaticScreenProps<{ flatId: string; launch?: UpiLaunch }>): ReactElement {
   const { t } = useTranslation('claims');
   const query = useResidentHomeQuery();
 
@@ -56,7 +71,7 @@ export function PayScreen({ route }: StaticScreenProps<{ flatId: string }>): Rea
       {({ flats, upiId }) => {
         const flat = flats.find(({ flatId }) => flatId === route.params.flatId);
         return flat ? (
-          <PayForm flat={flat} upiId={upiId} />
+          <PayForm flat={flat} upiId={upiId} launch={route.params.launch} />
         ) : (
           <Screen header={<ScreenHeader title={t('pay.title')} />}>
             <NoOwnFlatState />

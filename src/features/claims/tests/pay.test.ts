@@ -1,10 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
-import { fillField, pressControl, renderApp, setOnline } from '../../../../dev/testing/appDriver';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  restartApp,
+  setOnline,
+  waitForLongPoll,
+} from '../../../../dev/testing/appDriver';
 import type { TestDevice } from '../../../../dev/testing/createTestDevice';
 import { createUpiBuilding, listClaims, TEST_UPI_ID } from '../../../../dev/testing/testClaims';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
-import { createAdmin, createMember } from '../../../../dev/testing/testUsers';
+import { createAdmin, createMember, recordPayment } from '../../../../dev/testing/testUsers';
 
 const server = setUpTestServer();
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
@@ -143,5 +150,93 @@ describe('Pay', () => {
 
     expect(await screen.findByText('The building has no UPI ID yet')).toBeOnTheScreen();
     expect(screen.queryByText('Open UPI app')).toBeNull();
+  });
+});
+
+describe('a payment that is recorded while Pay is open', () => {
+  async function openPayAndPoll() {
+    const { building, device } = await openPay();
+    await waitForLongPoll(device);
+    return building;
+  }
+
+  it('reduces an untouched amount', async () => {
+    const { admin } = await openPayAndPoll();
+
+    await recordPayment(admin, { amount: 50_000 });
+
+    expect(await screen.findByText('₹1,500.00')).toBeOnTheScreen();
+    expect(screen.queryByText('Your dues have changed')).toBeNull();
+  });
+
+  it('clears an untouched amount when it settles the dues', async () => {
+    const { admin } = await openPayAndPoll();
+
+    await recordPayment(admin);
+
+    await screen.findByText('Nothing is left to pay');
+    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('');
+  });
+
+  it.each(['Copy', 'Open UPI app'])('keeps the amount after "%s"', async label => {
+    const { admin } = await openPayAndPoll();
+    await pressControl(label);
+
+    await recordPayment(admin, { amount: 50_000 });
+
+    await screen.findByText(/₹1,500.00 is now left to pay/);
+    expect(screen.getByText('₹2,000.00')).toBeOnTheScreen();
+  });
+
+  it('keeps the amount of the QR code', async () => {
+    const { admin } = await openPayAndPoll();
+    await pressControl('Show QR code');
+
+    await recordPayment(admin, { amount: 50_000 });
+
+    await screen.findByText('Your dues have changed', { includeHiddenElements: true });
+    expect(screen.getByText('Scan to pay ₹2,000.00')).toBeOnTheScreen();
+  });
+
+  it('keeps a typed amount', async () => {
+    const { admin } = await openPayAndPoll();
+    await pressControl('Change amount');
+    await fillField('Amount', '700');
+
+    await recordPayment(admin, { amount: 50_000 });
+
+    await screen.findByText('Your dues have changed');
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('700');
+  });
+});
+
+describe('a restart after a UPI app was opened', () => {
+  it("asks about that payment's amount and date", async () => {
+    const { building, device } = await openPay();
+    device.clock.getNow.mockReturnValue(Date.parse('2027-01-11T23:59:00+05:30'));
+    await restartApp(device);
+    await pressControl('Pay ₹2,000.00');
+    await pressControl('Change amount');
+    await fillField('Amount', '500');
+    await pressControl('Open UPI app');
+    device.clock.getNow.mockReturnValue(Date.parse('2027-01-12T00:05:00+05:30'));
+
+    await restartApp(device);
+    await pressControl("Yes, I've paid");
+
+    await screen.findByText('Waiting for the committee');
+    expect(await listClaims(building)).toMatchObject([{ amount: 50_000, paidOn: '2027-01-11' }]);
+  });
+
+  it('does not ask again after "Not yet"', async () => {
+    const { device } = await openPay();
+    await pressControl('Open UPI app');
+    await restartApp(device);
+    await pressControl('Not yet');
+
+    await restartApp(device);
+
+    await screen.findByRole('button', { name: 'Pay ₹2,000.00' });
+    expect(screen.queryByText("I've paid?")).toBeNull();
   });
 });

@@ -4,6 +4,7 @@ import { useBuilding } from '../../../shared/application/buildingContext';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import { useApiMutation } from '../../../shared/infrastructure/query/useApiMutation';
 import { buildFormModel, type FormModel } from '../../../shared/ui/forms/FormModel';
+import { useEditedRecord } from '../../../shared/ui/forms/useEditedRecord';
 import { useFieldErrorHandler } from '../../../shared/ui/forms/useFieldErrorHandler';
 import { useCloseWithToast } from '../../../shared/ui/hooks/useCloseWithToast';
 import { useToday } from '../../../shared/ui/hooks/useToday';
@@ -19,14 +20,22 @@ export function useContractForm(params: ContractFormParams): FormModel<ContractV
   const api = useApi();
   const query = { buildingId: useBuilding().id };
   const closeWithToast = useCloseWithToast();
-  const form = useForm({ defaultValues: buildContractValues(params, useToday()) });
+  const today = useToday();
+  const form = useForm({ defaultValues: buildContractValues(params, today) });
+  const { record, reloadRecord } = useEditedRecord({
+    form,
+    source: params.mode === 'edit' ? params.contract : undefined,
+    buildValues: contract => buildContractValues({ mode: 'edit', contract }, today),
+    fetchLatest: ({ id }) => api.getContract({ query, path: { id } }),
+  });
 
   const mutation = useApiMutation({
     event: 'contractsChanged',
+    reloadRecord,
     sendRequest: (values: ContractValues, headers) => {
       const body = buildContractBody(values);
-      if (params.mode === 'edit') {
-        const { id, version } = params.contract;
+      if (record) {
+        const { id, version } = record;
         return api.updateContract({ query, headers, path: { id }, body: { ...body, version } });
       }
       const renewedContractId = params.mode === 'renew' ? params.contract.id : undefined;

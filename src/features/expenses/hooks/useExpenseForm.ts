@@ -7,8 +7,9 @@ import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import type { Expense } from '../../../shared/infrastructure/api/generated';
 import { useApiMutation } from '../../../shared/infrastructure/query/useApiMutation';
 import { buildFormModel, type FormModel } from '../../../shared/ui/forms/FormModel';
+import { useEditedRecord } from '../../../shared/ui/forms/useEditedRecord';
 import { useCloseWithToast } from '../../../shared/ui/hooks/useCloseWithToast';
-import { buildExpenseBody, type ExpenseValues } from '../domain/expenseValues';
+import { buildExpenseBody, buildExpenseValues, type ExpenseValues } from '../domain/expenseValues';
 
 /** Updates `expense` if it is given, and creates an expense otherwise. */
 export function useExpenseForm(
@@ -21,17 +22,24 @@ export function useExpenseForm(
   const { formatDate } = useFormatters();
   const closeWithToast = useCloseWithToast();
   const form = useForm({ defaultValues });
+  const { record, reloadRecord } = useEditedRecord({
+    form,
+    source: expense,
+    buildValues: buildExpenseValues,
+    fetchLatest: ({ id }) => api.getExpense({ query, path: { id } }),
+  });
 
   const mutation = useApiMutation({
     event: 'expensesChanged',
+    reloadRecord,
     sendRequest: (values: ExpenseValues, headers) => {
       const body = buildExpenseBody(values);
-      return expense
+      return record
         ? api.updateExpense({
             query,
             headers,
-            path: { id: expense.id },
-            body: { ...body, version: expense.version },
+            path: { id: record.id },
+            body: { ...body, version: record.version },
           })
         : api.createExpense({ query, headers, body });
     },

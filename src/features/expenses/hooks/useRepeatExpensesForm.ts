@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useBuilding } from '../../../shared/application/buildingContext';
 import {
@@ -34,6 +34,17 @@ interface RepeatExpensesFormModel extends FormModel<RepeatValues> {
   resultRows: BulkResultRow[] | null;
 }
 
+/** Cached candidates can be outdated, so the form follows them until it is edited or submitted. */
+function useCandidateSync(form: UseFormReturn<RepeatValues>, candidates: RepeatCandidate[]): void {
+  const { isDirty, isSubmitted } = form.formState;
+  const syncCandidates = useEffectEvent((latestCandidates: RepeatCandidate[]) => {
+    if (!isDirty && !isSubmitted) {
+      form.reset(buildRepeatValues(latestCandidates));
+    }
+  });
+  useEffect(() => syncCandidates(candidates), [candidates]);
+}
+
 export function useRepeatExpensesForm(candidates: RepeatCandidate[]): RepeatExpensesFormModel {
   const { t } = useTranslation('expenses');
   const api = useApi();
@@ -41,6 +52,7 @@ export function useRepeatExpensesForm(candidates: RepeatCandidate[]): RepeatExpe
   const showToast = useToast();
   const closeWithToast = useCloseWithToast();
   const form = useForm({ defaultValues: buildRepeatValues(candidates) });
+  useCandidateSync(form, candidates);
   const items = useWatch({ control: form.control, name: 'items' });
   const [resultRows, setResultRows] = useState<BulkResultRow[] | null>(null);
 

@@ -138,7 +138,7 @@ describe('Expense form', () => {
     ]);
   });
 
-  it('reports an edit that another admin made first', async () => {
+  it("saves its changed fields over another admin's edit", async () => {
     const { api, query, repair } = await openExpenses();
     await pressControl('Terrace valve');
     await pressControl('Edit expense');
@@ -147,6 +147,11 @@ describe('Expense form', () => {
     await fillField('Note', 'Valve');
     await pressControl('Save');
 
-    expect(await screen.findByText(/Someone else just changed this/)).toBeOnTheScreen();
+    await screen.findByText('Someone else just changed this');
+    await pressControl('Save');
+
+    await screen.findByRole('button', { name: 'Edit expense' });
+    const { data } = await api.getExpense({ query, path: { id: repair.id } });
+    expect(data).toMatchObject({ amount: 1, note: 'Valve' });
   });
 });

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, openTab, pressControl, renderApp } from '../../../../dev/testing/appDriver';
+import {
+  fillField,
+  openTab,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../../../../dev/testing/appDriver';
 import { createExpense } from '../../../../dev/testing/testExpenses';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
 import { createAdmin } from '../../../../dev/testing/testUsers';
@@ -78,5 +84,22 @@ describe('Repeat last month', () => {
 
     expect(await screen.findByText('1 of 2 saved')).toBeOnTheScreen();
     expect(screen.getByText('This expense has already been added.')).toBeOnTheScreen();
+  });
+});
+
+describe('Repeat last month with a cached list', () => {
+  it('shows the refetched expenses', async () => {
+    const { api, query, device, salary } = await openRepeatForm();
+    await api.updateExpense({
+      query,
+      path: { id: salary.id },
+      body: { version: 1, note: 'Guard' },
+    });
+
+    await restartApp(device);
+    await openTab('Expenses');
+    await pressControl('Repeat last month');
+
+    expect(await screen.findByText('Guard')).toBeOnTheScreen();
   });
 });

@@ -7,6 +7,7 @@ import { FormScreen } from '../../../shared/ui/forms/FormScreen';
 import { PhoneField } from '../../../shared/ui/forms/PhoneField';
 import { SelectField } from '../../../shared/ui/forms/SelectField';
 import { TextField } from '../../../shared/ui/forms/TextField';
+import { OwnerChangeSheet } from '../components/OwnerChangeSheet';
 import { useBlocksQuery } from '../hooks/queries';
 import { useEditFlatForm } from '../hooks/useEditFlatForm';
 
@@ -49,6 +50,9 @@ export function EditFlatScreen({ route }: StaticScreenProps<{ flat: Flat }>): Re
         label={t('ownerPhone')}
         hint={t('ownerPhoneHint')}
       />
+      {form.ownerChangeSheet.isOpen && (
+        <OwnerChangeSheet onSelect={form.submitOwnerChange} onClose={form.ownerChangeSheet.close} />
+      )}
     </FormScreen>
   );
 }

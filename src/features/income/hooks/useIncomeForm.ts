@@ -6,6 +6,7 @@ import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import type { IncomeEntry } from '../../../shared/infrastructure/api/generated';
 import { useApiMutation } from '../../../shared/infrastructure/query/useApiMutation';
 import { buildFormModel, type FormModel } from '../../../shared/ui/forms/FormModel';
+import { useEditedRecord } from '../../../shared/ui/forms/useEditedRecord';
 import { useCloseWithToast } from '../../../shared/ui/hooks/useCloseWithToast';
 import { useToday } from '../../../shared/ui/hooks/useToday';
 import {
@@ -25,17 +26,24 @@ export function useIncomeForm(entry?: IncomeEntry): FormModel<IncomeValues> {
   const form = useForm({
     defaultValues: entry ? buildIncomeValues(entry) : buildNewIncomeValues(today),
   });
+  const { record, reloadRecord } = useEditedRecord({
+    form,
+    source: entry,
+    buildValues: buildIncomeValues,
+    fetchLatest: ({ id }) => api.getIncomeEntry({ query, path: { id } }),
+  });
 
   const mutation = useApiMutation({
     event: 'incomeChanged',
+    reloadRecord,
     sendRequest: (values: IncomeValues, headers) => {
       const body = buildIncomeBody(values);
-      return entry
+      return record
         ? api.updateIncomeEntry({
             query,
             headers,
-            path: { id: entry.id },
-            body: { ...body, version: entry.version },
+            path: { id: record.id },
+            body: { ...body, version: record.version },
           })
         : api.createIncomeEntry({ query, headers, body });
     },

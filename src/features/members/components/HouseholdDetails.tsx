@@ -9,7 +9,8 @@ import { Notice } from '../../../shared/ui/components/Notice';
 import { Section } from '../../../shared/ui/components/Section';
 import { EmptyState } from '../../../shared/ui/states/EmptyState';
 import { getDisplayName } from '../domain/getDisplayName';
-import { listOwnerInvitees } from '../domain/invitee';
+import { findFormerOwner, listOwnerInvitees } from '../domain/invitee';
+import { FormerOwnerCard } from './FormerOwnerCard';
 import { InviteSection } from './InviteSection';
 import { ResidentRow } from './ResidentRow';
 
@@ -18,14 +19,16 @@ export function HouseholdDetails({ household }: { household: Household }): React
   const navigation = useNavigation();
   const { residents } = household;
   const invitees = listOwnerInvitees(household);
+  const formerOwner = findFormerOwner(household);
 
-  if (residents.length === 0 && invitees.length === 0) {
+  if (residents.length === 0 && invitees.length === 0 && !formerOwner) {
     const message = household.archived ? t('household.archived') : t('household.emptyMessage');
     return <EmptyState icon={UsersRound} title={t('household.emptyTitle')} message={message} />;
   }
 
   return (
     <>
+      {formerOwner && <FormerOwnerCard name={household.ownerName} invitee={formerOwner} />}
       {residents
         .filter(resident => resident.isUnlistedOwner)
         .map(owner => (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Share2 from 'lucide-react-native/icons/share-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -10,7 +11,7 @@ import { ListRow } from '../../../shared/ui/components/ListRow';
 import { PillButton } from '../../../shared/ui/components/PillButton';
 import { StatusChip } from '../../../shared/ui/components/StatusChip';
 import { getDisplayName } from '../domain/getDisplayName';
-import { findListedInvitee, type Invitee } from '../domain/invitee';
+import { findFormerOwner, findListedInvitee, type Invitee } from '../domain/invitee';
 import { useInviteSharing } from '../hooks/useInviteSharing';
 import { ActionRow } from './ActionRow';
 
@@ -43,6 +44,19 @@ function ListedOwnerButton({
   return <InviteButton flatLabel={flatLabel} onPress={shareValidCode} />;
 }
 
+function ReplaceOwnerButton({ flat }: { flat: Household }): ReactElement {
+  const { t } = useTranslation('members');
+  const navigation = useNavigation();
+  return (
+    <PillButton
+      icon={KeyRound}
+      label={t('replaceOwner.action')}
+      accessibilityLabel={t('replaceOwner.actionLabel', { flatLabel: flat.label })}
+      onPress={() => navigation.navigate('ReplaceOwner', { flat })}
+    />
+  );
+}
+
 export function HouseholdRow({ household }: { household: Household }): ReactElement {
   const { t } = useTranslation('members');
   const navigation = useNavigation();
@@ -63,6 +77,17 @@ export function HouseholdRow({ household }: { household: Household }): ReactElem
         {...rowProps}
         subtitle={residents.map(getDisplayName).join(', ')}
         trailing={status}
+      />
+    );
+  }
+
+  if (findFormerOwner(household)) {
+    const subtitle = joinDetails(household.ownerName, t('formerOwner.status'));
+    return (
+      <ActionRow
+        {...rowProps}
+        subtitle={subtitle}
+        action={<ReplaceOwnerButton flat={household} />}
       />
     );
   }

@@ -14,13 +14,23 @@ export interface Invitee extends InviteTarget {
   invite?: Invite;
 }
 
+/** Returns the listed owner if they left or were removed, and have not been invited again. */
+export function findFormerOwner(household: Household): Invitee | null {
+  const { ownerPhone: phone, ownerInvites, hasListedOwnerLeft, archived } = household;
+  const isInvited = ownerInvites.some(invite => invite.phone === phone);
+  if (!phone || !hasListedOwnerLeft || isInvited || archived) {
+    return null;
+  }
+  return { role: 'owner', flat: household, phone };
+}
+
 /** Returns the listed owner until they join. */
 export function findListedInvitee(household: Household): Invitee | null {
   const { ownerPhone: phone, residents, ownerInvites } = household;
   const hasJoined = residents.some(
     resident => resident.role === 'owner' && resident.phone === phone,
   );
-  if (!phone || hasJoined || household.archived) {
+  if (!phone || hasJoined || household.archived || findFormerOwner(household)) {
     return null;
   }
   return {

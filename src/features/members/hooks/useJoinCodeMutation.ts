@@ -15,7 +15,10 @@ export interface InviteValues {
 /** Issues a code, which replaces any unused code of the same number and target. */
 export function useJoinCodeMutation(
   { role, flat }: InviteTarget,
-  options: Pick<ApiMutationOptions<InviteValues, JoinCode>, 'onSuccess' | 'onError'>,
+  options: Pick<
+    ApiMutationOptions<InviteValues, JoinCode>,
+    'onSuccess' | 'onError' | 'errorHandlers'
+  >,
 ): ApiMutation<InviteValues> {
   const api = useApi();
   const query = { buildingId: useBuilding().id };

@@ -1,15 +1,14 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/ui/components/Button';
 import { IconButton } from '../../../shared/ui/components/IconButton';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
 import { HouseholdDetails } from '../components/HouseholdDetails';
+import { OwnerActions } from '../components/OwnerActions';
 import { useHouseholdQuery } from '../hooks/queries';
 
 export function HouseholdScreen({ route }: StaticScreenProps<{ flatId: string }>): ReactElement {
@@ -27,19 +26,11 @@ export function HouseholdScreen({ route }: StaticScreenProps<{ flatId: string }>
       onPress={() => navigation.navigate('EditFlat', { flat })}
     />
   );
-  const inviteButton = flat && !flat.archived && (
-    <Button
-      variant={flat.ownerPhone ? 'secondary' : 'primary'}
-      icon={UserRoundPlus}
-      label={flat.ownerPhone ? t('household.inviteCoOwner') : t('invite.title.owner')}
-      onPress={() => navigation.navigate('InviteMember', { role: 'owner', flat })}
-    />
-  );
 
   return (
     <Screen
       header={<ScreenHeader title={title} subtitle={flat?.ownerName} action={editButton} />}
-      footer={inviteButton}
+      footer={flat && !flat.archived && <OwnerActions flat={flat} />}
     >
       <QueryBoundary query={query} skeleton={{ rowCount: 2 }}>
         {household => (

@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, openTab, pressControl } from '../../../../dev/testing/appDriver';
+import { fillField, openTab, pressControl, restartApp } from '../../../../dev/testing/appDriver';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
-import { createAdmin, createMember, type TestUser } from '../../../../dev/testing/testUsers';
+import {
+  createAdmin,
+  createMember,
+  createSignedInUser,
+  type TestUser,
+} from '../../../../dev/testing/testUsers';
 import { openMenuItem } from './openMenuItem';
 
 const server = setUpTestServer();
@@ -37,7 +42,7 @@ describe('owner invites', () => {
 
     await expectSharedText(
       admin,
-      /A-101.*\+91 91234 56789 and enter the code \w{8} by 19 Jan 2027/,
+      /A-101[^]*\+91 91234 56789 and enter this code by 19 Jan 2027:\n\n\w{8}$/,
     );
   });
 
@@ -71,7 +76,7 @@ describe('owner invites', () => {
 
     await pressControl('Share invite');
 
-    await expectSharedText(admin, /enter the code \w{8}/);
+    await expectSharedText(admin, /\n\w{8}$/);
   });
 });
 
@@ -89,7 +94,7 @@ describe('caretaker invites', () => {
 
     await pressControl('Share invite');
 
-    await expectSharedText(admin, /as the caretaker. Sign in with \+91 91234 56789/);
+    await expectSharedText(admin, /as the caretaker[^]*Sign in with \+91 91234 56789/);
   });
 });
 
@@ -116,5 +121,49 @@ describe('My tenant', () => {
     await pressControl('Remove from flat');
 
     expect(await screen.findByText('No tenant yet')).toBeOnTheScreen();
+  });
+});
+
+describe('the invite message', () => {
+  it('links to the configured install page', async () => {
+    const admin = await createAdmin(server, {
+      flats: [{ number: '101', ownerPhone: '9123456789' }],
+    });
+    const device = { ...admin.device, appInstallUrl: 'https://example.com/app' };
+    await openMenuItem({ ...admin, device }, 'Members');
+
+    await pressControl('Invite the owner of 101');
+
+    await expectSharedText(admin, 'Get the app: https://example.com/app');
+  });
+
+  it('can be pasted whole into Join', async () => {
+    const owner = await createSignedInUser(server);
+    const admin = await createAdmin(server, {
+      flats: [{ number: '101', ownerPhone: owner.phone }],
+    });
+    await openMenuItem(admin, 'Members');
+    await pressControl('Invite the owner of 101');
+    await restartApp(owner.device);
+
+    await fillField('Join code', admin.device.shareSheet.shareText.mock.lastCall![0]);
+    await pressControl('Join');
+
+    expect(await screen.findByText('January maintenance')).toBeOnTheScreen();
+  });
+});
+
+describe('an invite that cannot be redeemed', () => {
+  it('shows an error under the number', async () => {
+    const admin = await createAdmin(server);
+    await openMenuItem(admin, 'Members');
+    await openTab('Caretakers');
+    await pressControl('Invite a caretaker');
+    await fillField("Caretaker's mobile", admin.phone);
+
+    await pressControl('Share invite');
+
+    expect(await screen.findByText(/belongs to a resident or admin/)).toBeOnTheScreen();
+    expect(admin.device.shareSheet.shareText).not.toHaveBeenCalled();
   });
 });

@@ -24,6 +24,9 @@ export function useNotificationPolling(userId: string): void {
     const receiver = new NotificationReceiver({ api, i18n, storage, notifier, userId });
     if (await receiver.receiveNotifications(POLL_TIMEOUT_SECONDS, signal)) {
       queryClient.invalidateQueries();
+    } else {
+      // The server ends a poll without a notification when the user's memberships change.
+      queryClient.invalidateQueries({ queryKey: ['buildings'] });
     }
   });
 

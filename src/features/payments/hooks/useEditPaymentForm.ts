@@ -4,6 +4,7 @@ import { useBuilding } from '../../../shared/application/buildingContext';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import type { PaymentDetail } from '../../../shared/infrastructure/api/generated';
 import { buildFormModel, type FormModel } from '../../../shared/ui/forms/FormModel';
+import { useEditedRecord } from '../../../shared/ui/forms/useEditedRecord';
 import { useCloseWithToast } from '../../../shared/ui/hooks/useCloseWithToast';
 import { buildPaymentBody, buildPaymentValues, type PaymentValues } from '../domain/paymentValues';
 import { usePaymentMutation } from './usePaymentMutation';
@@ -14,15 +15,22 @@ export function useEditPaymentForm(payment: PaymentDetail): FormModel<PaymentVal
   const query = { buildingId: useBuilding().id };
   const closeWithToast = useCloseWithToast();
   const form = useForm({ defaultValues: buildPaymentValues(payment) });
-  const { id, version, receiptNumber } = payment;
+  const { receiptNumber } = payment;
+  const { record, reloadRecord } = useEditedRecord({
+    form,
+    source: payment,
+    buildValues: buildPaymentValues,
+    fetchLatest: ({ id }) => api.getPayment({ query, path: { id } }),
+  });
 
   const mutation = usePaymentMutation({
+    reloadRecord,
     sendRequest: (values, headers) =>
       api.updatePayment({
         query,
         headers,
-        path: { id },
-        body: { ...buildPaymentBody(values), version },
+        path: { id: record.id },
+        body: { ...buildPaymentBody(values), version: record.version },
       }),
     onSuccess: () => closeWithToast(t('edit.saved', { receiptNumber })),
   });

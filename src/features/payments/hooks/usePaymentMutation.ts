@@ -11,7 +11,10 @@ import type { PaymentValues } from '../domain/paymentValues';
 
 /** Saves a payment, and asks for confirmation when its reference is already recorded. */
 export function usePaymentMutation(
-  options: Pick<ApiMutationOptions<PaymentValues, Payment>, 'sendRequest' | 'onSuccess'>,
+  options: Pick<
+    ApiMutationOptions<PaymentValues, Payment>,
+    'sendRequest' | 'reloadRecord' | 'onSuccess'
+  >,
 ): ApiMutation<PaymentValues> {
   const { t } = useTranslation('payments');
   const requestConfirmation = useConfirmation();

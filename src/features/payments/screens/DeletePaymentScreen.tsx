@@ -19,8 +19,8 @@ export function DeletePaymentScreen({
   route,
 }: StaticScreenProps<{ payment: PaymentDetail }>): ReactElement {
   const { t } = useTranslation('payments');
-  const { payment } = route.params;
-  const form = useDeletePaymentForm(payment);
+  const form = useDeletePaymentForm(route.params.payment);
+  const { payment } = form;
   const reasons = COMMON_REASONS.map(reason => t(`delete.reasons.${reason}`));
 
   return (

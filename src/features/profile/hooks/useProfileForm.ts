@@ -15,12 +15,14 @@ export interface ProfileValues {
 export function useProfileForm(profile: Profile, onSaved?: () => void): FormModel<ProfileValues> {
   const api = useApi();
   const queryClient = useQueryClient();
+  // An unedited field follows the server, so saving never restores a cached value.
   const form = useForm<ProfileValues>({
-    defaultValues: {
+    values: {
       name: profile.name ?? '',
       email: profile.email ?? '',
       showPhone: profile.showPhone,
     },
+    resetOptions: { keepDirtyValues: true },
   });
 
   const mutation = useApiMutation({

@@ -1,5 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, openTab, pressControl, renderApp } from '../../../../dev/testing/appDriver';
+import {
+  fillField,
+  openTab,
+  pressControl,
+  renderApp,
+  setOnline,
+} from '../../../../dev/testing/appDriver';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
 import { createAdmin } from '../../../../dev/testing/testUsers';
 
@@ -26,6 +32,18 @@ describe('Profile', () => {
       email: 'anita@example.com',
       showPhone: true,
     });
+  });
+
+  it('follows a refetch in the fields that are not edited', async () => {
+    const { api, device } = await openProfile();
+    await fillField('Your name', 'Anita R');
+    await api.updateProfile({ body: { email: 'anita@example.com' } });
+
+    await setOnline(device, false);
+    await setOnline(device, true);
+
+    expect(await screen.findByDisplayValue('anita@example.com')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Anita R');
   });
 
   it('shows a message under an invalid email', async () => {

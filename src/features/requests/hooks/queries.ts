@@ -15,7 +15,6 @@ import {
 
 export function useRequestsQuery(filter: {
   state?: RequestState;
-  expenseId?: string;
 }): PagedApiQuery<MaintenanceRequest> {
   const api = useApi();
   const query = { buildingId: useBuilding().id, ...filter };

@@ -42,7 +42,7 @@ export function UpdateRequestScreen({
         maxLength={LIMITS.maxNoteLength}
       />
       <VendorField control={control} name="vendorId" />
-      <CostFields control={control} hasLinkedExpense={request.expense !== null} />
+      <CostFields control={control} hasLinkedExpense={form.hasLinkedExpense} />
     </FormScreen>
   );
 }

@@ -164,6 +164,36 @@ describe('Update request', () => {
     expect(await listExpenses()).toMatchObject([{ amount: 65_000, note: TITLE }]);
   });
 
+  it("saves a typed note over another admin's update", async () => {
+    const { api, query } = admin;
+    await openUpdateForm();
+    await fillField('Note', 'Coming at 5');
+    const { id, version } = (await api.listRequests({ query })).data.items[0]!;
+    await api.updateRequest({ query, path: { id }, body: { version, state: 'in_progress' } });
+    await pressControl('Save');
+    await screen.findByText('Someone else just changed this');
+
+    await pressControl('Save');
+
+    await screen.findByText('Coming at 5');
+    expect((await api.getRequest({ query, path: { id } })).data.state).toBe('in_progress');
+  });
+
+  it('links the created expense to the request', async () => {
+    await openUpdateForm();
+    await fillField('Cost', '500');
+    await pressControl('Save');
+    await screen.findByText('Cost: ₹500.00');
+    await restartApp(admin.device);
+    await openTab('Expenses');
+    await pressControl(TITLE);
+    await screen.findByText('Category');
+
+    await pressControl(TITLE);
+
+    expect(await screen.findByRole('button', { name: 'Update request' })).toBeOnTheScreen();
+  });
+
   it('records a cost without an expense', async () => {
     await openUpdateForm();
     await fillField('Cost', '500');

@@ -6,12 +6,14 @@ import {
   useApiMutation,
   type ApiMutation,
 } from '../../../shared/infrastructure/query/useApiMutation';
+import type { EditedRecord } from '../../../shared/ui/forms/useEditedRecord';
 import { useCloseWithToast } from '../../../shared/ui/hooks/useCloseWithToast';
 
 /** Replaces `split`, or creates a split when it is undefined. */
-export function useSaveSplitMutation(
-  split: Split | undefined,
-): ApiMutation<CreateSplitData['body']> {
+export function useSaveSplitMutation({
+  record: split,
+  reloadRecord,
+}: EditedRecord<Split | undefined>): ApiMutation<CreateSplitData['body']> {
   const { t } = useTranslation('splits');
   const api = useApi();
   const query = { buildingId: useBuilding().id };
@@ -19,6 +21,7 @@ export function useSaveSplitMutation(
 
   return useApiMutation({
     event: 'splitsChanged',
+    reloadRecord,
     sendRequest: (body: CreateSplitData['body'], headers) =>
       split
         ? api.updateSplit({

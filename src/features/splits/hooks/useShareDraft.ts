@@ -32,8 +32,9 @@ export function useShareDraft(
   split: SplitDetail | undefined,
   creatorId: string,
 ): ShareDraft {
-  const [initialAmountTexts] = useState(() => buildAmountTexts(split, creatorId));
-  const [amountTexts, setAmountTexts] = useState(initialAmountTexts);
+  const storedTexts = useMemo(() => buildAmountTexts(split, creatorId), [split, creatorId]);
+  const [editedTexts, setEditedTexts] = useState<Map<string, string> | null>(null);
+  const amountTexts = editedTexts ?? storedTexts;
   const [searchText, setSearchText] = useState('');
   const candidates = useMemo(
     () => listCandidates(members, split?.shares ?? [], creatorId),
@@ -45,23 +46,29 @@ export function useShareDraft(
     [candidates, searchText],
   );
 
-  const setSelected = useCallback((participants: SplitParticipant[], isSelected: boolean) => {
-    setAmountTexts(previousTexts => {
-      const nextTexts = new Map(previousTexts);
-      for (const { userId } of participants) {
-        if (isSelected) {
-          nextTexts.set(userId, previousTexts.get(userId) ?? '');
-        } else {
-          nextTexts.delete(userId);
+  const setSelected = useCallback(
+    (participants: SplitParticipant[], isSelected: boolean) => {
+      setEditedTexts(previousTexts => {
+        const nextTexts = new Map(previousTexts ?? storedTexts);
+        for (const { userId } of participants) {
+          if (isSelected) {
+            nextTexts.set(userId, nextTexts.get(userId) ?? '');
+          } else {
+            nextTexts.delete(userId);
+          }
         }
-      }
-      return nextTexts;
-    });
-  }, []);
+        return nextTexts;
+      });
+    },
+    [storedTexts],
+  );
 
-  const setAmountText = useCallback((userId: string, text: string) => {
-    setAmountTexts(previousTexts => new Map(previousTexts).set(userId, text));
-  }, []);
+  const setAmountText = useCallback(
+    (userId: string, text: string) => {
+      setEditedTexts(previousTexts => new Map(previousTexts ?? storedTexts).set(userId, text));
+    },
+    [storedTexts],
+  );
 
   return {
     shares: candidates.flatMap(({ userId }) => {
@@ -71,7 +78,7 @@ export function useShareDraft(
     amountTexts,
     matchingCandidates,
     isEveryMatchSelected: matchingCandidates.every(({ userId }) => amountTexts.has(userId)),
-    isDirty: amountTexts !== initialAmountTexts,
+    isDirty: editedTexts !== null,
     searchText,
     setSearchText,
     setSelected,

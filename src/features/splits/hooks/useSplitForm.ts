@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { useBuilding } from '../../../shared/application/buildingContext';
 import { useSession } from '../../../shared/application/sessionContext';
+import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import type {
   EqualShares,
   SplitDetail,
@@ -9,6 +11,7 @@ import type {
 } from '../../../shared/infrastructure/api/generated';
 import type { ApiQuery } from '../../../shared/infrastructure/query/useApiQuery';
 import type { FormModel } from '../../../shared/ui/forms/FormModel';
+import { useEditedRecord } from '../../../shared/ui/forms/useEditedRecord';
 import { useFormSteps, type FormStep } from '../../../shared/ui/forms/useFormSteps';
 import {
   buildSplitBody,
@@ -38,11 +41,19 @@ export function useSplitForm(
   members: SplitParticipant[],
   split: SplitDetail | undefined,
 ): SplitFormModel {
+  const api = useApi();
+  const query = { buildingId: useBuilding().id };
   const creatorId = useSession()?.userId ?? '';
   const form = useForm({ defaultValues: buildSplitValues(split) });
   const [total, method] = useWatch({ control: form.control, name: ['total', 'method'] });
-  const draft = useShareDraft(members, split, creatorId);
-  const mutation = useSaveSplitMutation(split);
+  const editedSplit = useEditedRecord({
+    form,
+    source: split,
+    buildValues: buildSplitValues,
+    fetchLatest: ({ id }) => api.getSplit({ query, path: { id } }),
+  });
+  const draft = useShareDraft(members, editedSplit.record, creatorId);
+  const mutation = useSaveSplitMutation(editedSplit);
   const step = useFormSteps(STEP_NAMES, mutation.clearError);
   const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
 

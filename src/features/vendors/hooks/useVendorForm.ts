@@ -7,6 +7,7 @@ import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import type { Vendor } from '../../../shared/infrastructure/api/generated';
 import { useApiMutation } from '../../../shared/infrastructure/query/useApiMutation';
 import { buildFormModel, type FormModel } from '../../../shared/ui/forms/FormModel';
+import { useEditedRecord } from '../../../shared/ui/forms/useEditedRecord';
 import { useCloseWithToast } from '../../../shared/ui/hooks/useCloseWithToast';
 
 export type VendorFormParams = {
@@ -27,30 +28,39 @@ interface VendorFormModel extends FormModel<VendorValues> {
   setTrade: (trade: string) => void;
 }
 
+function buildVendorValues(vendor: Vendor | undefined): VendorValues {
+  return {
+    name: vendor?.name ?? '',
+    trade: vendor?.trade ?? '',
+    phone: vendor?.phone ?? INDIA_CALLING_CODE,
+  };
+}
+
 export function useVendorForm({ vendor, resultRouteKey }: VendorFormParams): VendorFormModel {
   const { t } = useTranslation('vendors');
   const api = useApi();
   const navigation = useNavigation();
   const query = { buildingId: useBuilding().id };
   const closeWithToast = useCloseWithToast();
-  const form = useForm<VendorValues>({
-    defaultValues: {
-      name: vendor?.name ?? '',
-      trade: vendor?.trade ?? '',
-      phone: vendor?.phone ?? INDIA_CALLING_CODE,
-    },
+  const form = useForm({ defaultValues: buildVendorValues(vendor) });
+  const { record, reloadRecord } = useEditedRecord({
+    form,
+    source: vendor,
+    buildValues: buildVendorValues,
+    fetchLatest: ({ id }) => api.getVendor({ query, path: { id } }),
   });
 
   const mutation = useApiMutation({
     event: 'vendorsChanged',
+    reloadRecord,
     sendRequest: (values: VendorValues, headers) => {
       const body = { ...values, phone: isPhoneEmpty(values.phone) ? null : values.phone };
-      return vendor
+      return record
         ? api.updateVendor({
             query,
             headers,
-            path: { id: vendor.id },
-            body: { ...body, version: vendor.version },
+            path: { id: record.id },
+            body: { ...body, version: record.version },
           })
         : api.createVendor({ query, headers, body });
     },

@@ -34,6 +34,7 @@ export function VendorFormScreen({ route }: StaticScreenProps<VendorFormParams>)
       </View>
       <PhoneField
         isOptional
+        isBusinessNumber
         control={control}
         name="phone"
         label={t('phone')}

@@ -46,12 +46,27 @@ describe('Vendors', () => {
     expect(screen.queryByText('Balaji Plumbing')).toBeNull();
   });
 
+  it.each([
+    ['040 2345 6789', 'tel:+914023456789'],
+    ['1800 425 1234', 'tel:18004251234'],
+  ])('saves and dials the number %s', async (phone, expectedUrl) => {
+    const device = await openVendors('admin');
+    await pressControl('Ramesh');
+    await pressControl('Edit vendor');
+    await fillField('Phone number', phone);
+    await pressControl('Save');
+
+    await pressControl('Call Ramesh');
+
+    expect(device.urlOpener.openUrl).toHaveBeenCalledWith(expectedUrl);
+  });
+
   it('adds a phone number to a vendor', async () => {
     await openVendors('admin');
 
     await pressControl('Ramesh');
     await pressControl('Edit vendor');
-    await fillField('Mobile number', '9876543210');
+    await fillField('Phone number', '9876543210');
     await pressControl('Save');
 
     expect(await screen.findByText('+91 98765 43210')).toBeOnTheScreen();

@@ -24,6 +24,7 @@ export const claims = {
     isPaidSince: 'A payment was recorded after this claim',
     isRefRecorded: 'This reference is already recorded',
     canCancelLateFee: 'Backdated: confirming cancels a late fee',
+    isPossibleDuplicate: 'Another claim may be for the same dues',
   },
   confirm: 'Confirm',
   confirmed_one: '{{count}} claim confirmed for {{amount}}',
@@ -86,6 +87,15 @@ export const claims = {
     submit: "I've paid",
     submitted: 'We told the committee you paid {{amount}}',
     offline: "You're offline. Connect to tell the committee.",
+    duesChanged: {
+      title: 'Your dues have changed',
+      message: '{{amount}} is now left to pay. Check the amount before you go on.',
+    },
+    nothingPayable: {
+      title: 'Nothing is left to pay',
+      message:
+        "This flat's dues are already paid or marked as paid. Go on only for an extra payment.",
+    },
   },
   prompt: {
     title: "I've paid?",

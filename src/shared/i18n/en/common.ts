@@ -53,6 +53,7 @@ export const common = {
     amountZero: 'Enter an amount above zero.',
     integerRange: 'Enter a number from {{min}} to {{max}}.',
     phoneInvalid: 'Enter a valid mobile number.',
+    businessPhoneInvalid: 'Enter a mobile, a landline with its STD code, or a toll-free number.',
   },
   countryCode: 'Country code',
   otherCountryHint: 'For another country, type + and its code before the number.',
@@ -82,5 +83,18 @@ export const common = {
     message:
       'No answer came back. Trying again here is safe. If you leave, check before you enter it a second time.',
     confirm: 'Leave',
+  },
+  conflict: {
+    title: 'Someone else just changed this',
+    message:
+      'What you entered is kept; the rest shows their version. Tap “{{submitLabel}}” to apply yours over theirs.',
+  },
+  notFound: {
+    title: 'No longer available',
+    message: 'It was deleted, or is no longer shared with you.',
+  },
+  forbidden: {
+    title: "You can't open this",
+    message: 'Your role in this building does not allow it. Ask the committee if you need it.',
   },
 };

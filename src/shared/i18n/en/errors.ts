@@ -18,7 +18,7 @@ export const errors = {
   forbidden: "You don't have access to this.",
   not_found: 'This is no longer available.',
   rate_limited: 'Too many tries. Try again in {{retryAfterMinutes}} min.',
-  version_conflict: 'Someone else just changed this. Go back to see their change, then try again.',
+  version_conflict: 'Someone else just changed this. Check their change, then try again.',
   idempotency_key_reused:
     'Your earlier try was saved. Go back and check it before saving this one.',
   internal_error: 'Something went wrong on our side. Try again.',

@@ -4,6 +4,10 @@ export const members = {
     handover_required:
       'You are the only admin of {{buildingName}}. Make someone else an admin there first.',
     member_is_caretaker: 'A caretaker cannot be an admin.',
+    invitee_is_caretaker: "This is a caretaker's number. Remove them as caretaker first.",
+    invitee_is_resident:
+      "This number belongs to a resident or admin, who can't also be a caretaker.",
+    invitee_is_owner: "An owner can't be their own tenant. Enter the tenant's number.",
   },
   title: 'Members',
   joinedCount_one: '{{joinedCount}} of {{count}} flat joined',
@@ -75,13 +79,13 @@ export const members = {
         'A caretaker marks jobs done, logs visitors and reads meters. They never see money or phone numbers.',
     },
     message: {
-      owner:
-        'Join {{buildingName}} on Nilayam as an owner of {{flatLabel}}. Sign in with {{phone}} and enter the code {{code}} by {{date}}.',
-      tenant:
-        'Join {{buildingName}} on Nilayam as a tenant of {{flatLabel}}. Sign in with {{phone}} and enter the code {{code}} by {{date}}.',
-      caretaker:
-        'Join {{buildingName}} on Nilayam as the caretaker. Sign in with {{phone}} and enter the code {{code}} by {{date}}.',
+      owner: 'Join {{buildingName}} on Nilayam as an owner of {{flatLabel}}.',
+      tenant: 'Join {{buildingName}} on Nilayam as a tenant of {{flatLabel}}.',
+      caretaker: 'Join {{buildingName}} on Nilayam as the caretaker.',
     },
+    installLink: 'Get the app: {{url}}',
+    installHint: "If you don't have the Nilayam app, ask me for it.",
+    instructions: 'Sign in with {{phone}} and enter this code by {{date}}:',
   },
   committee: {
     add: 'Add an admin',
@@ -224,5 +228,30 @@ export const members = {
       'You leave every building and are signed out on every phone. Dues stay with the flat. This cannot be undone.',
     confirm: 'Delete for good',
     done: 'Your account is deleted',
+  },
+  ownerChange: {
+    title: 'New owner or corrected number?',
+    message:
+      "A new owner sees what the flat owes, but not the earlier owner's payments and requests. With a corrected number, the owner keeps their history.",
+    newOwner: 'New owner',
+    correctedNumber: 'Corrected number',
+  },
+  replaceOwner: {
+    title: 'Replace owner',
+    action: 'Replace',
+    actionLabel: 'Replace the owner of {{flatLabel}}',
+    name: "New owner's name",
+    phone: "New owner's mobile",
+    sameNumber: "This is the earlier owner's number.",
+    access:
+      'The new owner sees what the flat owes now, and its payments and requests from the day they join. Anyone who has already joined keeps access until you remove them.',
+    done: '{{name}} is now the owner. Share their invite.',
+  },
+  formerOwner: {
+    status: 'Left',
+    title: '{{name}} no longer has access',
+    message:
+      'They are still listed as the owner. If the flat was sold, replace them with the buyer.',
+    inviteAgain: 'Invite them again',
   },
 };

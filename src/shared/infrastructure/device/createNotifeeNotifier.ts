@@ -1,5 +1,6 @@
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   type Notification as DisplayedNotification,
@@ -58,16 +59,19 @@ export function createNotifeeNotifier(): LocalNotifier {
         name: channelName,
         importance: AndroidImportance.HIGH,
       });
+      const body = escapeForPlatform(notification.body);
       await notifee.displayNotification({
         id: String(notification.id),
         title: escapeForPlatform(notification.title),
         subtitle: escapeForPlatform(notification.buildingName),
-        body: escapeForPlatform(notification.body),
+        body,
         data: { json: JSON.stringify(notification) },
         android: {
           channelId,
           smallIcon: 'ic_notification',
           color: LIGHT_COLORS.primary,
+          // notifee throws for a big-text style with empty text.
+          ...(body !== '' && { style: { type: AndroidStyle.BIGTEXT, text: body } }),
           onlyAlertOnce: true,
           pressAction: { id: 'default' },
         },

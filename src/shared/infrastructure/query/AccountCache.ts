@@ -3,7 +3,7 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 import type { KeyValueStorage } from '../../application/ports/KeyValueStorage';
 import type { ApiError } from '../api/ApiError';
 import { API_SCHEMA_HASH } from '../api/generated/constants.gen';
-import { UNPERSISTED_RESOURCES, type CacheKey } from './cacheKeys';
+import { UNPERSISTED_RESOURCES, type CachedResource, type CacheKey } from './cacheKeys';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -76,8 +76,21 @@ export class AccountCache {
     });
   }
 
+  /** Erases the resources' data, and refetches the queries that a mounted screen uses. */
+  async resetResources(resources: CachedResource[]): Promise<void> {
+    // Storage comes first, because a reset query restores its persisted data.
+    await this.eraseStoredKeys(key => resources.some(resource => key.includes(`["${resource}"`)));
+    await this.queryClient.resetQueries({
+      predicate: query => resources.includes(query.queryKey[0]),
+    });
+  }
+
   private async eraseMatching(shouldErase: (serializedKey: string) => boolean): Promise<void> {
     this.queryClient.removeQueries({ predicate: query => shouldErase(query.queryHash) });
+    await this.eraseStoredKeys(shouldErase);
+  }
+
+  private async eraseStoredKeys(shouldErase: (storageKey: string) => boolean): Promise<void> {
     const storageKeys = await this.storage.getAllKeys();
     await Promise.all(storageKeys.filter(shouldErase).map(key => this.storage.removeItem(key)));
   }

@@ -12,6 +12,8 @@ type ErrorHandler<Input> = (error: ApiError, input: Input) => void;
 export interface ApiMutationOptions<Input, Result> {
   sendRequest: (input: Input, headers: IdempotencyHeaders) => Promise<{ data: Result }>;
   event?: BusinessEvent;
+  /** Awaited before `version_conflict` is reported, so that a retry sends the latest version. */
+  reloadRecord?: () => Promise<void>;
   /** The mutation stays pending until a returned promise settles. */
   onSuccess?: (result: Result, input: Input) => unknown;
   onError?: ErrorHandler<Input>;
@@ -36,6 +38,7 @@ export interface ApiMutation<Input> extends MutationStatus {
 export function useApiMutation<Input = void, Result = unknown>({
   sendRequest,
   event,
+  reloadRecord,
   onSuccess,
   onError,
   errorHandlers = {},
@@ -50,9 +53,16 @@ export function useApiMutation<Input = void, Result = unknown>({
   }
 
   const mutation = useMutation({
-    mutationFn: (input: Input) => {
+    mutationFn: async (input: Input) => {
       attempt.idempotencyKey ||= generateUuid();
-      return sendRequest(input, { 'idempotency-key': attempt.idempotencyKey });
+      try {
+        return await sendRequest(input, { 'idempotency-key': attempt.idempotencyKey });
+      } catch (failure) {
+        if (convertToApiError(failure).code === 'version_conflict') {
+          await reloadRecord?.();
+        }
+        throw failure;
+      }
     },
     onSuccess: ({ data }, input) => {
       attempt.idempotencyKey = '';

@@ -1,4 +1,4 @@
-import notifee, { EventType } from '@notifee/react-native';
+import notifee, { AndroidStyle, EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import type { Notification } from '../api/generated';
@@ -35,6 +35,12 @@ describe('createNotifeeNotifier', () => {
       smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
     });
+  });
+
+  it('expands to the whole body on Android', async () => {
+    const { displayed } = await displayOnAndroid();
+
+    expect(displayed.android?.style).toEqual({ type: AndroidStyle.BIGTEXT, text: displayed.body });
   });
 
   it('escapes HTML in the text on Android', async () => {

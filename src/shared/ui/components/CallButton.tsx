@@ -2,7 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../application/AppDependencies';
-import { formatPhone } from '../../domain/phone';
+import { formatPhone, getDialString } from '../../domain/phone';
 import { useCopyText } from '../hooks/useCopyText';
 import { IconButton } from './IconButton';
 
@@ -13,7 +13,7 @@ export function CallButton({ name, phone }: { name: string; phone: string }): Re
   const copyText = useCopyText();
 
   async function startCall(): Promise<void> {
-    if (!(await urlOpener.openUrl(`tel:${phone}`))) {
+    if (!(await urlOpener.openUrl(`tel:${getDialString(phone)}`))) {
       copyText(formatPhone(phone));
     }
   }

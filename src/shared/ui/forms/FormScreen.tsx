@@ -8,9 +8,9 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader, type ScreenHeaderProps } from '../layout/ScreenHeader';
 import { ScrollContent } from '../layout/ScrollContent';
-import { ErrorNotice } from '../states/ErrorNotice';
 import type { FormSubmission } from './FormModel';
 import { StepIndicator } from './StepIndicator';
+import { SubmissionErrorNotice } from './SubmissionErrorNotice';
 import type { FormStep } from './useFormSteps';
 import { useLeaveGuard } from './useLeaveGuard';
 
@@ -50,7 +50,7 @@ export function FormScreen({
           {isBlocked ? (
             <Notice icon={WifiOff} message={offlineMessage ?? t('offline.cannotSave')} />
           ) : (
-            <ErrorNotice error={form.mutation.error} />
+            <SubmissionErrorNotice error={form.mutation.error} submitLabel={submitLabel} />
           )}
           {form.mutation.error?.code === 'idempotency_key_reused' ? (
             <Button label={t('close')} onPress={navigation.goBack} />

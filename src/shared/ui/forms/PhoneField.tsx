@@ -5,6 +5,7 @@ import { formatWithMask } from 'react-native-mask-input';
 import {
   INDIA_CALLING_CODE,
   isPhoneEmpty,
+  isValidBusinessPhone,
   isValidPhone,
   parseTypedPhone,
   splitPhone,
@@ -19,6 +20,8 @@ const INDIAN_NUMBER_MASK = [...Array(5).fill(/\d/), ' ', ...Array(15).fill(/\d/)
 interface PhoneFieldProps<Values extends FieldValues> extends FormFieldProps<Values> {
   /** Enables autofill with the number of the device's user. */
   isOwnNumber?: boolean;
+  /** Also accepts landline and toll-free numbers. */
+  isBusinessNumber?: boolean;
   onSubmitEditing?: () => void;
 }
 
@@ -27,14 +30,20 @@ export function PhoneField<Values extends FieldValues>({
   control,
   name,
   isOwnNumber,
+  isBusinessNumber,
   onSubmitEditing,
   ...labels
 }: PhoneFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
 
   function validatePhone(phone: string): string | undefined {
-    const isValid = isValidPhone(phone) || (labels.isOptional && isPhoneEmpty(phone));
-    return isValid ? undefined : t('validation.phoneInvalid');
+    if (labels.isOptional && isPhoneEmpty(phone)) {
+      return undefined;
+    }
+    if (isBusinessNumber) {
+      return isValidBusinessPhone(phone) ? undefined : t('validation.businessPhoneInvalid');
+    }
+    return isValidPhone(phone) ? undefined : t('validation.phoneInvalid');
   }
 
   const { field, fieldState } = useController({

@@ -9,6 +9,8 @@ export type TextFieldProps<Values extends FieldValues> = FormFieldProps<Values> 
   Omit<InputProps, 'value' | 'onChangeText' | 'ref'> & {
     /** Receives trimmed, non-empty text. Returns the error message when it is invalid. */
     validate?: (text: string) => string | undefined;
+    /** Converts typed or pasted text to the form value. */
+    parseText?: (text: string) => string;
   };
 
 /** `maxLength` is validated instead of enforced, so that pasted text is never truncated. */
@@ -19,6 +21,7 @@ export function TextField<Values extends FieldValues>({
   hint,
   isOptional,
   validate,
+  parseText,
   maxLength = LIMITS.maxNameLength,
   ...inputProps
 }: TextFieldProps<Values>): ReactElement {
@@ -46,7 +49,7 @@ export function TextField<Values extends FieldValues>({
         ref={field.ref}
         aria-label={label}
         value={field.value}
-        onChangeText={field.onChange}
+        onChangeText={text => field.onChange(parseText?.(text) ?? text)}
         onBlur={field.onBlur}
         isInvalid={fieldState.invalid}
       />

@@ -8,8 +8,8 @@ export interface Disclosure {
 }
 
 /** The visibility of a sheet or picker. */
-export function useDisclosure(): Disclosure {
-  const [isOpen, setIsOpen] = useState(false);
+export function useDisclosure(isInitiallyOpen = false): Disclosure {
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
 
   return {
     isOpen,

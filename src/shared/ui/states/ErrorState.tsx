@@ -1,5 +1,7 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +18,17 @@ interface ErrorStateProps {
 export function ErrorState({ error, offlineMessage, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const isOffline = error.code === 'offline';
 
+  if (error.code === 'not_found') {
+    return (
+      <EmptyState icon={SearchX} title={t('notFound.title')} message={t('notFound.message')} />
+    );
+  }
+  if (error.code === 'forbidden') {
+    return <EmptyState icon={Lock} title={t('forbidden.title')} message={t('forbidden.message')} />;
+  }
+
+  const isOffline = error.code === 'offline';
   return (
     <EmptyState
       icon={isOffline ? WifiOff : CloudAlert}

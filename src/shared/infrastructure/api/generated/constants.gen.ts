@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = 'e61c09459cc1e991';
+export const API_SCHEMA_HASH = '7f84bd7eb432f481';

@@ -5,7 +5,7 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
-export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'report_period_out_of_range' | 'document_timed_out' | 'handover_to_self' | 'handover_books_changed' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
+export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'invitee_is_caretaker' | 'invitee_is_resident' | 'invitee_is_owner' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'report_period_out_of_range' | 'document_timed_out' | 'handover_to_self' | 'handover_books_changed' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponseInput = {
     code: ErrorCodeInput;
@@ -146,6 +146,11 @@ export type TenantListInput = {
     invites: Array<InviteInput>;
 };
 
+/**
+ * Why ownerPhone changes. new_owner hides the flat's earlier records from the new number, and is the default if the flat has a listed number or has had another owner as a member.
+ */
+export type OwnerChangeInput = 'new_owner' | 'corrected_number';
+
 export type FlatInput = {
     id: string;
     blockId: string | null;
@@ -195,6 +200,10 @@ export type HouseholdInput = {
     archived: boolean;
     residents: Array<FlatResidentInput>;
     ownerInvites: Array<InviteInput>;
+    /**
+     * The listed owner joined, then left or was removed
+     */
+    hasListedOwnerLeft: boolean;
 };
 
 export type BlockInput = {
@@ -661,6 +670,10 @@ export type PendingClaimInput = {
      * The ref is on a payment of the flat, so confirming fails
      */
     isRefRecorded: boolean;
+    /**
+     * Another pending claim of the flat may be for the same dues
+     */
+    isPossibleDuplicate: boolean;
     /**
      * It is backdated, and confirming waives a late fee
      */
@@ -1439,7 +1452,7 @@ export type WaterMonthInput = {
     flats: Array<FlatReadingInput>;
 };
 
-export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'report_period_out_of_range' | 'document_timed_out' | 'handover_to_self' | 'handover_books_changed' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
+export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'invitee_is_caretaker' | 'invitee_is_resident' | 'invitee_is_owner' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'report_period_out_of_range' | 'document_timed_out' | 'handover_to_self' | 'handover_books_changed' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponse = {
     code: ErrorCode;
@@ -1580,6 +1593,11 @@ export type TenantList = {
     invites: Array<Invite>;
 };
 
+/**
+ * Why ownerPhone changes. new_owner hides the flat's earlier records from the new number, and is the default if the flat has a listed number or has had another owner as a member.
+ */
+export type OwnerChange = 'new_owner' | 'corrected_number';
+
 export type Flat = {
     id: string;
     blockId: string | null;
@@ -1629,6 +1647,10 @@ export type Household = {
     archived: boolean;
     residents: Array<FlatResident>;
     ownerInvites: Array<Invite>;
+    /**
+     * The listed owner joined, then left or was removed
+     */
+    hasListedOwnerLeft: boolean;
 };
 
 export type Block = {
@@ -2095,6 +2117,10 @@ export type PendingClaim = {
      * The ref is on a payment of the flat, so confirming fails
      */
     isRefRecorded: boolean;
+    /**
+     * Another pending claim of the flat may be for the same dues
+     */
+    isPossibleDuplicate: boolean;
     /**
      * It is backdated, and confirming waives a late fee
      */
@@ -5168,6 +5194,7 @@ export type UpdateFlatData = {
         number?: string;
         ownerName?: string | null;
         ownerPhone?: string | null;
+        ownerChange?: OwnerChangeInput;
     };
     path: {
         id: string;
@@ -6971,7 +6998,6 @@ export type ListRequestsData = {
     query: {
         buildingId: string;
         state?: 'open' | 'in_progress' | 'done' | 'closed';
-        expenseId?: string;
         cursor?: string;
         limit?: number;
     };
