@@ -626,7 +626,7 @@ CREATE UNIQUE INDEX "dues_maintenance_index" ON "dues" USING btree ("flat_id","m
 CREATE UNIQUE INDEX "dues_late_fee_index" ON "dues" USING btree ("flat_id","month") WHERE "dues"."kind" = 'late_fee';--> statement-breakpoint
 CREATE UNIQUE INDEX "dues_opening_balance_index" ON "dues" USING btree ("flat_id") WHERE "dues"."kind" = 'opening_balance';--> statement-breakpoint
 CREATE INDEX "dues_levy_index" ON "dues" USING btree ("levy_id") WHERE "dues"."levy_id" is not null;--> statement-breakpoint
-CREATE INDEX "dues_month_index" ON "dues" USING btree ("month","building_id");--> statement-breakpoint
+CREATE INDEX "dues_month_index" ON "dues" USING btree ("building_id","month") WHERE "dues"."month" is not null;--> statement-breakpoint
 CREATE INDEX "dues_flat_index" ON "dues" USING btree ("flat_id","month");--> statement-breakpoint
 CREATE INDEX "dues_unpaid_index" ON "dues" USING btree ("building_id","flat_id") WHERE "dues"."remaining_amount" > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_opening_advance_index" ON "payments" USING btree ("flat_id") WHERE "payments"."kind" = 'opening_advance';--> statement-breakpoint

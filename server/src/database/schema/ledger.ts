@@ -63,7 +63,11 @@ export const dues = pgTable(
     index('dues_levy_index')
       .on(table.levyId)
       .where(sql`${table.levyId} is not null`),
-    index('dues_month_index').on(table.month, table.buildingId),
+    // A new month has no statistics, so an index that starts with `month` would be chosen to find
+    // one flat's dues among all buildings. The predicate keeps foreign key checks from using it.
+    index('dues_month_index')
+      .on(table.buildingId, table.month)
+      .where(sql`${table.month} is not null`),
     index('dues_flat_index').on(table.flatId, table.month),
     index('dues_unpaid_index')
       .on(table.buildingId, table.flatId)
