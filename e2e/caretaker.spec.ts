@@ -84,3 +84,19 @@ test('caretaker screens have targets of 56 and text of 18 or more', async ({ app
     expect(await listUndersizedElements(app.page), `After pressing ${label}`).toEqual([]);
   }
 });
+
+test("a reading warning gives Save's colour to correction, not confirmation", async ({ app }) => {
+  const getColor = (label: string) =>
+    app.getControl(label).evaluate(element => getComputedStyle(element).backgroundColor);
+  await app.openDemoBuilding('caretaker');
+  for (const label of ['Meter', 'A-101', '7']) {
+    await app.pressControl(label);
+  }
+  await expect(app.getControl('Save')).toBeEnabled();
+  const primaryColor = await getColor('Save');
+
+  await app.pressControl('Save');
+
+  expect(await getColor('Change it')).toBe(primaryColor);
+  expect(await getColor('It is correct')).not.toBe(primaryColor);
+});

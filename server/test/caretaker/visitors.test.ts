@@ -29,6 +29,19 @@ describe('visitors', () => {
     expect(notification?.body).toMatch(/^101 · Suresh · 11 Jan 2027, 6:30\spm$/);
   });
 
+  it.each([
+    ['hi', 'शाम 6:30'],
+    ['te', '6:30 సాయంత్రం'],
+  ])('states the time in language %s as %s', async (language, expectedTime) => {
+    const building = await createStaffedBuilding(context);
+    const owner = await addTestMember(building, 'owner');
+    await owner.patch('/me', { language });
+
+    await syncItems(building, [buildVisitor(building, { capturedAt: YESTERDAY_EVENING })]);
+
+    expect((await listInbox(owner))[0]?.body).toContain(expectedTime);
+  });
+
   it("hides a tenant's visitor from the owner and from neighbours", async () => {
     const building = await createStaffedBuilding(context);
     const owner = await addTestMember(building, 'owner');

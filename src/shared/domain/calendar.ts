@@ -24,6 +24,15 @@ const DATE_FORMATS = {
   shortMonthYear: 'MMM YYYY',
 };
 
+const NIGHT_NAMES = { hi: 'रात', te: 'రాత్రి' };
+
+const DAY_PERIODS = [
+  { endHour: 4, names: NIGHT_NAMES },
+  { endHour: 12, names: { hi: 'सुबह', te: 'ఉదయం' } },
+  { endHour: 16, names: { hi: 'दोपहर', te: 'మధ్యాహ్నం' } },
+  { endHour: 20, names: { hi: 'शाम', te: 'సాయంత్రం' } },
+];
+
 export type DateFormat = keyof typeof DATE_FORMATS;
 
 function convertToIndiaTime(instant: Instant): Dayjs {
@@ -71,8 +80,14 @@ export function formatCalendarValue(
   return dayjs.utc(value).locale(language).format(DATE_FORMATS[format]);
 }
 
-export function formatTime(instant: Instant): string {
-  return convertToIndiaTime(instant).format('h:mm a');
+/** `9:41 am`. Hindi and Telugu put the day period first, and their dayjs locales have none. */
+export function formatTimeOfDay(instant: Instant, language: string): string {
+  const time = convertToIndiaTime(instant);
+  if (language !== 'hi' && language !== 'te') {
+    return time.format('h:mm a');
+  }
+  const names = DAY_PERIODS.find(({ endHour }) => time.hour() < endHour)?.names ?? NIGHT_NAMES;
+  return `${names[language]} ${time.format('h:mm')}`;
 }
 
 /** Midnight of `date` in the device's time zone, which native date pickers work in. */

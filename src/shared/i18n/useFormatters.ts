@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import {
   addMonths,
   formatCalendarValue,
+  formatTimeOfDay,
   type CalendarDate,
   type DateFormat,
+  type Instant,
   type Month,
 } from '../domain/calendar';
 
 interface Formatters {
   formatDate: (value: CalendarDate | Month, format?: DateFormat) => string;
+  formatTime: (instant: Instant) => string;
   formatList: (items: string[]) => string;
   /** `November and December`, or a count and a range for a long list. `months` must be sorted. */
   formatMonths: (months: Month[]) => string;
@@ -27,6 +30,10 @@ export function useFormatters(): Formatters {
   return useMemo(() => {
     function formatDate(value: string, format: DateFormat = 'dayMonthYear'): string {
       return formatCalendarValue(value, format, language);
+    }
+
+    function formatTime(instant: Instant): string {
+      return formatTimeOfDay(instant, language);
     }
 
     function formatList(items: string[]): string {
@@ -52,6 +59,6 @@ export function useFormatters(): Formatters {
       return name.length <= MAX_BLOCK_CODE_LENGTH ? t('blockName', { name }) : name;
     }
 
-    return { formatDate, formatList, formatMonths, formatBlockName };
+    return { formatDate, formatTime, formatList, formatMonths, formatBlockName };
   }, [t, language]);
 }

@@ -17,7 +17,8 @@ import type { Member } from '../members/access.ts';
 import { calculateUsualConsumption } from '../readings/consumption.ts';
 import { buildReadingKey, getReadingsByKey, listPostedMonths } from '../readings/queries.ts';
 import { listVisitors } from '../visitors/queries.ts';
-import { hasWaterMeters, listOwnProblems, listRecentVisitors } from './queries.ts';
+import { getWaterSettings } from '../water/water-settings.ts';
+import { listOwnProblems, listRecentVisitors } from './queries.ts';
 import type { CaretakerFlat, CaretakerSnapshot } from './snapshot-schemas.ts';
 
 /** Four readings give three months of consumption. */
@@ -71,7 +72,7 @@ export async function getCaretakerSnapshot(
     visitors: visitorPage.items,
     recentVisitors: await listRecentVisitors(executor, buildingId),
     flats: await listCaretakerFlats(executor, buildingId, month),
-    hasMeters: await hasWaterMeters(executor, buildingId),
+    hasMeters: (await getWaterSettings(executor, buildingId)).hasMeters,
     postedMonths: await listPostedMonths(executor, buildingId, [addMonths(month, -1), month]),
     problems: await listOwnProblems(executor, caretaker),
   };

@@ -1,8 +1,7 @@
-import { and, desc, eq, not } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { appliedSyncItems, visitors } from '../../database/schema/caretaker.ts';
 import { requests } from '../../database/schema/requests.ts';
-import { waterSettings } from '../../database/schema/water.ts';
 import { equalsAny } from '../../database/sql.ts';
 import type { Member } from '../members/access.ts';
 import type { CaretakerProblem, CaretakerSnapshot } from './snapshot-schemas.ts';
@@ -62,12 +61,4 @@ export function listOwnProblems(
     )
     .orderBy(desc(requests.sequence))
     .limit(RECENT_PROBLEM_COUNT);
-}
-
-export async function hasWaterMeters(
-  executor: QueryExecutor,
-  buildingId: string,
-): Promise<boolean> {
-  const filter = and(eq(waterSettings.buildingId, buildingId), not(waterSettings.hasMeters));
-  return (await executor.$count(waterSettings, filter)) === 0;
 }

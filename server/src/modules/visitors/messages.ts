@@ -12,10 +12,13 @@ const TITLES: Record<VisitorPurpose, Record<Language, string>> = {
   other: { en: 'A visitor came', hi: 'कोई मिलने आया', te: 'సందర్శకులు వచ్చారు' },
 };
 
-const TIME_FORMAT = new Intl.DateTimeFormat('en-IN', {
-  timeStyle: 'short',
-  timeZone: 'Asia/Kolkata',
-});
+const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit', timeZone: 'Asia/Kolkata' } as const;
+
+const TIME_FORMATS: Record<Language, Intl.DateTimeFormat> = {
+  en: new Intl.DateTimeFormat('en-IN', TIME_OPTIONS),
+  hi: new Intl.DateTimeFormat('hi-IN', { ...TIME_OPTIONS, dayPeriod: 'long' }),
+  te: new Intl.DateTimeFormat('te-IN', { ...TIME_OPTIONS, dayPeriod: 'long' }),
+};
 
 /** States the time of the visit, because a queued visit can be synced much later. */
 export function buildVisitorMessage({
@@ -25,7 +28,7 @@ export function buildVisitorMessage({
   at,
 }: Omit<Visitor, 'id'>): Message {
   function buildText(language: Language): Message['texts'][Language] {
-    const time = `${formatDate(getCalendarDate(at), language)}, ${TIME_FORMAT.format(new Date(at))}`;
+    const time = `${formatDate(getCalendarDate(at), language)}, ${TIME_FORMATS[language].format(new Date(at))}`;
     return {
       title: TITLES[purpose][language],
       body: [flatLabel, name, time].filter(Boolean).join(' · '),

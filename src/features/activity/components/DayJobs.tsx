@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatTime, type CalendarDate } from '../../../shared/domain/calendar';
+import { type CalendarDate } from '../../../shared/domain/calendar';
 import { joinDetails } from '../../../shared/domain/text';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { CaretakerJob, JobTick } from '../../../shared/infrastructure/api/generated';
@@ -18,6 +18,7 @@ import { IllustrationTile } from './IllustrationTile';
 
 function JobRow({ job, ticks }: { job: CaretakerJob; ticks: JobTick[] }): ReactElement {
   const { t } = useTranslation(['activity', 'caretaker']);
+  const { formatTime } = useFormatters();
 
   return (
     <ListRow

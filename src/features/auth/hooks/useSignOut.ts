@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSessionStore } from '../../../shared/application/sessionContext';
-import { useUnsentItemCounter } from '../../../shared/application/unsentItemsContext';
+import { useUnsentItemStore } from '../../../shared/application/unsentItemsContext';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
 
@@ -9,7 +9,7 @@ export function useSignOut(): () => void {
   const { t } = useTranslation('auth');
   const api = useApi();
   const sessionStore = useSessionStore();
-  const unsentItemCounter = useUnsentItemCounter();
+  const unsentItemStore = useUnsentItemStore();
   const requestConfirmation = useConfirmation();
 
   async function signOut(): Promise<void> {
@@ -23,7 +23,7 @@ export function useSignOut(): () => void {
   }
 
   return async () => {
-    const unsentCount = await unsentItemCounter.countUnsentItems();
+    const unsentCount = await unsentItemStore.countUnsentItems();
     const hasUnsentItems = unsentCount > 0;
 
     requestConfirmation({

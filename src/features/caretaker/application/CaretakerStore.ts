@@ -4,7 +4,7 @@ import type { LocalFile } from '../../../shared/application/ports/FileStore';
 import { VersionedStorage } from '../../../shared/application/VersionedStorage';
 import { convertToApiError } from '../../../shared/infrastructure/api/ApiError';
 import type { CaretakerSnapshot } from '../../../shared/infrastructure/api/generated';
-import type { NewItem, QueueEntry } from '../domain/queueEntry';
+import { determineCaptureTime, type NewItem, type QueueEntry } from '../domain/queueEntry';
 import { createMutex } from './createMutex';
 import { QueueSender } from './QueueSender';
 import { buildSnapshotKey, type QueueOwner } from './storageKeys';
@@ -63,7 +63,7 @@ export class CaretakerStore {
   /** Resolves once the item is on disk, and then starts sending it. */
   async addItem(newItem: NewItem, photo?: LocalFile): Promise<void> {
     await this.loadStoredData();
-    const capturedAt = new Date(this.getNow()).toISOString();
+    const capturedAt = determineCaptureTime(newItem, this.queue.getEntries(), this.getNow());
     await this.queue.appendItem({ ...newItem, clientId: generateUuid(), capturedAt }, photo);
     this.sendQueue();
   }

@@ -1,11 +1,11 @@
-import type { UnsentItemCounter } from '../../../shared/application/unsentItemsContext';
+import type { UnsentItemStore } from '../../../shared/application/unsentItemsContext';
 import { isUnsent } from '../domain/queueEntry';
 import { CaretakerStore } from './CaretakerStore';
 import { buildQueuePrefix, listStoredBuildingIds, type QueueOwner } from './storageKeys';
 import type { SyncDependencies } from './SyncDependencies';
 
 /** Holds one `CaretakerStore` per user and building. */
-export class CaretakerStores implements UnsentItemCounter {
+export class CaretakerStores implements UnsentItemStore {
   private readonly stores = new Map<string, CaretakerStore>();
   private userId: string | undefined;
 
@@ -32,6 +32,11 @@ export class CaretakerStores implements UnsentItemCounter {
     const stores = await this.listStores(this.userId);
     await Promise.allSettled(stores.map(store => store.loadStoredData()));
     return stores.flatMap(store => store.queue.getEntries()).filter(isUnsent).length;
+  }
+
+  async eraseUserData(userId: string): Promise<void> {
+    const stores = await this.listStores(userId);
+    await Promise.all(stores.map(store => store.eraseData(() => true)));
   }
 
   async eraseOtherBuildings(retainedBuildingIds: string[]): Promise<void> {

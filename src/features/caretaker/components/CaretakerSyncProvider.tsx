@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useSession } from '../../../shared/application/sessionContext';
-import { UnsentItemCounterProvider } from '../../../shared/application/unsentItemsContext';
+import { UnsentItemStoreProvider } from '../../../shared/application/unsentItemsContext';
 import { useIsForeground } from '../../../shared/ui/hooks/useIsForeground';
 import { useIsOnline } from '../../../shared/ui/hooks/useIsOnline';
 import type { CaretakerStores } from '../application/CaretakerStores';
@@ -33,7 +33,7 @@ export function CaretakerSyncProvider({
 
   return (
     <CaretakerStoresProvider value={stores}>
-      <UnsentItemCounterProvider value={stores}>{children}</UnsentItemCounterProvider>
+      <UnsentItemStoreProvider value={stores}>{children}</UnsentItemStoreProvider>
     </CaretakerStoresProvider>
   );
 }

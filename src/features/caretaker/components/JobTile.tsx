@@ -35,7 +35,6 @@ export function JobTile({ job, isDone }: { job: CaretakerJob; isDone: boolean })
             variant: 'destructive',
             onPress: () => submitInput({ item: { type: 'tick_undo', job } }),
           }}
-          cancelLabel={t('keep')}
           onClose={undoSheet.close}
         />
       )}

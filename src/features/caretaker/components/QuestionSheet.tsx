@@ -1,5 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Text } from '../../../shared/ui/components/Text';
 import { Sheet } from '../../../shared/ui/overlays/Sheet';
 import { LargeButton, type LargeButtonProps } from './LargeButton';
@@ -8,7 +9,8 @@ interface QuestionSheetProps {
   title: string;
   message: string;
   action: LargeButtonProps;
-  cancelLabel: string;
+  /** Replaces the default Keep button. */
+  cancelAction?: Omit<LargeButtonProps, 'onPress'>;
   onClose: () => void;
 }
 
@@ -17,9 +19,11 @@ export function QuestionSheet({
   title,
   message,
   action,
-  cancelLabel,
+  cancelAction,
   onClose,
 }: QuestionSheetProps): ReactElement {
+  const { t } = useTranslation('caretaker');
+
   function confirmAction(): void {
     onClose();
     action.onPress();
@@ -31,7 +35,7 @@ export function QuestionSheet({
         {message}
       </Text>
       <LargeButton {...action} onPress={confirmAction} />
-      <LargeButton label={cancelLabel} icon={X} variant="plain" onPress={onClose} />
+      <LargeButton label={t('keep')} icon={X} variant="plain" {...cancelAction} onPress={onClose} />
     </Sheet>
   );
 }

@@ -1,4 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Month } from '../../../shared/domain/calendar';
@@ -35,8 +37,13 @@ export function ReadingForm({ flat, month, onSaved }: ReadingFormProps): ReactEl
         <QuestionSheet
           title={t(`meter.warnings.${form.warning}`)}
           message={t('meter.checkAgain', { previousReading, reading: form.text })}
-          action={{ label: t('meter.confirm'), icon: Check, onPress: form.saveReading }}
-          cancelLabel={t('meter.correct')}
+          action={{
+            label: t('meter.confirm'),
+            icon: TriangleAlert,
+            variant: 'destructive',
+            onPress: form.saveReading,
+          }}
+          cancelAction={{ label: t('meter.correct'), icon: Pencil, variant: 'confirm' }}
           onClose={form.dismissWarning}
         />
       )}

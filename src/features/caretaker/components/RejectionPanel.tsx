@@ -24,6 +24,7 @@ export function RejectionPanel({ entry, rejection }: RejectionPanelProps): React
   const store = useCaretakerStore();
   const deleteSheet = useDisclosure();
   const isPhotoRefused = entry.item.type === 'problem' && entry.item.fileId === null;
+  const canRetry = rejection.code !== 'reading_superseded';
 
   function showWriteFailure(): void {
     showToast(t('saveFailed'), 'error');
@@ -42,19 +43,20 @@ export function RejectionPanel({ entry, rejection }: RejectionPanelProps): React
       <Text size="large" weight="medium" color="destructive">
         {isPhotoRefused ? t('queue.photoRefused') : getErrorMessage(rejection)}
       </Text>
-      <LargeButton
-        label={isPhotoRefused ? t('queue.sendWithoutPhoto') : t('queue.sendAgain')}
-        icon={RefreshCw}
-        variant="plain"
-        onPress={() => store.retryEntry(entry).catch(showWriteFailure)}
-      />
+      {canRetry && (
+        <LargeButton
+          label={isPhotoRefused ? t('queue.sendWithoutPhoto') : t('queue.sendAgain')}
+          icon={RefreshCw}
+          variant="plain"
+          onPress={() => store.retryEntry(entry).catch(showWriteFailure)}
+        />
+      )}
       <LargeButton {...deleteButton} onPress={deleteSheet.open} />
       {deleteSheet.isOpen && (
         <QuestionSheet
           title={t('queue.deleteTitle')}
           message={t('queue.deleteMessage')}
           action={{ ...deleteButton, onPress: deleteEntry }}
-          cancelLabel={t('keep')}
           onClose={deleteSheet.close}
         />
       )}

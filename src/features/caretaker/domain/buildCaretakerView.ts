@@ -14,6 +14,7 @@ export interface ProblemView extends Omit<CaretakerProblem, 'state'> {
 }
 
 export interface CaretakerView extends Omit<CaretakerSnapshot, 'generatedAt' | 'problems'> {
+  /** Never before the snapshot's date, because a power loss can reset the device clock by years. */
   today: CalendarDate;
   problems: ProblemView[];
 }
@@ -77,14 +78,15 @@ function listQueuedProblems(entries: QueueEntry[]): ProblemView[] {
     .reverse();
 }
 
-/** The server's last known state with the queue applied, as it stands on `today`. */
+/** The server's last known state with the queue applied, as it stands on `deviceDate`. */
 export function buildCaretakerView(
   storedSnapshot: CaretakerSnapshot | null,
   entries: QueueEntry[],
-  today: CalendarDate,
+  deviceDate: CalendarDate,
 ): CaretakerView {
   const { generatedAt, ...snapshot } = storedSnapshot ?? EMPTY_SNAPSHOT;
-  const isToday = (instant: string): boolean => getCalendarDate(instant) === today;
+  const isToday = (instant: string): boolean => getCalendarDate(instant) === deviceDate;
+  const snapshotDate = getCalendarDate(generatedAt);
   const acceptedEntries = entries.filter(entry => entry.status !== 'rejected');
   const items = acceptedEntries.map(entry => entry.item);
   const queuedVisitors = listQueuedVisitors(snapshot.flats, items);
@@ -94,7 +96,7 @@ export function buildCaretakerView(
 
   return {
     ...snapshot,
-    today,
+    today: deviceDate < snapshotDate ? snapshotDate : deviceDate,
     doneJobs: applyTicks(
       isToday(generatedAt) ? snapshot.doneJobs : [],
       items.filter(item => isToday(item.capturedAt)),

@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatTime } from '../../../shared/domain/calendar';
 import { joinDetails } from '../../../shared/domain/text';
+import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { VisitorsIllustration } from '../../../shared/ui/illustrations/VisitorsIllustration';
 import { CardList } from '../../../shared/ui/layout/CardList';
 import { Screen } from '../../../shared/ui/layout/Screen';
@@ -19,6 +19,7 @@ import { useSnapshotRefresh } from '../hooks/useSnapshotRefresh';
 
 export function VisitorLogScreen(): ReactElement {
   const { t } = useTranslation('caretaker');
+  const { formatTime } = useFormatters();
   const navigation = useNavigation();
   const { visitors } = useCaretakerView();
   useSnapshotRefresh();

@@ -6,6 +6,7 @@ import {
   listTickedJobs,
   openCaretakerHome,
 } from '../../../../dev/testing/testCaretakers';
+import { buildPickedFile } from '../../../../dev/testing/testFiles';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
 
 const server = setUpTestServer();
@@ -77,6 +78,58 @@ describe('caretaker mode without a connection', () => {
     await pressControl('Sign out');
 
     expect(await screen.findByText(/^Not sent: 1\./)).toBeOnTheScreen();
+  });
+
+  it('warns about unsent items and erases them when the account is deleted', async () => {
+    const { device } = await openCaretakerHome(await createStaffedBuilding(server));
+    const deleteRetainedFile = jest.spyOn(device.fileStore, 'deleteRetainedFile');
+    device.photoPicker.pickPhoto.mockResolvedValue(
+      buildPickedFile('photo.jpg', Buffer.from('not an image')),
+    );
+    for (const label of [/Problem/, 'Take photo', 'Send']) {
+      await pressControl(label);
+    }
+    await screen.findByText('Could not be sent');
+    for (const label of ['Back', 'My account', 'Privacy and account', 'Delete my account']) {
+      await pressControl(label);
+    }
+    expect(await screen.findByText(/^Not sent: 1\./)).toBeOnTheScreen();
+
+    await pressControl('Delete for good');
+
+    await waitFor(() => expect(deleteRetainedFile).toHaveBeenCalledTimes(1));
+    expect((await device.storage.getAllKeys()).join()).not.toContain('caretaker');
+  });
+
+  it("offers no retry for a reading that the admin's later one has replaced", async () => {
+    const { admin, device } = await openOfflineHome();
+    for (const label of [/Meter/, 'A-101', '7', 'Save']) {
+      await pressControl(label);
+    }
+    await screen.findByRole('heading', { name: 'A-102' });
+    await admin.api.correctReading({
+      query: admin.query,
+      body: { flatId: admin.flats[0]!.id, month: '2027-01', reading: 8 },
+    });
+    await pressControl('Back');
+    await pressControl('Back');
+    await setOnline(device, true);
+
+    await pressControl(/Could not be sent/);
+
+    expect(await screen.findByText(/^A newer reading/)).toBeOnTheScreen();
+    expect(screen.queryByText('Send again')).not.toBeOnTheScreen();
+  });
+
+  it('lists the meters of the last synced month after the device clock is reset', async () => {
+    const { device } = await openOfflineHome();
+
+    device.clock.getNow.mockReturnValue(Date.parse('2020-01-01T00:00:00Z'));
+    await restartApp(device);
+    await pressControl(/Meter/);
+
+    expect(await screen.findByText('January 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Next: A-101')).toBeOnTheScreen();
   });
 
   it('erases the building from the device after removal', async () => {

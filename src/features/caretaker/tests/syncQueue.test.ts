@@ -72,6 +72,19 @@ describe('sync queue', () => {
     expect(await listTickedJobs(admin)).toEqual([]);
   });
 
+  it('stores a corrected reading that was captured after the clock was set back', async () => {
+    const { admin, device, store, reconnect } = await createOfflineStore();
+    const item = { type: 'reading', flatId: admin.flats[0]!.id, month: '2027-01' } as const;
+    await store.addItem({ ...item, reading: 4_280 });
+    device.clock.getNow.mockReturnValue(Date.parse('2027-01-11T04:00:00Z'));
+    await store.addItem({ ...item, reading: 428 });
+    await reconnect();
+
+    await store.refreshSnapshot();
+
+    expect(store.snapshot.getValue()?.flats[0]?.readings).toEqual({ '2027-01': 428 });
+  });
+
   it('uploads a photo whose temporary file has been deleted', async () => {
     const { admin, store, reconnect } = await createOfflineStore();
     const uri = URL.createObjectURL(await (await fetch(PICKED_PHOTO.file.uri)).blob());

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useSessionStore } from '../../../shared/application/sessionContext';
+import { useSession, useSessionStore } from '../../../shared/application/sessionContext';
+import { useUnsentItemStore } from '../../../shared/application/unsentItemsContext';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import {
   useApiMutation,
@@ -14,9 +15,11 @@ interface AccountDeletion {
 }
 
 export function useAccountDeletion(): AccountDeletion {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation(['members', 'caretaker']);
   const api = useApi();
   const sessionStore = useSessionStore();
+  const userId = useSession()?.userId;
+  const unsentItemStore = useUnsentItemStore();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
 
@@ -24,19 +27,26 @@ export function useAccountDeletion(): AccountDeletion {
     sendRequest: () => api.deleteAccount(),
     onSuccess: async () => {
       await sessionStore.endSession();
+      if (userId) {
+        await unsentItemStore.eraseUserData(userId);
+      }
       showToast(t('deleteAccount.done'));
     },
   });
 
-  return {
-    mutation,
-    confirmDeletion: () =>
-      requestConfirmation({
-        title: t('deleteAccount.title'),
-        message: t('deleteAccount.message'),
-        confirmLabel: t('deleteAccount.confirm'),
-        isDestructive: true,
-        onConfirm: mutation.submitInput,
-      }),
-  };
+  async function confirmDeletion(): Promise<void> {
+    const unsentCount = await unsentItemStore.countUnsentItems();
+    const message = t('deleteAccount.message');
+    const unsentWarning = t('caretaker:account.deleteWithUnsent', { unsentCount });
+
+    requestConfirmation({
+      title: t('deleteAccount.title'),
+      message: unsentCount > 0 ? `${unsentWarning}\n\n${message}` : message,
+      confirmLabel: t('deleteAccount.confirm'),
+      isDestructive: true,
+      onConfirm: mutation.submitInput,
+    });
+  }
+
+  return { mutation, confirmDeletion };
 }

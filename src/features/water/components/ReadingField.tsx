@@ -32,7 +32,7 @@ export function ReadingField({ form, isFrozen, ...fieldProps }: ReadingFieldProp
       {...fieldProps}
       control={form.control}
       inputMode="decimal"
-      isOptional={form.canSaveOneReading}
+      isOptional={form.isFieldOptional(fieldProps.name)}
       readOnly={isFrozen}
       trailing={isFrozen && <Icon source={Lock} size={18} color="muted-foreground" />}
       hint={isFrozen ? t('edit.frozen') : undefined}

@@ -15,6 +15,7 @@ import { findNextUnreadFlat } from '../domain/flatReadings';
 import {
   buildReadingChanges,
   buildReadingValues,
+  type ReadingFieldName,
   type ReadingValues,
 } from '../domain/readingValues';
 import { useWaterMonthQuery } from './queries';
@@ -23,8 +24,8 @@ export type ReadingParams = { month: Month; flat: FlatReading };
 
 export interface ReadingForm extends FormModel<ReadingValues> {
   isReplaced: boolean;
-  /** A flat without any reading may get its baseline first and its reading later, or the reverse. */
-  canSaveOneReading: boolean;
+  /** The baseline and the reading can be saved separately, but a stored value cannot be removed. */
+  isFieldOptional: (fieldName: ReadingFieldName) => boolean;
   /** Opened after saving, while the admin is entering missing readings. */
   nextFlat: FlatReading | undefined;
   getValues: () => ReadingValues;
@@ -65,6 +66,12 @@ export function useReadingForm({ month, flat }: ReadingParams): ReadingForm {
   const flats = useWaterMonthQuery(month).data?.flats ?? [];
   const nextFlat = flat.reading === null ? findNextUnreadFlat(flats, flat.flatId) : undefined;
   const mutation = useReadingMutation({ month, flat }, nextFlat);
+  const isBaselineEdited = form.formState.dirtyFields.previousReading === true;
+
+  function isFieldOptional(fieldName: ReadingFieldName): boolean {
+    const canSaveOneValue = flat.previousReading === null || isBaselineEdited;
+    return canSaveOneValue && !isReplaced && flat[fieldName] === null;
+  }
 
   function submitValues(values: ReadingValues): void {
     if (values.previousReading.trim() === '' && values.reading.trim() === '') {
@@ -77,7 +84,7 @@ export function useReadingForm({ month, flat }: ReadingParams): ReadingForm {
   return {
     ...buildFormModel(form, { ...mutation, submitInput: submitValues }),
     isReplaced,
-    canSaveOneReading: flat.previousReading === null && flat.reading === null && !isReplaced,
+    isFieldOptional,
     nextFlat,
     getValues: form.getValues,
   };

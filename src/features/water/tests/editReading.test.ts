@@ -67,6 +67,18 @@ describe('Edit reading', () => {
     expect(await screen.findByText('Last month 412')).toBeOnTheScreen();
   });
 
+  it("corrects a baseline before the month's reading is taken", async () => {
+    await openWaterBilling(await createWaterAdmin(server, [10, null]));
+    await pressControl('Add reading: B-101');
+    await pressControl('Save');
+    expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
+
+    await fillField('November reading', '412');
+    await pressControl('Save');
+
+    expect(await screen.findByText('Last month 412')).toBeOnTheScreen();
+  });
+
   it('keeps a reading that changed while the baseline was being edited', async () => {
     const admin = await createWaterAdmin(server);
     await openWaterBilling(admin);

@@ -2,7 +2,7 @@ import {
   addMonths,
   convertFromDeviceDate,
   formatCalendarValue,
-  formatTime,
+  formatTimeOfDay,
   getCalendarDate,
 } from '../calendar';
 
@@ -16,7 +16,18 @@ describe('calendar on a device in Los Angeles', () => {
   });
 
   it('shows times in Asia/Kolkata', () => {
-    expect(formatTime('2027-01-12T04:11:00Z')).toBe('9:41 am');
+    expect(formatTimeOfDay('2027-01-12T04:11:00Z', 'en')).toBe('9:41 am');
+  });
+
+  it.each([
+    ['00:05', 'hi', 'रात 12:05'],
+    ['04:00', 'hi', 'सुबह 4:00'],
+    ['12:00', 'hi', 'दोपहर 12:00'],
+    ['11:59', 'te', 'ఉదయం 11:59'],
+    ['16:00', 'te', 'సాయంత్రం 4:00'],
+    ['23:50', 'te', 'రాత్రి 11:50'],
+  ])('shows %s in language %s as %s', (time, language, expectedText) => {
+    expect(formatTimeOfDay(`2027-01-12T${time}:00+05:30`, language)).toBe(expectedText);
   });
 
   it('names months in Telugu', () => {

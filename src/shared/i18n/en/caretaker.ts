@@ -16,6 +16,8 @@ export const caretaker = {
     title: 'My account',
     profile: 'Profile',
     leaveWithUnsent: 'Not sent: {{unsentCount}}. If you leave the building, this work is deleted.',
+    deleteWithUnsent:
+      'Not sent: {{unsentCount}}. If you delete your account, this work is deleted.',
   },
   sync: {
     sent: 'Everything is sent',

@@ -16,6 +16,7 @@ export const caretaker = {
     title: 'मेरा खाता',
     profile: 'प्रोफ़ाइल',
     leaveWithUnsent: 'नहीं भेजे गए: {{unsentCount}}। बिल्डिंग छोड़ने पर यह काम मिट जाएगा।',
+    deleteWithUnsent: 'नहीं भेजे गए: {{unsentCount}}। खाता मिटाने पर यह काम मिट जाएगा।',
   },
   sync: {
     sent: 'सब भेज दिया गया',

@@ -16,6 +16,7 @@ export const caretaker = {
     title: 'నా ఖాతా',
     profile: 'ప్రొఫైల్',
     leaveWithUnsent: 'పంపనివి: {{unsentCount}}. బిల్డింగ్ వదిలేస్తే ఈ పని తొలగిపోతుంది.',
+    deleteWithUnsent: 'పంపనివి: {{unsentCount}}. ఖాతా తొలగిస్తే ఈ పని తొలగిపోతుంది.',
   },
   sync: {
     sent: 'అన్నీ పంపబడ్డాయి',

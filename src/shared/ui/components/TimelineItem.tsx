@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatTime, getCalendarDate, getYear, type Instant } from '../../domain/calendar';
+import { getCalendarDate, getYear, type Instant } from '../../domain/calendar';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useToday } from '../hooks/useToday';
 import { Text } from './Text';
@@ -13,7 +13,7 @@ interface TimelineItemProps {
 }
 
 export function TimelineItem({ at, title, isLast, children }: TimelineItemProps): ReactElement {
-  const { formatDate } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const date = getCalendarDate(at);
   const isCurrentYear = getYear(date) === getYear(useToday());
 
