@@ -77,10 +77,10 @@ describe('levies', () => {
     expect(await getBalance(building)).toMatchObject({ unpaidAmount: 0, advanceAmount: 150_000 });
   });
 
-  it('refuses a due date in the past', async () => {
-    const response = await building.admin.post('/levies', buildLevy({ dueDate: '2027-01-11' }));
+  it('refuses a due date before the start month', async () => {
+    const response = await building.admin.post('/levies', buildLevy({ dueDate: '2026-12-31' }));
 
-    expect(response.json()).toMatchObject({ code: 'due_date_in_past' });
+    expect(response.json()).toMatchObject({ code: 'date_before_start_month' });
   });
 
   it('returns 404 for a block of another building', async () => {
@@ -92,5 +92,32 @@ describe('levies', () => {
     );
 
     expect(response.statusCode).toBe(404);
+  });
+});
+
+describe('a levy in books that start in June', () => {
+  beforeEach(async () => {
+    building = await createTestBuilding(context, { startMonth: '2026-06' });
+  });
+
+  it.each([
+    ['2026-06-15', { month: '2026-06', date: '2026-06-15', balance: 350_000 }],
+    ['2027-06-15', { month: '2027-01', date: '2027-01-12', balance: 1_750_000 }],
+  ])('due on %s has the statement entry %j', async (dueDate, expectedEntry) => {
+    await createLevy(building, { dueDate });
+
+    expect(await listItems(building.admin, `/flats/${building.flatId}/statement`)).toContainEqual(
+      expect.objectContaining({ kind: 'levy', ...expectedEntry }),
+    );
+  });
+
+  it('tells residents that a past date has passed', async () => {
+    const owner = await addTestMember(building, 'owner');
+
+    await createLevy(building, { dueDate: '2026-06-15' });
+
+    expect(await listInbox(owner)).toMatchObject([
+      { body: '₹1,500.00 for 101. It was due on 15 Jun 2026.' },
+    ]);
   });
 });

@@ -45,6 +45,18 @@ describe('GET /expenses', () => {
     expect(expenses.map(expense => expense.note)).toEqual(expectedNotes);
   });
 
+  it.each(['Salaries', 'salary', 'జీతా'])('finds the category %s in every month', async search => {
+    const building = await createTestBuilding(context, { startMonth: '2026-11' });
+    await createExpense(building, { category: 'salary', date: '2026-11-01' });
+    await createExpense(building, { category: 'salary', date: '2027-01-01' });
+    await createExpense(building);
+
+    expect(await listItems(building.admin, '/expenses', { search })).toMatchObject([
+      { date: '2027-01-01' },
+      { date: '2026-11-01' },
+    ]);
+  });
+
   it("lists a vendor's expenses of every month", async () => {
     const { admin, vendorId } = await createBuildingWithExpenses();
 
@@ -63,14 +75,11 @@ describe('GET /expenses', () => {
     expect(expenses.map(expense => expense.note)).toEqual(['Valve', 'Watchman', 'Pump']);
   });
 
-  it.each([{ cursor: '2027-02-30_1' }, { cursor: 'abc' }, { search: 'Valve' }])(
-    'returns 400 for %j',
-    async query => {
-      const { admin } = await createTestBuilding(context);
+  it.each([{ cursor: '2027-02-30_1' }, { cursor: 'abc' }])('returns 400 for %j', async query => {
+    const { admin } = await createTestBuilding(context);
 
-      expect((await admin.get('/expenses', query)).statusCode).toBe(400);
-    },
-  );
+    expect((await admin.get('/expenses', query)).statusCode).toBe(400);
+  });
 });
 
 describe('GET /expenses/summary', () => {

@@ -51,6 +51,19 @@ describe('GET /expenses/repeat-candidates', () => {
     expect(await listCandidates(building)).toMatchObject([{ status: 'repeated' }]);
   });
 
+  it.each([
+    ['Sweeper', ['regular', 'similar_recorded']],
+    ['January pay', ['similar_recorded', 'regular']],
+  ])('matches a manual "%s" to one of two equal salaries', async (note, expectedStatuses) => {
+    const building = await createBuildingWithSalary();
+    await createExpense(building, { ...SALARY, note: 'Sweeper', date: '2026-12-01' });
+    await createExpense(building, { ...SALARY, note });
+
+    const candidates = await listCandidates(building);
+
+    expect(candidates.map(candidate => candidate.status)).toEqual(expectedStatuses);
+  });
+
   it.each([{ amount: 950_000 }, { note: 'January pay' }])(
     'detects the same expense entered manually with %j',
     async overrides => {

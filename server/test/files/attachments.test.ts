@@ -59,6 +59,19 @@ describe('downloading an attachment', () => {
     expect((await owner.get(`/files/${newFileId}`)).statusCode).toBe(200);
   });
 
+  it.each(['replaced', 'removed'])('of a %s bill stays possible for admins only', async change => {
+    const { building, admin, fileId, ownerId } = await createAttachment('expense');
+    const secondAdmin = await addTestMember(building, 'admin');
+    const owner = await addTestMember(building, 'owner');
+    const newFileId = change === 'replaced' ? await uploadPhoto(admin) : null;
+    await admin.patch(`/expenses/${ownerId}`, { version: 1, fileId: newFileId });
+
+    await runJobsOn(context, '2027-03-01');
+
+    expect((await secondAdmin.get(`/files/${fileId}`)).statusCode).toBe(200);
+    expect((await owner.get(`/files/${fileId}`)).statusCode).toBe(404);
+  });
+
   it('works after unattached files have expired', async () => {
     const { admin, fileId } = await createAttachment('expense');
 

@@ -6,8 +6,10 @@ import { ReminderSettingsScreen } from './screens/ReminderSettingsScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 
 export { EffectiveMonthField } from './components/EffectiveMonthField';
+export { ScheduledRatesSection } from './components/ScheduledRatesSection';
 export { useSettingsQuery } from './hooks/queries';
 export { useRepricingConfirmation } from './hooks/useRepricingConfirmation';
+export { useScheduledRateText } from './hooks/useScheduledRateText';
 
 export const SETTINGS_SCREENS = {
   Settings: SettingsScreen,

@@ -1,6 +1,6 @@
 export const DUE_ERROR_CODES = [
   'effective_month_out_of_range',
-  'due_date_in_past',
+  'rate_already_started',
   'levy_without_flats',
   'reminder_nothing_due',
   'reminder_claim_pending',

@@ -1,5 +1,5 @@
 import { NotFoundError } from '../../common/errors.ts';
-import type { WriteContext } from '../../database/building-transaction.ts';
+import type { QueryExecutor } from '../../database/connection.ts';
 import { flats } from '../../database/schema/buildings.ts';
 import { equalsAny } from '../../database/sql.ts';
 import { listFlats } from '../flats/queries.ts';
@@ -7,7 +7,7 @@ import type { Flat } from '../flats/schemas.ts';
 
 /** Throws `NotFoundError` unless every id in `flatIds` is a flat of the building. */
 export async function getFlats(
-  { transaction, building }: WriteContext,
+  { transaction, building }: { transaction: QueryExecutor; building: { id: string } },
   flatIds: string[],
 ): Promise<Flat[]> {
   const foundFlats = await listFlats(transaction, building.id, equalsAny(flats.id, flatIds));

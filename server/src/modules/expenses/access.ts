@@ -7,10 +7,13 @@ export function isExpenseVisible({ role }: Member, expense: Expense): boolean {
   return role === 'admin' || (role === 'resident' && !expense.deleted);
 }
 
-export async function canReadExpense(
+/** A bill that was replaced or removed is readable by admins only. */
+export async function canReadBill(
   executor: QueryExecutor,
   member: Member,
   expenseId: string,
+  fileId: string,
 ): Promise<boolean> {
-  return isExpenseVisible(member, await getExpense(executor, member.buildingId, expenseId));
+  const expense = await getExpense(executor, member.buildingId, expenseId);
+  return expense.fileId === fileId ? isExpenseVisible(member, expense) : member.role === 'admin';
 }

@@ -3,7 +3,7 @@ import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { expenses } from '../../database/schema/expenses.ts';
 import { getOnlyRow, insertRows } from '../../database/sql.ts';
 import { recordAuditEntries } from '../audit/record-audit-entries.ts';
-import { setAttachment } from '../files/set-attachment.ts';
+import { addAttachment } from '../files/set-attachment.ts';
 import { adjustMonthlyTotals } from '../finances/adjust-monthly-totals.ts';
 import { assertBookDate } from '../finances/assert-book-date.ts';
 import { getVendorNames } from '../vendors/queries.ts';
@@ -11,7 +11,7 @@ import { buildExpenseSnapshot } from './audit-snapshot.ts';
 import { resolveVendorName } from './rules.ts';
 import type { Expense, NewExpense } from './schemas.ts';
 
-/** A `fileId` must already be attached to `id` by `setAttachment`. */
+/** A `fileId` must already be attached to `id` by `addAttachment`. */
 export type ExpenseInsert = NewExpense & { id?: string; repeatedFromId?: string };
 
 function buildExpense(fields: ExpenseInsert, vendorNames: Map<string, string>): Expense {
@@ -75,7 +75,7 @@ export async function createExpense(
 ): Promise<Expense> {
   const id = randomUUID();
   if (fields.fileId) {
-    await setAttachment(context, { ownerType: 'expense', ownerId: id }, fields.fileId);
+    await addAttachment(context, { ownerType: 'expense', ownerId: id }, fields.fileId);
   }
   return getOnlyRow(await insertExpenses(context, [{ ...fields, id }]));
 }

@@ -6,18 +6,11 @@ import {
   type Month,
 } from '../../common/calendar.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
+import { matchSimilarExpenses } from './match-similar-expenses.ts';
 import { getRepeatedExpenseIds, listMonthExpenses } from './queries.ts';
 import type { Expense, ExpenseCategory, RepeatCandidate, RepeatStatus } from './schemas.ts';
 
 const MONTHLY_CATEGORIES: ExpenseCategory[] = ['salary', 'electricity'];
-
-/** Two expenses are similar if they share a key: the category, with the amount or with the vendor and note. */
-function buildSimilarityKeys({ category, vendorId, note, amount }: Expense): string[] {
-  return [
-    JSON.stringify([category, amount]),
-    JSON.stringify([category, vendorId, note?.toLowerCase()]),
-  ];
-}
 
 /** The same day in `month`, limited to the end of that month and to `today`. */
 function suggestDate(sourceDate: CalendarDate, month: Month, today: CalendarDate): CalendarDate {
@@ -36,19 +29,22 @@ export async function listRepeatCandidates(
     return [];
   }
 
-  const sources = await listMonthExpenses(executor, buildingId, addMonths(month, -1));
+  const sources = (
+    await listMonthExpenses(executor, buildingId, addMonths(month, -1))
+  ).toReversed();
   const sourceIds = sources.map(source => source.id);
   const repeatedIds = await getRepeatedExpenseIds(executor, sourceIds);
   const monthExpenses = await listMonthExpenses(executor, buildingId, month);
-  const recordedKeys = new Set(
-    monthExpenses.filter(expense => !expense.repeatedFromId).flatMap(buildSimilarityKeys),
+  const matchedIds = matchSimilarExpenses(
+    sources.filter(source => !repeatedIds.has(source.id)),
+    monthExpenses.filter(expense => !expense.repeatedFromId),
   );
 
   function getStatus(source: Expense): RepeatStatus {
     if (repeatedIds.has(source.id)) {
       return 'repeated';
     }
-    if (buildSimilarityKeys(source).some(key => recordedKeys.has(key))) {
+    if (matchedIds.has(source.id)) {
       return 'similar_recorded';
     }
     const isRegular =
@@ -56,7 +52,7 @@ export async function listRepeatCandidates(
     return isRegular ? 'regular' : 'occasional';
   }
 
-  return sources.toReversed().map(source => ({
+  return sources.map(source => ({
     expense: source,
     status: getStatus(source),
     suggestedDate: suggestDate(source.date, month, today),

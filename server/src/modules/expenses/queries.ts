@@ -1,4 +1,15 @@
-import { and, between, count, desc, eq, getTableColumns, ilike, or, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  ilike,
+  inArray,
+  or,
+  type SQL,
+} from 'drizzle-orm';
 import { sumBy } from '../../common/arrays.ts';
 import { getDateInMonth, getLastDateOfMonth, type Month } from '../../common/calendar.ts';
 import { NotFoundError } from '../../common/errors.ts';
@@ -8,6 +19,7 @@ import { buildDateCursor, buildDateCursorFilter } from '../../database/date-curs
 import { expenses } from '../../database/schema/expenses.ts';
 import { vendors } from '../../database/schema/vendors.ts';
 import { equalsAny, sumPaise } from '../../database/sql.ts';
+import { listMatchingCategories } from './category-names.ts';
 import type { Expense, ExpensesQuery, ExpenseSummary } from './schemas.ts';
 
 const RUPEE_AMOUNT_PATTERN = /^(\d{1,10})(?:\.(\d{0,2}))?$/;
@@ -36,6 +48,7 @@ function buildSearchFilter(search: string): SQL | undefined {
   return or(
     ilike(expenses.note, pattern),
     ilike(vendors.name, pattern),
+    inArray(expenses.category, listMatchingCategories(search)),
     rupees ? eq(expenses.amount, Number(rupees + paise.padEnd(2, '0'))) : undefined,
   );
 }

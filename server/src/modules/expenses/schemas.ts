@@ -55,20 +55,19 @@ export const bulkExpenseResultSchema = z
 
 export const expenseMonthQuerySchema = buildingQuerySchema.extend({ month: monthSchema });
 
-export const expensesQuerySchema = buildingQuerySchema
-  .extend({
-    month: monthSchema.optional(),
-    category: expenseCategorySchema.optional(),
-    vendorId: idSchema.optional(),
-    search: nameSchema.optional().describe('Part of a note or vendor name, or an amount in rupees'),
-    state: z.enum(['active', 'deleted']).default('active').describe('deleted requires role admin'),
-    cursor: dateCursorSchema.optional(),
-    limit: pageSizeSchema,
-  })
-  .refine(query => !query.search || query.month, {
-    path: ['month'],
-    message: 'Required with search',
-  });
+export const expensesQuerySchema = buildingQuerySchema.extend({
+  month: monthSchema.optional(),
+  category: expenseCategorySchema.optional(),
+  vendorId: idSchema.optional(),
+  search: nameSchema
+    .optional()
+    .describe(
+      'Part of a note or vendor name, the start of a category name, or an amount in rupees',
+    ),
+  state: z.enum(['active', 'deleted']).default('active').describe('deleted requires role admin'),
+  cursor: dateCursorSchema.optional(),
+  limit: pageSizeSchema,
+});
 
 export const expenseSchema = z
   .object({

@@ -4,7 +4,7 @@ import { NotFoundError } from '../../common/errors.ts';
 import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { getOnlyRow } from '../../database/sql.ts';
 import { recordAuditEntries } from '../audit/record-audit-entries.ts';
-import { setAttachment } from '../files/set-attachment.ts';
+import { addAttachment } from '../files/set-attachment.ts';
 import { adjustMonthlyTotals } from '../finances/adjust-monthly-totals.ts';
 import { assertBookDate } from '../finances/assert-book-date.ts';
 import { getVendorNames } from '../vendors/queries.ts';
@@ -107,14 +107,15 @@ export async function updateExpenses(
   return revisions.map(revision => revision.updated);
 }
 
+/** A replaced or removed bill stays attached, so that the expense's history can open it. */
 export async function updateExpense(
   context: UserWriteContext,
   expenseId: string,
   changes: ExpenseChanges,
 ): Promise<Expense> {
   const { id } = await getExpense(context.transaction, context.building.id, expenseId);
-  if (changes.fileId !== undefined) {
-    await setAttachment(context, { ownerType: 'expense', ownerId: id }, changes.fileId);
+  if (changes.fileId) {
+    await addAttachment(context, { ownerType: 'expense', ownerId: id }, changes.fileId);
   }
   return getOnlyRow(await updateExpenses(context, [{ ...changes, id }]));
 }

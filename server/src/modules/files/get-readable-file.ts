@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { NotFoundError } from '../../common/errors.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { files, type FileOwnerType, type FileRow } from '../../database/schema/files.ts';
-import { canReadExpense } from '../expenses/access.ts';
+import { canReadBill } from '../expenses/access.ts';
 import { canReadHandover } from '../handovers/access.ts';
 import type { Member } from '../members/access.ts';
 import { canReadRequest } from '../requests/access.ts';
@@ -11,11 +11,12 @@ type ReadRule = (
   executor: QueryExecutor,
   member: Member,
   ownerId: string,
+  fileId: string,
 ) => Promise<boolean> | boolean;
 
 const READ_RULES: Record<FileOwnerType, ReadRule> = {
   contract: (_executor, member) => member.role === 'admin',
-  expense: canReadExpense,
+  expense: canReadBill,
   handover: canReadHandover,
   request: canReadRequest,
 };
@@ -26,7 +27,7 @@ async function canReadFile(
   file: FileRow,
 ): Promise<boolean> {
   return file.ownerType && file.ownerId
-    ? READ_RULES[file.ownerType](executor, member, file.ownerId)
+    ? READ_RULES[file.ownerType](executor, member, file.ownerId, file.id)
     : file.uploadedBy === member.userId;
 }
 

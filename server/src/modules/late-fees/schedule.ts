@@ -17,17 +17,20 @@ export function getAssessedMonth(lateFeeDate: CalendarDate): Month {
   return getMonthOfDate(addDays(lateFeeDate, -1));
 }
 
-/** The first assessment from `earliestDate` on of a month that has not been assessed. */
+/**
+ * The first assessment from `today` on of a month that has not been assessed. `issuedDueDate` is the
+ * due date of the month `getAssessedMonth(today)`.
+ */
 export function getNextLateFeeDate(
   building: Pick<BuildingRow, 'lateFeeEnabled' | 'dueDay' | 'lastAssessedMonth'>,
-  earliestDate: CalendarDate,
+  { today, issuedDueDate }: { today: CalendarDate; issuedDueDate: CalendarDate },
 ): CalendarDate | null {
   if (!building.lateFeeEnabled) {
     return null;
   }
 
-  const month = getAssessedMonth(earliestDate);
-  const date = getLateFeeDate(month, building.dueDay);
-  const isAssessable = date >= earliestDate && month !== building.lastAssessedMonth;
+  const month = getMonthOfDate(issuedDueDate);
+  const date = addDays(issuedDueDate, 1);
+  const isAssessable = date >= today && month !== building.lastAssessedMonth;
   return isAssessable ? date : getLateFeeDate(addMonths(month, 1), building.dueDay);
 }

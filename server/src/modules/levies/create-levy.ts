@@ -1,6 +1,6 @@
 import { and, eq, not } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { getCalendarDate, getCalendarMonth } from '../../common/calendar.ts';
+import { getCalendarDate, getMonthOfDate } from '../../common/calendar.ts';
 import { BadRequestError, ConflictError } from '../../common/errors.ts';
 import type { WriteContext } from '../../database/building-transaction.ts';
 import { flats } from '../../database/schema/buildings.ts';
@@ -43,12 +43,15 @@ function assertChargeableFlats(chargedFlats: Flat[]): void {
   }
 }
 
-/** The dues go on the current month, whatever their due date. */
+/** The dues go on the month of a past `dueDate`, and otherwise on the current month. */
 export async function createLevy(context: WriteContext, newLevy: NewLevy): Promise<Levy> {
   const { transaction, building, now } = context;
   const { name, amount, dueDate } = newLevy;
-  if (dueDate < getCalendarDate(now)) {
-    throw new BadRequestError('due_date_in_past', `dueDate ${dueDate} is before today`);
+  if (getMonthOfDate(dueDate) < building.startMonth) {
+    throw new BadRequestError(
+      'date_before_start_month',
+      `dueDate ${dueDate} is before the building's startMonth ${building.startMonth}`,
+    );
   }
   const chargedFlats = await listChargedFlats(context, newLevy);
   assertChargeableFlats(chargedFlats);
@@ -58,7 +61,9 @@ export async function createLevy(context: WriteContext, newLevy: NewLevy): Promi
   await transaction
     .insert(levies)
     .values({ ...after, id, buildingId: building.id, createdAt: now });
-  const due = { kind: 'levy', levyId: id, month: getCalendarMonth(now), amount, dueDate } as const;
+  const today = getCalendarDate(now);
+  const month = getMonthOfDate(dueDate < today ? dueDate : today);
+  const due = { kind: 'levy', levyId: id, month, amount, dueDate } as const;
   await addDues(
     context,
     chargedFlats.map(flat => ({ ...due, flatId: flat.id })),
@@ -69,7 +74,7 @@ export async function createLevy(context: WriteContext, newLevy: NewLevy): Promi
   ]);
   await notifyFlatResidents(
     context,
-    chargedFlats.map(flat => buildLevyMessage(flat, newLevy)),
+    chargedFlats.map(flat => buildLevyMessage(flat, newLevy, today)),
   );
   return getLevy(transaction, building.id, id);
 }

@@ -1,10 +1,11 @@
-import { and, desc, eq, getTableColumns, gte, isNull, not, sql, type SQL } from 'drizzle-orm';
-import type { Month } from '../../common/calendar.ts';
+import { and, desc, eq, gte, isNull, not, sql, type SQL } from 'drizzle-orm';
+import { addMonths, type Month } from '../../common/calendar.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { blocks, flats } from '../../database/schema/buildings.ts';
 import { dues } from '../../database/schema/ledger.ts';
 import { rates } from '../../database/schema/rates.ts';
 import { flatLabel, flatOrder } from '../flats/queries.ts';
+import { buildRateSchedule, findRate, listScheduledRates, type Rate } from './rate-schedule.ts';
 import type { FlatRate } from './schemas.ts';
 
 /** The flat's own rate in `month`, or else the building's. The query must include `flats`. */
@@ -31,45 +32,50 @@ export function listBuildingRates(
     .orderBy(desc(rates.effectiveMonth));
 }
 
-export function listFlatRates(
+/** The rates of the building and of its flats. */
+export function listRates(executor: QueryExecutor, buildingId: string): Promise<Rate[]> {
+  const { flatId, effectiveMonth, amount } = rates;
+  return executor
+    .select({ flatId, effectiveMonth, amount })
+    .from(rates)
+    .where(eq(rates.buildingId, buildingId));
+}
+
+export async function listFlatRates(
   executor: QueryExecutor,
   buildingId: string,
   currentMonth: Month,
 ): Promise<FlatRate[]> {
-  const latestRates = executor
-    .selectDistinctOn([rates.flatId])
-    .from(rates)
-    .where(eq(rates.buildingId, buildingId))
-    .orderBy(rates.flatId, desc(rates.effectiveMonth))
-    .as('latest_rates');
-
-  return executor
+  const schedule = buildRateSchedule(await listRates(executor, buildingId));
+  const nextMonth = addMonths(currentMonth, 1);
+  const rows = await executor
     .select({
       flatId: flats.id,
       flatLabel,
       blockName: blocks.name,
       ownerName: flats.ownerName,
       currentAmount: buildFlatRate(currentMonth),
-      ownAmount: latestRates.amount,
-      effectiveMonth: latestRates.effectiveMonth,
     })
     .from(flats)
     .leftJoin(blocks, eq(blocks.id, flats.blockId))
-    .leftJoin(latestRates, eq(latestRates.flatId, flats.id))
     .where(and(eq(flats.buildingId, buildingId), not(flats.archived)))
     .orderBy(flatOrder);
+
+  return rows.map(row => ({
+    ...row,
+    ownAmount: findRate(schedule, row.flatId, nextMonth)?.amount ?? null,
+    scheduledRates: listScheduledRates(schedule, row.flatId, currentMonth),
+  }));
 }
 
-/** The maintenance dues from `firstMonth` on, each with the rate that now applies to its month. */
-export function listDuesWithRates(
+export function listMaintenanceDues(
   executor: QueryExecutor,
   buildingId: string,
   firstMonth: Month,
-): Promise<(typeof dues.$inferSelect & { rate: number })[]> {
+): Promise<(typeof dues.$inferSelect)[]> {
   return executor
-    .select({ ...getTableColumns(dues), rate: buildFlatRate(sql`dues.month`) })
+    .select()
     .from(dues)
-    .innerJoin(flats, eq(flats.id, dues.flatId))
     .where(
       and(
         eq(dues.buildingId, buildingId),

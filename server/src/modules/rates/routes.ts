@@ -2,9 +2,17 @@ import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { getCalendarMonth } from '../../common/calendar.ts';
 import { buildingQuerySchema, createListSchema, noContentSchema } from '../../common/schemas.ts';
 import { runBuildingWrite } from '../../plugins/building-write.ts';
+import { previewRepricing } from './plan-repricing.ts';
 import { listFlatRates } from './queries.ts';
-import { flatRateChangesSchema, flatRateSchema } from './schemas.ts';
+import {
+  flatRateChangesSchema,
+  flatRateSchema,
+  proposedRateSchema,
+  rateScopeSchema,
+  repricingPreviewSchema,
+} from './schemas.ts';
 import { setFlatRates } from './set-flat-rates.ts';
+import { cancelScheduledRates } from './store-rates.ts';
 
 const tags = ['rates'];
 
@@ -41,6 +49,39 @@ export const rateRoutes: FastifyPluginCallbackZod = app => {
     },
     async (request, reply) => {
       await runBuildingWrite(request, context => setFlatRates(context, request.body));
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/rates/preview',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        operationId: 'previewRepricing',
+        tags,
+        querystring: buildingQuerySchema,
+        body: proposedRateSchema,
+        response: { 200: repricingPreviewSchema },
+      },
+    },
+    ({ query, body }) => previewRepricing(database, { ...query, now: clock.getNow() }, body),
+  );
+
+  app.delete(
+    '/rates',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        operationId: 'cancelScheduledRates',
+        tags,
+        querystring: buildingQuerySchema,
+        body: rateScopeSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await runBuildingWrite(request, context => cancelScheduledRates(context, request.body));
       return reply.code(204).send();
     },
   );

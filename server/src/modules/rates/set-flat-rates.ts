@@ -1,7 +1,8 @@
 import type { WriteContext } from '../../database/building-transaction.ts';
 import { recordAuditEntries } from '../audit/record-audit-entries.ts';
 import { getFlats } from '../dues/get-flats.ts';
-import { listFlatRates } from './queries.ts';
+import { listRates } from './queries.ts';
+import { buildRateSchedule, findRate } from './rate-schedule.ts';
 import type { FlatRateChanges } from './schemas.ts';
 import { resolveEffectiveMonth } from './rules.ts';
 import { storeRates } from './store-rates.ts';
@@ -15,8 +16,7 @@ export async function setFlatRates(context: WriteContext, changes: FlatRateChang
     items.map(item => item.flatId),
   );
 
-  const flatRates = await listFlatRates(context.transaction, context.building.id, effectiveMonth);
-  const previousRates = new Map(flatRates.map(rate => [rate.flatId, rate]));
+  const schedule = buildRateSchedule(await listRates(context.transaction, context.building.id));
 
   await recordAuditEntries(
     context,
@@ -26,11 +26,12 @@ export async function setFlatRates(context: WriteContext, changes: FlatRateChang
       action: 'update',
       before: {
         flatId,
-        amount: previousRates.get(flatId)?.ownAmount ?? null,
-        effectiveMonth: previousRates.get(flatId)?.effectiveMonth ?? null,
+        amount: null,
+        effectiveMonth: null,
+        ...findRate(schedule, flatId, effectiveMonth),
       },
       after: { flatId, amount, effectiveMonth },
     })),
   );
-  await storeRates(context, effectiveMonth, items);
+  await storeRates(context, { effectiveMonth, items });
 }

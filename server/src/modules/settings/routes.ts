@@ -1,8 +1,8 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
-import { getCalendarMonth, getDateInMonth } from '../../common/calendar.ts';
+import { getCalendarDate, getCalendarMonth } from '../../common/calendar.ts';
 import { buildingQuerySchema } from '../../common/schemas.ts';
 import { runBuildingWrite } from '../../plugins/building-write.ts';
-import { listReminderDates } from '../reminders/schedule.ts';
+import { previewSchedule } from './due-dates.ts';
 import { getSettings } from './queries.ts';
 import {
   schedulePreviewSchema,
@@ -42,14 +42,7 @@ export const settingsRoutes: FastifyPluginCallbackZod = app => {
         response: { 200: schedulePreviewSchema },
       },
     },
-    ({ query }) => {
-      const month = getCalendarMonth(clock.getNow());
-      return {
-        month,
-        dueDate: getDateInMonth(month, query.dueDay),
-        reminderDates: listReminderDates(month, query),
-      };
-    },
+    ({ query }) => previewSchedule(database, query, getCalendarDate(clock.getNow())),
   );
 
   app.patch(

@@ -9,7 +9,7 @@ import {
   paiseSchema,
   positiveAmountSchema,
 } from '../../common/schemas.ts';
-import { effectiveMonthSchema } from '../rates/schemas.ts';
+import { effectiveMonthSchema, scheduledRatesSchema } from '../rates/schemas.ts';
 
 const upiIdSchema = nameSchema.regex(new RegExp(LIMITS.upiIdPattern), 'Expected name@provider');
 const dayOfMonthSchema = z.int().min(1).max(LIMITS.maxDueDay);
@@ -34,6 +34,7 @@ export const settingsSchema = z
     effectiveMonth: monthSchema.describe('The first month of dueAmount'),
     maxEffectiveMonth: monthSchema.describe('The latest month from which a new rate can apply'),
     currentDueAmount: paiseSchema.describe("The building's rate in the current month"),
+    scheduledRates: scheduledRatesSchema,
     nextLateFeeDate: dateSchema.nullable(),
   })
   .meta({ id: 'Settings' });
@@ -57,3 +58,5 @@ export const schedulePreviewSchema = z
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type SettingsChanges = z.infer<typeof settingsChangesSchema>;
+export type ScheduleQuery = z.infer<typeof scheduleQuerySchema>;
+export type SchedulePreview = z.infer<typeof schedulePreviewSchema>;

@@ -20,8 +20,7 @@ function selectEntries({ buildingId, flatId, historyStart }: FlatStatementQuery)
     cross join lateral (
       select case
         when kind = 'maintenance' then to_date(month, 'YYYY-MM')
-        when kind in ('late_fee', 'opening_balance') then dues.due_date
-        else (dues.created_at at time zone 'Asia/Kolkata')::date
+        else least(dues.due_date, (dues.created_at at time zone 'Asia/Kolkata')::date)
       end as charged_on
     ) as dates
     where dues.building_id = ${buildingId} and flat_id = ${flatId}

@@ -50,6 +50,7 @@ export async function createRouteExamples(
     createJoinCode: { flatId: fixture.flatId },
     pollNotifications: { afterId: 0, timeoutSeconds: 0 },
     postWaterBill: fixture.newWaterBill,
+    cancelScheduledRates: { effectiveMonth: '2027-02' },
     correctReading: { reading: 40 },
     updateProfile: { name: 'Asha' },
     updateFlat: { ownerName: 'Asha' },

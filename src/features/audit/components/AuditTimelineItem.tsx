@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { joinDetails } from '../../../shared/domain/text';
 import type { AuditEntry } from '../../../shared/infrastructure/api/generated';
+import { RowGroup } from '../../../shared/ui/components/Card';
 import { Text } from '../../../shared/ui/components/Text';
 import { TimelineItem } from '../../../shared/ui/components/TimelineItem';
+import { AttachmentRow } from '../../files';
 import { listChangedKeys, listSummaryKeys } from '../domain/auditedFields';
 import { useFieldText } from '../hooks/useFieldText';
 import { FieldChange } from './FieldChange';
@@ -29,6 +32,8 @@ export function AuditTimelineItem({
   );
   const actionText = t(`actions.${action}`, { name });
   const recordName = joinDetails(t(`entities.${entry.entity}`), entry.flatLabel, entry.memberName);
+  const changedKeys = listChangedKeys(entry);
+  const previousFileId = changedKeys.includes('fileId') ? before?.fileId : null;
 
   return (
     <TimelineItem at={entry.at} title={shouldNameRecord ? recordName : actionText} isLast={isLast}>
@@ -37,7 +42,7 @@ export function AuditTimelineItem({
         <Text color="muted-foreground">{summary}</Text>
       )}
       {after?.deletionReason ? <Text color="muted-foreground">{after.deletionReason}</Text> : null}
-      {listChangedKeys(entry).map(key => (
+      {changedKeys.map(key => (
         <FieldChange
           key={key}
           label={t(`fields.${key}`)}
@@ -49,6 +54,13 @@ export function AuditTimelineItem({
           }
         />
       ))}
+      {typeof previousFileId === 'string' && (
+        <View className="pt-2">
+          <RowGroup>
+            <AttachmentRow fileId={previousFileId} title={t('previousBill')} />
+          </RowGroup>
+        </View>
+      )}
     </TimelineItem>
   );
 }

@@ -12,16 +12,20 @@ export function EndingContractRow({ contract }: { contract: EndingContract }): R
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { id, title, endDate, remainingDayCount } = contract;
+  const hasEnded = remainingDayCount < 0;
+
+  function getRowTitle(): string {
+    if (remainingDayCount === 0) {
+      return t('endsToday', { title });
+    }
+    return t(hasEnded ? 'endedAgo' : 'endsIn', { title, count: Math.abs(remainingDayCount) });
+  }
 
   return (
     <ListRow
-      title={
-        remainingDayCount === 0
-          ? t('endsToday', { title })
-          : t('endsIn', { title, count: remainingDayCount })
-      }
+      title={getRowTitle()}
       subtitle={formatDate(endDate)}
-      leading={<IconTile icon={FileClock} tone="warning" />}
+      leading={<IconTile icon={FileClock} tone={hasEnded ? 'destructive' : 'warning'} />}
       onPress={() => navigation.navigate('Contract', { contractId: id })}
     />
   );

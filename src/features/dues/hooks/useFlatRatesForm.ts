@@ -17,6 +17,10 @@ interface FlatRateValues {
   effectiveMonth: Month;
 }
 
+function parseOwnAmount({ rateType, amount }: FlatRateValues): number | null {
+  return rateType === 'own' ? parseValidAmount(amount) : null;
+}
+
 export function useFlatRatesForm(
   flats: FlatRate[],
 ): FormModel<FlatRateValues> & { isOwnRate: boolean } {
@@ -33,12 +37,17 @@ export function useFlatRatesForm(
   const mutation = useApiMutation({
     event: 'duesChanged',
     sendRequest: (values: FlatRateValues) => {
-      const amount = values.rateType === 'own' ? parseValidAmount(values.amount) : null;
+      const amount = parseOwnAmount(values);
       const items = flats.map(({ flatId }) => ({ flatId, amount }));
       return api.setFlatRates({ query, body: { effectiveMonth: values.effectiveMonth, items } });
     },
     onSuccess: () => closeWithToast(t('rates.saved', { count: flats.length })),
   });
+  const confirmedMutation = useRepricingConfirmation(mutation, values => ({
+    flatIds: flats.map(flat => flat.flatId),
+    amount: parseOwnAmount(values),
+    effectiveMonth: values.effectiveMonth,
+  }));
 
-  return { ...buildFormModel(form, useRepricingConfirmation(mutation)), isOwnRate };
+  return { ...buildFormModel(form, confirmedMutation), isOwnRate };
 }

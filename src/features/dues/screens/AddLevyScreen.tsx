@@ -3,6 +3,8 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBuilding } from '../../../shared/application/buildingContext';
+import { getFirstDate } from '../../../shared/domain/calendar';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { FlatRate } from '../../../shared/infrastructure/api/generated';
 import { Card } from '../../../shared/ui/components/Card';
@@ -15,7 +17,6 @@ import { FormScreen } from '../../../shared/ui/forms/FormScreen';
 import { SelectField } from '../../../shared/ui/forms/SelectField';
 import { TextField } from '../../../shared/ui/forms/TextField';
 import { TileField } from '../../../shared/ui/forms/TileField';
-import { useToday } from '../../../shared/ui/hooks/useToday';
 import { FlatChecklist } from '../components/FlatChecklist';
 import { useFlatRatesQuery } from '../hooks/queries';
 import { useLevyForm, type LevyFormModel } from '../hooks/useLevyForm';
@@ -23,6 +24,7 @@ import { useLevyForm, type LevyFormModel } from '../hooks/useLevyForm';
 function LevyFields({ form }: { form: LevyFormModel }): ReactElement {
   const { t } = useTranslation(['dues', 'flats']);
   const { formatBlockName } = useFormatters();
+  const { startMonth } = useBuilding();
   const { control, blockNames, scope } = form;
   const scopeOptions = [
     { value: 'all', label: t('levies.scopes.all'), icon: LayoutGrid },
@@ -41,7 +43,12 @@ function LevyFields({ form }: { form: LevyFormModel }): ReactElement {
         placeholder={t('levies.namePlaceholder')}
       />
       <AmountField isProminent control={control} name="amount" label={t('levies.amount')} />
-      <DateField control={control} name="dueDate" label={t('dueDate')} minDate={useToday()} />
+      <DateField
+        control={control}
+        name="dueDate"
+        label={t('dueDate')}
+        minDate={getFirstDate(startMonth)}
+      />
       <TileField control={control} name="scope" label={t('levies.scope')} options={scopeOptions} />
       {scope === 'block' && (
         <SelectField

@@ -2,33 +2,29 @@ import { useNavigation } from '@react-navigation/native';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatAmount } from '../../../shared/domain/money';
-import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { FlatRate } from '../../../shared/infrastructure/api/generated';
 import { Button } from '../../../shared/ui/components/Button';
 import { StatusChip } from '../../../shared/ui/components/StatusChip';
 import { Text } from '../../../shared/ui/components/Text';
 import { useSelection } from '../../../shared/ui/hooks/useSelection';
-import { useCurrentMonth } from '../../../shared/ui/hooks/useToday';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
+import { useScheduledRateText } from '../../settings';
 import { FlatChecklist } from '../components/FlatChecklist';
 import { RowAmount } from '../components/RowAmount';
 import { useFlatRatesQuery } from '../hooks/queries';
 
 function FlatRateAmount({ flat }: { flat: FlatRate }): ReactElement {
   const { t } = useTranslation('dues');
-  const { formatDate } = useFormatters();
-  const currentMonth = useCurrentMonth();
-  const { currentAmount, ownAmount, effectiveMonth } = flat;
+  const getRateText = useScheduledRateText();
+  const { currentAmount, ownAmount, scheduledRates } = flat;
 
-  if (effectiveMonth && effectiveMonth > currentMonth) {
-    const amount = ownAmount === null ? t('rates.standard') : formatAmount(ownAmount);
+  if (scheduledRates.length > 0) {
     return (
       <RowAmount amount={currentAmount}>
         <Text size="caption" color="accent-foreground" className="max-w-36 text-right">
-          {t('rates.scheduled', { amount, month: formatDate(effectiveMonth, 'shortMonthYear') })}
+          {scheduledRates.map(getRateText).join('\n')}
         </Text>
       </RowAmount>
     );

@@ -8,7 +8,9 @@ import type { FlatRate } from '../../../shared/infrastructure/api/generated';
 import { AmountField } from '../../../shared/ui/forms/AmountField';
 import { FormScreen } from '../../../shared/ui/forms/FormScreen';
 import { TileField } from '../../../shared/ui/forms/TileField';
-import { EffectiveMonthField } from '../../settings';
+import { EffectiveMonthField, ScheduledRatesSection } from '../../settings';
+import { groupScheduledRates } from '../domain/groupScheduledRates';
+import { useFlatRatesQuery } from '../hooks/queries';
 import { useFlatRatesForm } from '../hooks/useFlatRatesForm';
 
 const MAX_NAMED_FLATS = 4;
@@ -20,6 +22,8 @@ export function SetFlatRatesScreen({
   const { formatList } = useFormatters();
   const { flats } = route.params;
   const form = useFlatRatesForm(flats);
+  const flatIds = new Set(flats.map(flat => flat.flatId));
+  const currentFlats = useFlatRatesQuery().data?.filter(flat => flatIds.has(flat.flatId)) ?? flats;
   const subtitle =
     flats.length > MAX_NAMED_FLATS
       ? t('flatCount', { count: flats.length })
@@ -51,6 +55,7 @@ export function SetFlatRatesScreen({
         />
       )}
       <EffectiveMonthField control={form.control} name="effectiveMonth" />
+      <ScheduledRatesSection changes={groupScheduledRates(currentFlats)} />
     </FormScreen>
   );
 }

@@ -18,7 +18,13 @@ import type { ExpensesViewModel } from '../hooks/useExpensesScreen';
 import { CategoryBreakdownCard } from './CategoryBreakdownCard';
 import { CATEGORY_STYLES } from './categoryStyles';
 
-function ExpenseRow({ expense }: { expense: Expense }): ReactElement {
+function ExpenseRow({
+  expense,
+  shouldShowYear,
+}: {
+  expense: Expense;
+  shouldShowYear: boolean;
+}): ReactElement {
   const { t } = useTranslation('expenses');
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
@@ -29,7 +35,7 @@ function ExpenseRow({ expense }: { expense: Expense }): ReactElement {
     <AmountListRow
       title={expense.note ?? categoryLabel}
       subtitle={joinDetails(
-        formatDate(expense.date, 'dayMonth'),
+        formatDate(expense.date, shouldShowYear ? undefined : 'dayMonth'),
         expense.vendorName ?? (expense.note && categoryLabel),
       )}
       leading={<IconTile icon={icon} tone={expense.deleted ? 'neutral' : tone} />}
@@ -69,14 +75,14 @@ function MonthOverview({
 }
 
 export function ExpenseList(viewModel: ExpensesViewModel): ReactElement {
-  const { query, isFiltered, clearFilters } = viewModel;
+  const { query, isFiltered, isSearchingAllMonths, clearFilters } = viewModel;
 
   return (
     <CardList
       canRefresh
       items={query.data ?? []}
       getKey={expense => expense.id}
-      renderRow={expense => <ExpenseRow expense={expense} />}
+      renderRow={expense => <ExpenseRow expense={expense} shouldShowYear={isSearchingAllMonths} />}
       header={isFiltered ? null : <MonthOverview {...viewModel} />}
       emptyState={<NoResultsState onClearFilters={clearFilters} />}
       footer={<LoadMoreButton query={query} />}

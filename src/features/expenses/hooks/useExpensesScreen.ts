@@ -14,6 +14,7 @@ import { useCurrentMonth } from '../../../shared/ui/hooks/useToday';
 import { useExpensesQuery, useExpenseSummaryQuery } from './queries';
 
 export type ExpenseFilter = ExpenseCategory | 'all' | 'deleted';
+export type SearchScope = 'month' | 'allMonths';
 
 export interface ExpensesViewModel {
   isAdmin: boolean;
@@ -21,6 +22,9 @@ export interface ExpensesViewModel {
   setMonth: (month: Month) => void;
   searchText: string;
   setSearchText: (text: string) => void;
+  isSearchingAllMonths: boolean;
+  searchScope: SearchScope;
+  setSearchScope: (scope: SearchScope) => void;
   filter: ExpenseFilter;
   setFilter: (filter: ExpenseFilter) => void;
   isFiltered: boolean;
@@ -41,13 +45,15 @@ export function useExpensesScreen(): ExpensesViewModel {
   const currentMonth = useCurrentMonth();
   const [selectedMonth, setMonth] = useState<Month>();
   const [searchText, setSearchText] = useState('');
+  const [searchScope, setSearchScope] = useState<SearchScope>('month');
   const [filter, setFilter] = useState<ExpenseFilter>('all');
 
   const month = selectedMonth ?? currentMonth;
   const search = useDebouncedValue(searchText.trim().slice(0, LIMITS.maxNameLength));
+  const isSearchingAllMonths = search !== '' && searchScope === 'allMonths';
   const summaryQuery = useExpenseSummaryQuery(month);
   const query = useExpensesQuery({
-    month,
+    month: isSearchingAllMonths ? undefined : month,
     search: search || undefined,
     category: filter === 'all' || filter === 'deleted' ? undefined : filter,
     state: filter === 'deleted' ? 'deleted' : 'active',
@@ -55,18 +61,25 @@ export function useExpensesScreen(): ExpensesViewModel {
 
   const isAdmin = role === 'admin';
   const isFiltered = filter !== 'all' || search !== '';
+  const hasOtherMonths = currentMonth > startMonth;
   const { expenseCount = 0, deletedCount = 0 } = summaryQuery.data ?? {};
 
   return {
     isAdmin,
     month,
-    setMonth,
+    setMonth: newMonth => {
+      setMonth(newMonth);
+      setSearchScope('month');
+    },
     searchText,
     setSearchText,
+    isSearchingAllMonths,
+    searchScope,
+    setSearchScope,
     filter,
     setFilter,
     isFiltered,
-    canFilter: isFiltered || expenseCount > 0 || (isAdmin && deletedCount > 0),
+    canFilter: isFiltered || hasOtherMonths || expenseCount > 0 || (isAdmin && deletedCount > 0),
     clearFilters: () => {
       setSearchText('');
       setFilter('all');

@@ -10,6 +10,7 @@ import { useLastUpdatedText } from '../../../shared/ui/states/useLastUpdatedText
 import { ExpenseFilterBar } from '../components/ExpenseFilterBar';
 import { ExpenseList } from '../components/ExpenseList';
 import { NoExpensesState } from '../components/NoExpensesState';
+import { SearchScopeChips } from '../components/SearchScopeChips';
 import { useExpensesScreen } from '../hooks/useExpensesScreen';
 
 export function ExpensesScreen(): ReactElement {
@@ -34,6 +35,7 @@ export function ExpensesScreen(): ReactElement {
       }
     >
       {viewModel.canFilter && <ExpenseFilterBar {...viewModel} />}
+      {viewModel.searchText.trim() !== '' && <SearchScopeChips {...viewModel} />}
       <QueryBoundary
         query={{ ...query, refetch: viewModel.refetchMonth }}
         skeleton={{ hasSummary: !isFiltered }}

@@ -8,21 +8,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAmount } from '../../../shared/domain/money';
 import { joinDetails } from '../../../shared/domain/text';
-import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { Settings } from '../../../shared/infrastructure/api/generated';
 import { RowGroup } from '../../../shared/ui/components/Card';
 import { Section } from '../../../shared/ui/components/Section';
+import { useScheduledRateText } from '../hooks/useScheduledRateText';
 import { SettingRow } from './SettingRow';
 
 export function DueSettingsSection({ settings }: { settings: Settings }): ReactElement {
   const { t } = useTranslation(['settings', 'dues']);
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
-  const { dueAmount, currentDueAmount, dueDay, reminderStartDay, reminderEveryDays } = settings;
-  const scheduledRate = {
-    amount: formatAmount(dueAmount),
-    month: formatDate(settings.effectiveMonth, 'shortMonthYear'),
-  };
+  const getRateText = useScheduledRateText();
+  const { currentDueAmount, dueDay, reminderStartDay, reminderEveryDays } = settings;
 
   return (
     <Section title={t('sections.dues')}>
@@ -32,7 +28,7 @@ export function DueSettingsSection({ settings }: { settings: Settings }): ReactE
           title={t('dueAmount.title')}
           subtitle={joinDetails(
             t('dueAmount.summary', { amount: formatAmount(currentDueAmount) }),
-            dueAmount !== currentDueAmount && t('dues:rates.scheduled', scheduledRate),
+            ...settings.scheduledRates.map(getRateText),
           )}
           onPress={() => navigation.navigate('DueAmount', { settings })}
         />

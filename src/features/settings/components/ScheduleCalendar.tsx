@@ -6,6 +6,7 @@ import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { SchedulePreview } from '../../../shared/infrastructure/api/generated';
 import { Card } from '../../../shared/ui/components/Card';
 import { Text } from '../../../shared/ui/components/Text';
+import { useCurrentMonth } from '../../../shared/ui/hooks/useToday';
 import { QueryPlaceholder } from '../../../shared/ui/states/QueryPlaceholder';
 import { formatWeekday, listWeeks } from '../domain/monthGrid';
 import { useSchedulePreviewQuery, type Schedule } from '../hooks/queries';
@@ -75,10 +76,11 @@ function LegendRow({ markerClass, label }: { markerClass: string; label: string 
   );
 }
 
-/** The server's dates for `schedule` in the current month. The legend repeats them as text. */
+/** The server's dates for `schedule` in the first month that it affects, with a legend as text. */
 export function ScheduleCalendar({ schedule }: { schedule: Schedule }): ReactElement {
   const { t } = useTranslation('settings');
   const { formatDate, formatList } = useFormatters();
+  const currentMonth = useCurrentMonth();
   const query = useSchedulePreviewQuery(schedule);
   const preview = query.data;
   if (!preview) {
@@ -91,6 +93,11 @@ export function ScheduleCalendar({ schedule }: { schedule: Schedule }): ReactEle
       <Text size="row" weight="bold">
         {formatDate(preview.month, 'monthYear')}
       </Text>
+      {preview.month > currentMonth && (
+        <Text size="detail" color="muted-foreground">
+          {t('reminders.keepsDueDate', { month: formatDate(currentMonth, 'month') })}
+        </Text>
+      )}
       <MonthGrid preview={preview} />
       <View className="gap-1">
         <LegendRow

@@ -14,10 +14,11 @@ interface DueAmountValues {
 
 export function useDueAmountForm(settings: Settings): FormModel<DueAmountValues> {
   const nextMonth = addMonths(useCurrentMonth(), 1);
+  const [nextRate] = settings.scheduledRates;
   const form = useForm({
     defaultValues: {
-      dueAmount: formatRupees(settings.dueAmount),
-      effectiveMonth: settings.effectiveMonth > nextMonth ? settings.effectiveMonth : nextMonth,
+      dueAmount: formatRupees(nextRate?.amount ?? settings.currentDueAmount),
+      effectiveMonth: nextRate?.effectiveMonth ?? nextMonth,
     },
   });
 
@@ -25,5 +26,9 @@ export function useDueAmountForm(settings: Settings): FormModel<DueAmountValues>
     dueAmount: parseValidAmount(dueAmount),
     effectiveMonth,
   }));
-  return buildFormModel(form, useRepricingConfirmation(mutation));
+  const confirmedMutation = useRepricingConfirmation(mutation, ({ dueAmount, effectiveMonth }) => ({
+    amount: parseValidAmount(dueAmount),
+    effectiveMonth,
+  }));
+  return buildFormModel(form, confirmedMutation);
 }

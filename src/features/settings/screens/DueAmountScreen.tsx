@@ -7,6 +7,8 @@ import { AmountRow } from '../../../shared/ui/components/DetailRow';
 import { AmountField } from '../../../shared/ui/forms/AmountField';
 import { FormScreen } from '../../../shared/ui/forms/FormScreen';
 import { EffectiveMonthField } from '../components/EffectiveMonthField';
+import { ScheduledRatesSection } from '../components/ScheduledRatesSection';
+import { useSettingsQuery } from '../hooks/queries';
 import { useDueAmountForm } from '../hooks/useDueAmountForm';
 
 export function DueAmountScreen({
@@ -15,6 +17,7 @@ export function DueAmountScreen({
   const { t } = useTranslation(['settings', 'common']);
   const { settings } = route.params;
   const form = useDueAmountForm(settings);
+  const { scheduledRates } = useSettingsQuery().data ?? settings;
 
   return (
     <FormScreen title={t('dueAmount.title')} form={form} submitLabel={t('common:save')}>
@@ -29,6 +32,7 @@ export function DueAmountScreen({
         hint={t('dueAmount.hint')}
       />
       <EffectiveMonthField control={form.control} name="effectiveMonth" />
+      <ScheduledRatesSection changes={scheduledRates} />
     </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, openTab, pressControl, renderApp } from '../../../../dev/testing/appDriver';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
 import { createAdmin } from '../../../../dev/testing/testUsers';
@@ -31,9 +31,51 @@ describe('Settings', () => {
     await pressControl(/^Jan/, 'radio');
     await pressControl('Save');
 
+    await screen.findByText(/^Maintenance for Jan 2027 changes/);
     await pressControl('Change the dues');
 
     expect(await screen.findByText('₹2,500.00 a flat')).toBeOnTheScreen();
+  });
+
+  it('undoes a scheduled amount', async () => {
+    await openSetting('Monthly dues');
+    await fillField('New amount for each flat', '2,500');
+    await pressControl('Save');
+    await screen.findByText('₹2,000.00 a flat · ₹2,500.00 from Feb 2027');
+    await pressControl('Monthly dues');
+
+    await pressControl('Undo ₹2,500.00 from Feb 2027');
+    await pressControl('Undo the change');
+
+    await waitFor(() =>
+      expect(screen.queryByText('₹2,500.00 from Feb 2027')).not.toBeOnTheScreen(),
+    );
+  });
+
+  it("undoes a flat's scheduled rate", async () => {
+    const { api, query } = await openSetting('Flat rates');
+    await pressControl(/A-101/, 'checkbox');
+    await pressControl('Set rate for 1 flat');
+    await fillField('Monthly amount', '3000');
+    await pressControl('Save');
+    await pressControl(/A-101/, 'checkbox');
+    await pressControl('Set rate for 1 flat');
+
+    await pressControl('Undo ₹3,000.00 from Feb 2027');
+    await pressControl('Undo the change');
+    await screen.findByText('Change undone');
+
+    const { data } = await api.listFlatRates({ query });
+    expect(data.items[0]?.scheduledRates).toEqual([]);
+  });
+
+  it('previews next month for a due day that has passed', async () => {
+    await openSetting('Due day and reminders');
+
+    await fillField('Due day of each month', '3');
+
+    expect(await screen.findByText('January keeps its due date.')).toBeOnTheScreen();
+    expect(screen.getByText('February 2027')).toBeOnTheScreen();
   });
 
   it('previews the typed reminder schedule', async () => {

@@ -81,4 +81,5 @@ export const audit = {
     lateFee: 'Late fee',
     hasMeters: 'Water meters',
   },
+  previousBill: 'Earlier bill',
 };

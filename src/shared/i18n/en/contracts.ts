@@ -44,4 +44,6 @@ export const contracts = {
     message: "Its document and reminder are deleted too. This can't be undone.",
     done: '{{title}} deleted',
   },
+  endedAgo_one: '{{title}} ended {{count}} day ago',
+  endedAgo_other: '{{title}} ended {{count}} days ago',
 };

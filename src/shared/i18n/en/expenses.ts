@@ -69,4 +69,6 @@ export const expenses = {
     resident: 'Request from a resident',
     caretaker: 'Request from the caretaker',
   },
+  searchScope: 'Search in',
+  allMonths: 'All months',
 };

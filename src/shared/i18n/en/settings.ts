@@ -4,7 +4,7 @@ export const settings = {
   nameHint: 'Everyone in the building sees this name.',
   upiId: 'UPI ID',
   effectiveMonth: 'Starts from',
-  effectiveMonthHint: 'Earlier months keep their amounts.',
+  effectiveMonthHint: 'It applies until the next change. Earlier months keep their amounts.',
   sections: {
     dues: 'Collecting dues',
     opening: 'From your old books',
@@ -27,8 +27,10 @@ export const settings = {
   repricing: {
     title: 'Change dues already billed?',
     message:
-      'Maintenance from {{month}} onwards changes to the new rate. Flats that have paid will owe the difference, or keep it as an advance.',
+      'Maintenance for {{months}} changes to the new rate. Flats that have paid will owe the difference, or keep it as an advance.',
     confirm: 'Change the dues',
+    kept_one: '{{count}} charge that was changed by hand stays as it is.',
+    kept_other: '{{count}} charges that were changed by hand stay as they are.',
   },
   reminders: {
     title: 'Due day and reminders',
@@ -40,6 +42,7 @@ export const settings = {
     everyDays: 'Days between reminders',
     dueOn: 'Due on {{date}}',
     sentOn: 'Unpaid flats are reminded on {{days}}',
+    keepsDueDate: '{{month}} keeps its due date.',
   },
   lateFee: {
     title: 'Late fee',
@@ -57,5 +60,15 @@ export const settings = {
     label: 'Balance on {{date}}',
     hint: 'Bank and cash together, including advances from flats.',
     effect: 'This changes the corpus balance of every month, for everyone.',
+  },
+  scheduled: {
+    title: 'Upcoming changes',
+    undo: 'Undo',
+    undoRate: 'Undo {{rate}}',
+    undoTitle: 'Undo this change?',
+    undoMessage: '{{rate}} will not apply. The rate before it continues.',
+    undoConfirm: 'Undo the change',
+    keep: 'Keep it',
+    undone: 'Change undone',
   },
 };

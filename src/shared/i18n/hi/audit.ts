@@ -81,4 +81,5 @@ export const audit = {
     lateFee: 'लेट फ़ीस',
     hasMeters: 'पानी के मीटर',
   },
+  previousBill: 'पिछला बिल',
 };

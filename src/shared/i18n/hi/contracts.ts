@@ -43,4 +43,6 @@ export const contracts = {
     message: 'इसका कागज़ और रिमाइंडर भी हट जाएगा। इसे वापस नहीं लाया जा सकता।',
     done: '{{title}} हटा दिया',
   },
+  endedAgo_one: '{{title}} {{count}} दिन पहले खत्म हो गया',
+  endedAgo_other: '{{title}} {{count}} दिन पहले खत्म हो गया',
 };

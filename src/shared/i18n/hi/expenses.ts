@@ -68,4 +68,6 @@ export const expenses = {
     resident: 'निवासी की शिकायत',
     caretaker: 'केयरटेकर की शिकायत',
   },
+  searchScope: 'कहाँ खोजें',
+  allMonths: 'सभी महीने',
 };

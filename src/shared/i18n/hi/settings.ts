@@ -4,7 +4,7 @@ export const settings = {
   nameHint: 'यह नाम बिल्डिंग में सबको दिखता है।',
   upiId: 'UPI ID',
   effectiveMonth: 'कब से लागू',
-  effectiveMonthHint: 'पिछले महीनों की रकम नहीं बदलेगी।',
+  effectiveMonthHint: 'यह अगले बदलाव तक लागू रहेगा। पिछले महीनों की रकम नहीं बदलेगी।',
   sections: {
     dues: 'वसूली',
     opening: 'पुराने हिसाब से',
@@ -26,8 +26,11 @@ export const settings = {
   },
   repricing: {
     title: 'बन चुके बिल बदलें?',
-    message: '{{month}} से मेंटेनेंस नए रेट पर हो जाएगा। जो भुगतान कर चुके हैं, उनका अंतर बकाया या एडवांस बनेगा।',
+    message:
+      '{{months}} का मेंटेनेंस नए रेट पर हो जाएगा। जो भुगतान कर चुके हैं, उनका अंतर बकाया या एडवांस बनेगा।',
     confirm: 'बिल बदलें',
+    kept_one: 'हाथ से बदला गया {{count}} बिल वैसा ही रहेगा।',
+    kept_other: 'हाथ से बदले गए {{count}} बिल वैसे ही रहेंगे।',
   },
   reminders: {
     title: 'आख़िरी तारीख और रिमाइंडर',
@@ -38,6 +41,7 @@ export const settings = {
     everyDays: 'कितने दिन में दोबारा',
     dueOn: 'आख़िरी तारीख {{date}}',
     sentOn: 'बकाया वालों को रिमाइंडर: {{days}}',
+    keepsDueDate: '{{month}} की आखिरी तारीख नहीं बदलेगी।',
   },
   lateFee: {
     title: 'लेट फ़ीस',
@@ -55,5 +59,15 @@ export const settings = {
     label: '{{date}} का बैलेंस',
     hint: 'बैंक और नकद मिलाकर, फ़्लैटों के एडवांस समेत।',
     effect: 'इससे हर महीने का कॉर्पस बैलेंस सबके लिए बदल जाएगा।',
+  },
+  scheduled: {
+    title: 'आने वाले बदलाव',
+    undo: 'हटाएँ',
+    undoRate: '{{rate}} हटाएँ',
+    undoTitle: 'यह बदलाव हटाएँ?',
+    undoMessage: '{{rate}} लागू नहीं होगा। उससे पहले का रेट चलता रहेगा।',
+    undoConfirm: 'बदलाव हटाएँ',
+    keep: 'रहने दें',
+    undone: 'बदलाव हटा दिया',
   },
 };

@@ -81,4 +81,5 @@ export const audit = {
     lateFee: 'లేట్ ఫీజు',
     hasMeters: 'నీటి మీటర్లు',
   },
+  previousBill: 'పాత బిల్లు',
 };

@@ -43,4 +43,6 @@ export const contracts = {
     message: 'దీని పత్రం, రిమైండర్ కూడా పోతాయి. మళ్లీ తీసుకురాలేరు.',
     done: '{{title}} తొలగించారు',
   },
+  endedAgo_one: '{{title}} {{count}} రోజు క్రితం ముగిసింది',
+  endedAgo_other: '{{title}} {{count}} రోజుల క్రితం ముగిసింది',
 };

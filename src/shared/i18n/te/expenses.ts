@@ -68,4 +68,6 @@ export const expenses = {
     resident: 'నివాసి చేసిన ఫిర్యాదు',
     caretaker: 'వాచ్‌మెన్ చేసిన ఫిర్యాదు',
   },
+  searchScope: 'ఎక్కడ వెతకాలి',
+  allMonths: 'అన్ని నెలలు',
 };

@@ -5,7 +5,7 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
-export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'invitee_is_caretaker' | 'invitee_is_resident' | 'invitee_is_owner' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'report_period_out_of_range' | 'document_timed_out' | 'handover_to_self' | 'handover_books_changed' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
+export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'invitee_is_caretaker' | 'invitee_is_resident' | 'invitee_is_owner' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'rate_already_started' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'report_period_out_of_range' | 'document_timed_out' | 'handover_to_self' | 'handover_books_changed' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponseInput = {
     code: ErrorCodeInput;
@@ -1201,6 +1201,22 @@ export type UnpaidFlatInput = {
     isCoveredByClaims: boolean;
 };
 
+export type RepricingPreviewInput = {
+    /**
+     * The months with a repriced due, oldest first
+     */
+    months: Array<string>;
+    /**
+     * The dues that keep an amount set by an admin
+     */
+    keptDueCount: number;
+};
+
+export type ScheduledRateInput = {
+    effectiveMonth: string;
+    amount: number | null;
+};
+
 export type FlatRateInput = {
     flatId: string;
     flatLabel: string;
@@ -1211,13 +1227,13 @@ export type FlatRateInput = {
      */
     currentAmount: number;
     /**
-     * The flat's latest own rate
+     * The flat's own rate in the next month
      */
     ownAmount: number | null;
     /**
-     * The first month of ownAmount
+     * The rates that start after the current month, earliest first
      */
-    effectiveMonth: string | null;
+    scheduledRates: Array<ScheduledRateInput>;
 };
 
 export type ReminderResultInput = {
@@ -1248,6 +1264,10 @@ export type SettingsInput = {
      * The building's rate in the current month
      */
     currentDueAmount: number;
+    /**
+     * The rates that start after the current month, earliest first
+     */
+    scheduledRates: Array<ScheduledRateInput>;
     nextLateFeeDate: string | null;
 };
 
@@ -1452,7 +1472,7 @@ export type WaterMonthInput = {
     flats: Array<FlatReadingInput>;
 };
 
-export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'invitee_is_caretaker' | 'invitee_is_resident' | 'invitee_is_owner' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'due_date_in_past' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'report_period_out_of_range' | 'document_timed_out' | 'handover_to_self' | 'handover_books_changed' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
+export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'invitee_is_caretaker' | 'invitee_is_resident' | 'invitee_is_owner' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'rate_already_started' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'report_period_out_of_range' | 'document_timed_out' | 'handover_to_self' | 'handover_books_changed' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponse = {
     code: ErrorCode;
@@ -2648,6 +2668,22 @@ export type UnpaidFlat = {
     isCoveredByClaims: boolean;
 };
 
+export type RepricingPreview = {
+    /**
+     * The months with a repriced due, oldest first
+     */
+    months: Array<string>;
+    /**
+     * The dues that keep an amount set by an admin
+     */
+    keptDueCount: number;
+};
+
+export type ScheduledRate = {
+    effectiveMonth: string;
+    amount: number | null;
+};
+
 export type FlatRate = {
     flatId: string;
     flatLabel: string;
@@ -2658,13 +2694,13 @@ export type FlatRate = {
      */
     currentAmount: number;
     /**
-     * The flat's latest own rate
+     * The flat's own rate in the next month
      */
     ownAmount: number | null;
     /**
-     * The first month of ownAmount
+     * The rates that start after the current month, earliest first
      */
-    effectiveMonth: string | null;
+    scheduledRates: Array<ScheduledRate>;
 };
 
 export type ReminderResult = {
@@ -2695,6 +2731,10 @@ export type Settings = {
      * The building's rate in the current month
      */
     currentDueAmount: number;
+    /**
+     * The rates that start after the current month, earliest first
+     */
+    scheduledRates: Array<ScheduledRate>;
     nextLateFeeDate: string | null;
 };
 
@@ -4347,7 +4387,7 @@ export type ListExpensesData = {
         category?: ExpenseCategoryInput;
         vendorId?: string;
         /**
-         * Part of a note or vendor name, or an amount in rupees
+         * Part of a note or vendor name, the start of a category name, or an amount in rupees
          */
         search?: string;
         /**
@@ -6634,6 +6674,39 @@ export type UpdateProfileResponses = {
 
 export type UpdateProfileResponse = UpdateProfileResponses[keyof UpdateProfileResponses];
 
+export type CancelScheduledRatesData = {
+    body: {
+        effectiveMonth: string;
+        /**
+         * Omitted for the building's rate
+         */
+        flatIds?: Array<string>;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/rates';
+};
+
+export type CancelScheduledRatesErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type CancelScheduledRatesError = CancelScheduledRatesErrors[keyof CancelScheduledRatesErrors];
+
+export type CancelScheduledRatesResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type CancelScheduledRatesResponse = CancelScheduledRatesResponses[keyof CancelScheduledRatesResponses];
+
 export type ListFlatRatesData = {
     body?: never;
     path?: never;
@@ -6701,6 +6774,43 @@ export type SetFlatRatesResponses = {
 };
 
 export type SetFlatRatesResponse = SetFlatRatesResponses[keyof SetFlatRatesResponses];
+
+export type PreviewRepricingData = {
+    body: {
+        effectiveMonth: string;
+        /**
+         * Omitted for the building's rate
+         */
+        flatIds?: Array<string>;
+        /**
+         * Null returns the flat to the building's rate
+         */
+        amount: number | null;
+    };
+    path?: never;
+    query: {
+        buildingId: string;
+    };
+    url: '/rates/preview';
+};
+
+export type PreviewRepricingErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type PreviewRepricingError = PreviewRepricingErrors[keyof PreviewRepricingErrors];
+
+export type PreviewRepricingResponses = {
+    /**
+     * Default Response
+     */
+    200: RepricingPreview;
+};
+
+export type PreviewRepricingResponse = PreviewRepricingResponses[keyof PreviewRepricingResponses];
 
 export type SaveReadingsData = {
     body: {
