@@ -37,5 +37,5 @@ test('reports and handover', async ({ app }) => {
   await app.pressControl(common.done);
   await app.openTab('More');
   await app.pressControl(handover.title);
-  await app.captureScreen('handover-list', handover.tookOver);
+  await app.captureScreen('handover-list', 'Anita Rao');
 });

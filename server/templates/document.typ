@@ -93,8 +93,8 @@
   column-gutter: 16pt,
   stack(
     spacing: 10pt,
-    text(20pt, weight: "bold", building-name),
-    v(3pt) + text(12pt, weight: "bold", fill: primary, wrap-long-words(data.title)),
+    text(20pt, weight: "bold", bottom-edge: -6pt, building-name),
+    text(12pt, weight: "bold", fill: primary, wrap-long-words(data.title)),
     text(fill: muted-foreground, wrap-long-words(data.subtitle)),
   ),
   image("logo.svg", width: 40pt),

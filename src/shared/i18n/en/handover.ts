@@ -6,7 +6,7 @@ export const handover = {
     'When the committee changes, pass the books to the next admin with a full audit report.',
   emptyResidentMessage: 'When the books pass to a new admin, it will show here.',
   unnamedMember: 'Unnamed member',
-  tookOver: 'Took over from {{name}} on {{date}}',
+  tookOver: 'Took over from {{name}}\non {{date}}',
   shareReport: 'Share audit report',
   successor: {
     title: 'Who takes over?',

@@ -5,7 +5,7 @@ export const handover = {
   emptyAdminMessage: 'कमेटी बदलने पर पूरी ऑडिट रिपोर्ट के साथ हिसाब अगले एडमिन को सौंपें।',
   emptyResidentMessage: 'हिसाब नए एडमिन को सौंपा जाएगा तो यहाँ दिखेगा।',
   unnamedMember: 'बिना नाम का सदस्य',
-  tookOver: '{{date}} को {{name}} से हिसाब लिया',
+  tookOver: '{{name}} से हिसाब लिया\n{{date}}',
   shareReport: 'ऑडिट रिपोर्ट भेजें',
   successor: {
     title: 'हिसाब कौन सँभालेगा?',

@@ -5,7 +5,7 @@ export const handover = {
   emptyAdminMessage: 'కమిటీ మారినప్పుడు పూర్తి ఆడిట్ రిపోర్టుతో లెక్కలను కొత్త అడ్మిన్‌కు అప్పగించండి.',
   emptyResidentMessage: 'లెక్కలు కొత్త అడ్మిన్‌కు మారినప్పుడు ఇక్కడ కనిపిస్తుంది.',
   unnamedMember: 'పేరు లేని సభ్యులు',
-  tookOver: '{{date}} న {{name}} నుంచి బాధ్యత తీసుకున్నారు',
+  tookOver: '{{name}} నుంచి తీసుకున్నారు\n{{date}}',
   shareReport: 'ఆడిట్ రిపోర్టు పంపండి',
   successor: {
     title: 'ఎవరికి అప్పగిస్తారు?',
