@@ -80,7 +80,7 @@ test('bank statement', async ({ app }) => {
   await app.captureScreen('bank-statement-recorded', 'A-103');
 
   const editedStatement =
-    'Date,Narration,Amount,Balance\n9/1/27,UPI/JOHN/flat 102,2500,2500\n10/1/27,NEFT BALAJI,-900,600';
+    'Date,Narration,Amount,Balance\n9/1/27,UPI/JOHN/flat 102,2500,2500\n10/1/27,NEFT BALAJI,-900,600\n11/1/27,CHQ RETURN 123456,-500,100';
   await app.pickFile(statement.changeFile, writeInputFile('edited.csv', editedStatement));
   await app.captureScreen('bank-statement-mismatch', statement.mismatchTitle);
 });

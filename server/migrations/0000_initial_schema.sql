@@ -192,6 +192,7 @@ CREATE TABLE "bank_transactions" (
 	"date" date NOT NULL,
 	"fingerprint" text NOT NULL,
 	"balance_fingerprint" text,
+	"has_reference" boolean NOT NULL,
 	"payment_id" uuid,
 	"expense_id" uuid,
 	"income_id" uuid,

@@ -61,6 +61,13 @@ describe('remarks', () => {
   );
 });
 
+it.each(['2196 plus water 304', 'maint 2,304', 'bal 304.50', 'BRANCH 304'])(
+  'does not read the number in "%s" as another flat',
+  remark => {
+    expect(identifyLabels(`UPI/700212345601/K SRINIVAS/${remark}`)).toEqual(['A-101']);
+  },
+);
+
 describe('owner names', () => {
   it.each([
     ['K SRINIV', ['A-101']],
@@ -91,6 +98,19 @@ describe('known payers', () => {
     const payers = buildPayers('UPI/600212345601/john@ybl/102');
 
     expect(identifyLabels('UPI/700212345601/john@ybl/102', payers)).toEqual(['B-102']);
+  });
+
+  it('does not select one of two owners by the name that they share', () => {
+    const payers = [{ ...buildPayerHashes('UPI/RAMESH KUMAR/rk1@ybl'), flatId: 'B-304' }];
+
+    expect(identifyLabels('UPI/RAMESH KUMAR/rk2@ybl', payers)).toEqual(['B-304', 'B-2027']);
+    expect(identifyLabels('UPI/RAMESH KUMAR/rk1@ybl', payers)).toEqual(['B-304']);
+  });
+
+  it('does not treat the branch of a cheque deposit as its payer', () => {
+    const payers = buildPayers('CHQ DEP - MICR CLG - BANJARA HILLS 123456');
+
+    expect(identifyLabels('CHQ DEP - MICR CLG - BANJARA HILLS 654321', payers)).toEqual([]);
   });
 
   it('recognizes a one-word name whatever the remark', () => {

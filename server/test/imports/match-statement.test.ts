@@ -51,12 +51,22 @@ it('records nothing in a preview', async () => {
 it.each([
   ['02/01/27,UPI/700212345601/JOHN/flat 102,2500', 'several_flats'],
   ['02/01/27,UPI/700212345601/JOHN,115700.50', 'unknown_payer'],
+  ['02/01/27,ATM WDL WATER TANK ROAD,-500', 'cash_withdrawal'],
+  ['02/01/27,FD 103 PRINCIPAL AND INTEREST,500000', 'unknown_payer'],
   ['31/12/26,UPI/700212345601/K SRINIVAS,2500', 'before_start_month'],
   ['01/02/27,UPI/700212345601/K SRINIVAS,2500', 'future_date'],
 ])('suggests nothing for "%s", with reason %s', async (line, reason) => {
   const rows = await previewRows(await createSampleBuilding(context), buildStatement(line));
 
   expect(rows).toMatchObject([{ reason, suggestedMatch: null }]);
+});
+
+it("suggests the flat, not the bank's interest, for dues paid with interest", async () => {
+  const bytes = buildStatement('02/01/27,TPT-maint with interest B102-IMRAN ALI,3300');
+
+  const rows = await previewRows(await createSampleBuilding(context), bytes);
+
+  expect(rows).toMatchObject([{ reason: 'flat_in_remark', flatLabels: ['B-102'] }]);
 });
 
 it('prefers the reference of a pending claim to the name', async () => {
@@ -87,7 +97,7 @@ describe('recorded payments', () => {
     [{ ref: null }, 'recorded', 'payment_details'],
     [{ ref: 'GPay' }, 'recorded', 'payment_details'],
     [{ ref: '700299999999' }, 'suggested', 'owner_name'],
-    [{ paidOn: '2027-01-12' }, 'suggested', 'owner_name'],
+    [{ paidOn: '2027-01-12' }, 'unmatched', 'similar_payment'],
   ])('classifies a credit beside the payment %j as %s', async (payment, status, reason) => {
     expect(await previewWithPayment(payment, CREDIT_LINE)).toMatchObject([{ status, reason }]);
   });

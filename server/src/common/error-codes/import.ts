@@ -13,4 +13,5 @@ export const IMPORT_ERROR_CODES = [
   'statement_amount_invalid',
   'statement_direction_unknown',
   'statement_reference_recorded',
+  'statement_similar_payment',
 ] as const;

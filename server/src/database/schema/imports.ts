@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
 import { referenceInBuilding } from '../references.ts';
 import { buildings } from './buildings.ts';
@@ -19,6 +19,7 @@ export const bankTransactions = pgTable(
     date: date('date').notNull(),
     fingerprint: text('fingerprint').notNull(),
     balanceFingerprint: text('balance_fingerprint'),
+    hasReference: boolean('has_reference').notNull(),
     paymentId: uuid('payment_id'),
     expenseId: uuid('expense_id'),
     incomeId: uuid('income_id'),

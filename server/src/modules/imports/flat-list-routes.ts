@@ -18,6 +18,7 @@ import {
   type SourceRow,
 } from './flat-list/schemas.ts';
 import { createImportWorkers } from './import-workers.ts';
+import { enforcePreviewLimit } from './preview-rate-limit.ts';
 
 const tags = ['imports'];
 
@@ -45,6 +46,7 @@ export const flatListRoutes: FastifyPluginCallbackZod = app => {
     '/imports/flats/preview',
     {
       config: { access: 'user' },
+      onRequest: enforcePreviewLimit,
       schema: {
         operationId: 'previewFlatFile',
         tags,
@@ -60,6 +62,7 @@ export const flatListRoutes: FastifyPluginCallbackZod = app => {
     '/imports/flats/preview-text',
     {
       config: { access: 'user' },
+      onRequest: enforcePreviewLimit,
       schema: {
         operationId: 'previewFlatText',
         tags,
@@ -76,6 +79,7 @@ export const flatListRoutes: FastifyPluginCallbackZod = app => {
     '/imports/flats/validate',
     {
       config: { access: 'user' },
+      onRequest: enforcePreviewLimit,
       schema: {
         operationId: 'validateFlatRows',
         tags,
@@ -92,6 +96,7 @@ export const flatListRoutes: FastifyPluginCallbackZod = app => {
     '/imports/flats/compare',
     {
       config: { access: ['admin'] },
+      onRequest: enforcePreviewLimit,
       schema: {
         operationId: 'compareFlatRows',
         tags,

@@ -3,6 +3,7 @@ import { buildingQuerySchema, idempotencyHeadersSchema } from '../../common/sche
 import { runBuildingWrite } from '../../plugins/building-write.ts';
 import { registerUploads, UPLOAD_SCHEMA } from '../../plugins/upload.ts';
 import { createImportWorkers } from './import-workers.ts';
+import { enforcePreviewLimit } from './preview-rate-limit.ts';
 import { confirmTransactions } from './statement/confirm-transactions.ts';
 import { previewStatement } from './statement/preview-statement.ts';
 import {
@@ -22,6 +23,7 @@ export const bankStatementRoutes: FastifyPluginCallbackZod = app => {
     '/imports/statements/preview',
     {
       config: { access: ['admin'] },
+      onRequest: enforcePreviewLimit,
       schema: {
         operationId: 'previewBankStatement',
         tags,

@@ -19,7 +19,9 @@ export async function confirmInBatches(
   { buildingId, idempotencyKey, rows }: ConfirmationRequest,
 ): Promise<BankConfirmationResult[]> {
   const items = rows.flatMap(({ decision, ...row }) =>
-    decision && row.isSelected ? { ...row, decision } : [],
+    decision && row.isSelected
+      ? { ...row, decision, allowSimilarPayment: row.errorCode === 'statement_similar_payment' }
+      : [],
   );
   const matchedRecordIds = rows.flatMap(row => row.matchedRecordId ?? []);
   const results: BankConfirmationResult[] = [];

@@ -11,7 +11,7 @@ import type {
 import { Notice } from '../../../shared/ui/components/Notice';
 import { Text } from '../../../shared/ui/components/Text';
 import { Sheet } from '../../../shared/ui/overlays/Sheet';
-import { canChooseDecision, type ReviewRow } from '../domain/statementRows';
+import { canChooseDecision, sortFlatsForRow, type ReviewRow } from '../domain/statementRows';
 import { useTransactionText } from '../hooks/useTransactionText';
 import { CreditOptions } from './CreditOptions';
 import { DebitOptions } from './DebitOptions';
@@ -34,7 +34,7 @@ export function TransactionSheet({
   const { amount, reason } = useTransactionText(row, flats);
   const options =
     row.amount > 0 ? (
-      <CreditOptions flats={flats} onChoose={onChoose} />
+      <CreditOptions flats={sortFlatsForRow(flats, row)} onChoose={onChoose} />
     ) : (
       <DebitOptions decision={row.decision} onChoose={onChoose} />
     );

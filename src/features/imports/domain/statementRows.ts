@@ -1,6 +1,7 @@
 import type {
   BankConfirmationResult,
   BankDecision,
+  BankStatementPreview,
   BankStatementRow,
   ErrorCode,
 } from '../../../shared/infrastructure/api/generated';
@@ -29,6 +30,17 @@ const READ_ONLY_REASONS: BankStatementRow['reason'][] = [
 
 export function canChooseDecision(row: BankStatementRow): boolean {
   return !READ_ONLY_REASONS.includes(row.reason);
+}
+
+/** Moves the flats that the row's reason names to the front. */
+export function sortFlatsForRow(
+  flats: BankStatementPreview['flats'],
+  { flatLabels }: BankStatementRow,
+): BankStatementPreview['flats'] {
+  return [
+    ...flats.filter(flat => flatLabels.includes(flat.label)),
+    ...flats.filter(flat => !flatLabels.includes(flat.label)),
+  ];
 }
 
 export function applyEdits(rows: BankStatementRow[], edits: RowEdits): ReviewRow[] {

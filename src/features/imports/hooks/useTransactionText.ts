@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatAmount } from '../../../shared/domain/money';
 import { useErrorMessage } from '../../../shared/i18n/useErrorMessage';
+import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type {
   BankDecision,
   BankStatementPreview,
@@ -19,6 +20,7 @@ export function useTransactionText(
 ): TransactionText {
   const { t } = useTranslation(['imports', 'expenses', 'income']);
   const getErrorMessage = useErrorMessage();
+  const { formatDate } = useFormatters();
   const isCredit = row.amount > 0;
   const flatList = row.flatLabels.join(', ');
 
@@ -51,7 +53,10 @@ export function useTransactionText(
 
   const reason = row.choice
     ? t('statement.chosen')
-    : t(`statement.reasons.${row.reason}`, { flats: flatList });
+    : t(`statement.reasons.${row.reason}`, {
+        flats: flatList,
+        date: row.similarRecordDate && formatDate(row.similarRecordDate, 'dayMonth'),
+      });
   return {
     title: row.decision ? formatDecision(row.decision) : formatUndecidedTitle(),
     amount: `${isCredit ? '+' : '−'}${formatAmount(Math.abs(row.amount))}`,

@@ -110,6 +110,50 @@ describe('Bank statement', () => {
     expect(screen.getByText(/A payment of another amount has this reference/)).toBeOnTheScreen();
   });
 
+  it('records a credit beside a similar payment only after a second confirmation', async () => {
+    const admin = await openStatement(`${HEADER}2/1/27,IMPS/700212345601/A101,900`);
+    await screen.findByText('Suggested 1');
+    await recordPayment(admin, { amount: 90_000, paidOn: '2027-01-12' });
+
+    await pressControl('Confirm 1 transaction');
+    await screen.findByText('Unmatched 1');
+    expect(await getCorpusBalance(admin)).toBe(90_000);
+
+    await pressControl(/700212345601/);
+    await pressControl(/^A flat's payment/);
+    await pressControl(/^A-101/);
+    await pressControl('Confirm 1 transaction');
+
+    await screen.findByText('1 recorded');
+    expect(await getCorpusBalance(admin)).toBe(180_000);
+  });
+
+  it("overrides the warning about the chosen flat's similar payment when selected again", async () => {
+    const admin = await openStatement(`${HEADER}2/1/27,IMPS/700212345601/JOHN,900`);
+    await recordPayment(admin, { amount: 90_000, paidOn: '2027-01-12' });
+    await pressControl(/700212345601/);
+    await pressControl(/^A flat's payment/);
+    await pressControl(/^A-101/);
+    await pressControl('Confirm 1 transaction');
+    await screen.findByText(/This flat has a similar payment/);
+
+    await pressControl(/^Select A-101/, 'checkbox');
+    await pressControl('Confirm 1 transaction');
+
+    await screen.findByText('1 recorded');
+    expect(await getCorpusBalance(admin)).toBe(180_000);
+  });
+
+  it('lists the flat that a line names first', async () => {
+    await openStatement(`${HEADER}2/1/27,IMPS/700212345601/B102,900`);
+
+    await pressControl(/700212345601/);
+    await pressControl(/^A flat's payment/);
+
+    const [firstOption] = (await screen.findAllByText(/^[AB]-10\d$/)).slice(-FLATS.length);
+    expect(firstOption).toHaveTextContent('B-102');
+  });
+
   it('names the row whose balance disagrees', async () => {
     await openStatement(SAMPLE.replace('3200.00', '3300.00'));
 

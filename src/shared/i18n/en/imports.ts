@@ -23,6 +23,8 @@ export const imports = {
     statement_direction_unknown: "Row {{row}} doesn't show whether the money came in or went out.",
     statement_reference_recorded:
       'A payment of another amount has this reference. Correct that payment instead.',
+    statement_similar_payment:
+      "This flat has a similar payment. If it's the same money, ignore this line. If not, select it and confirm again.",
   },
   chooseFile: 'Choose a file',
   pickFailed: "Couldn't open that file. Try again.",
@@ -84,6 +86,10 @@ export const imports = {
       text_too_long: 'Use at most {{maxLength}} characters.',
       text_damaged:
         'Some letters were lost. Type it again, or save the file as Excel or CSV UTF-8.',
+      flat_similar:
+        'This looks like a flat you already have. Write its block and number as they are in Flats.',
+      flat_has_details:
+        'This is more than a flat number. Put commas between the flat, owner and phone.',
     },
     nextMonthDue: 'Due from next month',
   },
@@ -132,6 +138,11 @@ export const imports = {
       cash_withdrawal: 'Ignore it if you record cash as you spend it',
       unknown_payer: 'No flat number or known name',
       unknown_expense: 'No expense has this amount',
+      similar_payment:
+        "{{flats}} has a similar payment on {{date}}. Ignore this if it's the same money.",
+      similar_record: "This amount is recorded on {{date}}. Ignore this if it's the same money.",
+      reversed:
+        'Bounced or sent back. Ignore it, and delete its payment or expense if you recorded one.',
     },
     cashDeposit: 'Cash deposit',
     cashWithdrawal: 'Cash withdrawal',

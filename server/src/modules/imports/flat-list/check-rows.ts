@@ -1,6 +1,7 @@
 import { FLAT_FIELDS } from './fields.ts';
 import { parseCells, type ParsedCells } from './parse-cells.ts';
 import type { CellError, FlatListRow, FlatValues, SourceRow } from './schemas.ts';
+import { createSimilarFlatDetector } from './similar-flats.ts';
 
 const MAX_BLOCK_CODE_LENGTH = 2;
 
@@ -71,6 +72,7 @@ export function checkRows({
   const blockNames = parsedRows.flatMap(({ parsed }) => parsed.blockName.value ?? []);
   const blockSpellings = selectBlockSpellings(blockNames, storedFlats);
   const storedByKey = new Map(storedFlats.map(flat => [flat.label.toLowerCase(), flat]));
+  const hasSimilarFlat = createSimilarFlatDetector(storedFlats);
   const seenKeys = new Set<string>();
 
   return parsedRows.map(({ row, parsed }) => {
@@ -87,6 +89,8 @@ export function checkRows({
       parsed.number.errorCode = 'flat_duplicate';
     } else if (stored?.archived && status === 'changed') {
       parsed.number.errorCode = 'flat_archived';
+    } else if (!stored && hasSimilarFlat(label)) {
+      parsed.number.errorCode = 'flat_similar';
     }
     seenKeys.add(key);
 

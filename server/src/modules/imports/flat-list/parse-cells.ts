@@ -22,6 +22,8 @@ const DATE_PATTERN =
   /^\d{4}-\d\d-\d\d$|^\d\d?[/-]\d\d?[/-]20\d\d$|^\d\d?-(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\b/i;
 /** Three words without a digit, a label with a colon, or a page number. */
 const NOTE_PATTERN = /(\b[a-z]{2,}\b[^a-z\d]*){3}|: |^page \d/i;
+/** A line of a message, such as `101 - Rao`, `101 Anita Rao` or `101 Rao 90000 00101`. */
+const UNSPLIT_LINE_PATTERN = /\d [-–] \p{L}{2}|\d [\p{L}\p{M}.]+ [\p{L}\p{M}]{3}|\d{5} ?\d{5}/u;
 
 function parseName(text: string): ParsedCell<string> {
   if (text.length > LIMITS.maxNameLength) {
@@ -37,8 +39,11 @@ function parseFlatNumber(text: string, hasOtherCells: boolean): ParsedCell<strin
   if (DATE_PATTERN.test(text)) {
     return { errorCode: 'flat_is_date' };
   }
-  return !hasOtherCells && NOTE_PATTERN.test(text)
-    ? { errorCode: 'flat_is_note' }
+  if (!hasOtherCells && NOTE_PATTERN.test(text)) {
+    return { errorCode: 'flat_is_note' };
+  }
+  return !hasOtherCells && UNSPLIT_LINE_PATTERN.test(text)
+    ? { errorCode: 'flat_has_details' }
     : parseName(text);
 }
 

@@ -1,4 +1,3 @@
-import { BadRequestError } from '../../../common/errors.ts';
 import { assertFlatCount } from '../../flats/rules.ts';
 import {
   countMatchedColumns,
@@ -8,7 +7,7 @@ import {
   type Header,
   type HeaderRules,
 } from '../tables/find-header.ts';
-import { parseAmount } from '../tables/parse-amount.ts';
+import { createMisalignedRowError, listMisalignedRows } from '../tables/misaligned-rows.ts';
 import { assertTableIsComplete, readTables } from '../tables/read-tables.ts';
 import { createEmptyFileError, type Table } from '../tables/table.ts';
 import { checkRows } from './check-rows.ts';
@@ -40,15 +39,10 @@ function buildUntitledHeader(tables: Table[]): Header<FlatField> {
   };
 }
 
-/** An unquoted `2,500` would be read as ₹2 and move ₹500 into the next column. */
-function assertRowsAreAligned({ table, titles, dataRows }: Header<FlatField>): void {
-  if (table.separator !== ',' || titles.length === 0) {
-    return;
-  }
-  const row = dataRows.find(({ cells }) => cells.slice(titles.length).some(parseAmount));
+function assertRowsAreAligned(header: Header<FlatField>): void {
+  const [row] = listMisalignedRows(header);
   if (row) {
-    const message = `Row ${row.rowNumber} has ${row.cells.length} cells, the header has ${titles.length}`;
-    throw new BadRequestError('import_row_misaligned', message, { row: row.rowNumber });
+    throw createMisalignedRowError(row, header.titles.length);
   }
 }
 

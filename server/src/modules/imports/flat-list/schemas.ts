@@ -6,9 +6,11 @@ import { FLAT_FIELDS, NO_COLUMN } from './fields.ts';
 const CELL_ERROR_CODES = [
   'flat_missing',
   'flat_duplicate',
+  'flat_similar',
   'flat_archived',
   'flat_is_date',
   'flat_is_note',
+  'flat_has_details',
   'phone_damaged',
   'phone_invalid',
   'amount_invalid',

@@ -7,6 +7,7 @@ export interface ConfirmedTransaction extends Pick<
   'fingerprint' | 'balanceFingerprint'
 > {
   id: string;
+  hasReference: boolean;
   /** Null for an ignored transaction. */
   recordId: string | null;
   isRecordDeleted: boolean;
@@ -22,6 +23,8 @@ export interface BookRecords extends Record<RecordKind, BookRecord[]> {
 
 export interface Books extends Record<RecordKind, RecordPool> {
   findConfirmed: (transaction: BankTransaction) => ConfirmedTransaction | undefined;
+  /** Whatever its balance, which changes when an export orders one day's rows differently. */
+  hasRecordedFingerprint: (transaction: BankTransaction) => boolean;
 }
 
 export function indexBooks(records: BookRecords, matchedRecordIds: string[] = []): Books {
@@ -37,23 +40,28 @@ export function indexBooks(records: BookRecords, matchedRecordIds: string[] = []
   ];
 
   // Where both statements have balances, these distinguish equal transactions of one day even if
-  // a statement starts between them.
+  // a statement starts between them, and identify one whose reference an export omits.
   function findConfirmed({
     fingerprint,
     balanceFingerprint,
+    ref,
   }: BankTransaction): ConfirmedTransaction | undefined {
     const candidates = byFingerprint.get(fingerprint) ?? [];
     if (!balanceFingerprint) {
       return candidates[0];
     }
-    return (
-      byBalanceFingerprint.get(balanceFingerprint)?.[0] ??
-      candidates.find(candidate => !candidate.balanceFingerprint)
-    );
+    const balanceMatches = byBalanceFingerprint.get(balanceFingerprint) ?? [];
+    return ref
+      ? (candidates[0] ?? balanceMatches.find(candidate => !candidate.hasReference))
+      : (balanceMatches[0] ?? candidates.find(candidate => !candidate.balanceFingerprint));
   }
 
   return {
     findConfirmed,
+    hasRecordedFingerprint: ({ fingerprint }) =>
+      (byFingerprint.get(fingerprint) ?? []).some(
+        confirmed => confirmed.recordId && !confirmed.isRecordDeleted,
+      ),
     payments: new RecordPool(records.payments, reservedIds),
     claims: new RecordPool(records.claims, []),
     expenses: new RecordPool(records.expenses, reservedIds),

@@ -11,6 +11,9 @@ interface Word {
 
 const FLAT_KEYWORD_PATTERN = /^(FLAT|FLT|UNIT|APT|VILLA|HOUSE)(NO)?$/;
 const FILLER_PATTERN = /^(NO|BLOCK|BLK|WING|TOWER)$/;
+/** The number after one of these is an amount, an address or an account. */
+const NON_FLAT_KEYWORD_PATTERN =
+  /^(WATER|FINE|FEES?|PENALTY|BRANCH|BR|PLOT|ROAD|SECTOR|INVOICE|INV|FD)$/;
 /** As in `FLATB102` and `B102MAINTENANCE`. */
 const OMITTED_SPACE_PATTERN = /(?<=\bFLAT)|(?<=[A-Z]{4})(?=\d)|(?<=\d)(?=[A-Z]{4})/g;
 const MAX_MENTION_WORD_COUNT = 5;
@@ -91,9 +94,13 @@ export class FlatNumberIndex {
 
     const isAfterOtherBlock =
       this.byBlockAndNumber.size > 0 && /^[A-Z]$/.test(previousWord?.text ?? '');
-    const isAmount = key === String(amount / 100);
+    const isOtherNumber =
+      key === String(amount / 100) || NON_FLAT_KEYWORD_PATTERN.test(previousWord?.text ?? '');
     const isLikelyFlat =
-      key.length >= MIN_BARE_NUMBER_LENGTH && /\d/.test(key) && !isAfterOtherBlock && !isAmount;
+      key.length >= MIN_BARE_NUMBER_LENGTH &&
+      /\d/.test(key) &&
+      !isAfterOtherBlock &&
+      !isOtherNumber;
     return isLikelyFlat || words[0]?.isAfterFlatKeyword ? this.byNumber.get(key) : undefined;
   }
 }

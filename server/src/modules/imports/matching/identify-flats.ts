@@ -33,10 +33,17 @@ export function createFlatIdentifier(
     payer => payer.payerNameHash,
   );
 
+  function listPayerFlats(payers: KnownPayer[] = []): MatchableFlat[] {
+    return [...new Set(payers.flatMap(payer => flatsById.get(payer.flatId) ?? []))];
+  }
+
+  // A name that several owners share does not identify the one who was confirmed.
   function findPayerFlats(description: string): MatchableFlat[] {
     const { payerUpiHash, payerNameHash } = buildPayerHashes(description);
-    const payers = payersByUpiHash.get(payerUpiHash) ?? payersByNameHash.get(payerNameHash) ?? [];
-    return [...new Set(payers.flatMap(payer => flatsById.get(payer.flatId) ?? []))];
+    const upiFlats = listPayerFlats(payersByUpiHash.get(payerUpiHash));
+    return upiFlats.length > 0 || nameIndex.findFlats(description).length > 1
+      ? upiFlats
+      : listPayerFlats(payersByNameHash.get(payerNameHash));
   }
 
   return ({ description, amount, method }) => {
@@ -47,7 +54,8 @@ export function createFlatIdentifier(
       return { reason: 'flat_in_remark', flats: remarkFlats };
     }
 
-    const payerFlats = findPayerFlats(description).filter(
+    // The narration of a cheque often names the branch, which every payer shares.
+    const payerFlats = (method === 'cheque' ? [] : findPayerFlats(description)).filter(
       flat => remarkFlats.length === 0 || remarkFlats.includes(flat),
     );
     if (payerFlats.length > 0) {

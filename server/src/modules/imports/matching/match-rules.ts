@@ -1,12 +1,18 @@
 import { sumBy } from '../../../common/arrays.ts';
+import { getMonthOfDate, type CalendarDate } from '../../../common/calendar.ts';
+import type { StatementPeriod } from '../statement/period.ts';
 import type { BankTransaction, Decision, Match } from '../statement/schemas.ts';
 import type { Books } from './books.ts';
 import type { Identification } from './identify-flats.ts';
+import { countDaysApart, type BookRecord, type RecordPool } from './record-pool.ts';
+
+const CLEARING_DAYS = 3;
 
 export interface RuleMatch extends Pick<Match, 'status' | 'reason'> {
   decision?: Decision;
   flatIds?: (string | null | undefined)[];
   matchedRecordId?: string;
+  similarRecordDate?: CalendarDate;
 }
 
 /** What the narration alone says about a transaction. */
@@ -14,6 +20,16 @@ export interface Evidence {
   transaction: BankTransaction;
   categoryDecision: Decision | null;
   identification: Identification | null;
+}
+
+function flagSimilarRecord({ id, date, flatId }: BookRecord): RuleMatch {
+  return {
+    status: 'unmatched',
+    reason: flatId ? 'similar_payment' : 'similar_record',
+    flatIds: [flatId],
+    matchedRecordId: id,
+    similarRecordDate: date,
+  };
 }
 
 function suggestPayment(reason: Match['reason'], flatId: string): RuleMatch {
@@ -65,42 +81,71 @@ export function matchByReference(
     : undefined;
 }
 
+/** A recurring amount near the end of a month can match a transaction in each of two statements. */
+function canBelongToAdjacentStatement(
+  record: BookRecord,
+  { date }: BankTransaction,
+  { firstDate, lastDate }: StatementPeriod,
+): boolean {
+  return (
+    (record.date < firstDate || record.date > lastDate) &&
+    getMonthOfDate(record.date) !== getMonthOfDate(date) &&
+    countDaysApart(record.date, date) > CLEARING_DAYS
+  );
+}
+
+function selectPool(
+  books: Books,
+  { amount }: BankTransaction,
+  flatId: string | undefined,
+): { pool: RecordPool; reason: Match['reason'] } {
+  if (flatId) {
+    return { pool: books.payments, reason: 'payment_details' };
+  }
+  return amount < 0
+    ? { pool: books.expenses, reason: 'expense_details' }
+    : { pool: books.incomeEntries, reason: 'income_details' };
+}
+
 /** Matches by amount and date. A payment or claim also needs a flat that the narration identifies. */
 export function matchByDetails(
   books: Books,
   { transaction, identification }: Evidence,
-  maxDaysApart: number,
+  { maxDaysApart, period }: { maxDaysApart: number; period: StatementPeriod },
 ): RuleMatch | undefined {
   const [flat, ...otherFlats] = identification?.flats ?? [];
   if (otherFlats.length > 0) {
     return undefined;
   }
-  if (!flat) {
-    const isDebit = transaction.amount < 0;
-    const pool = isDebit ? books.expenses : books.incomeEntries;
-    const record = pool.reserveByDetails(transaction, undefined, maxDaysApart);
-    return (
-      record && {
-        status: 'recorded',
-        reason: isDebit ? 'expense_details' : 'income_details',
-        matchedRecordId: record.id,
-      }
-    );
-  }
 
-  const payment = books.payments.reserveByDetails(transaction, flat.id, maxDaysApart);
-  if (payment) {
-    return {
-      status: 'recorded',
-      reason: 'payment_details',
-      flatIds: [flat.id],
-      matchedRecordId: payment.id,
-    };
+  const { pool, reason } = selectPool(books, transaction, flat?.id);
+  const record = pool.reserveByDetails(transaction, flat?.id, maxDaysApart);
+  if (record) {
+    return canBelongToAdjacentStatement(record, transaction, period)
+      ? flagSimilarRecord(record)
+      : { status: 'recorded', reason, flatIds: [flat?.id], matchedRecordId: record.id };
   }
   return (
+    flat &&
     books.claims.reserveByDetails(transaction, flat.id, maxDaysApart) &&
     suggestPayment('claim_details', flat.id)
   );
+}
+
+/** Withholds the suggestion for a transaction that is probably, but not certainly, recorded. */
+export function matchBySimilarity(
+  books: Books,
+  { transaction, identification }: Evidence,
+): RuleMatch | undefined {
+  if (books.hasRecordedFingerprint(transaction)) {
+    return { status: 'unmatched', reason: 'similar_record', similarRecordDate: transaction.date };
+  }
+  const [flat, ...otherFlats] = identification?.flats ?? [];
+  if (!flat || otherFlats.length > 0) {
+    return undefined;
+  }
+  const payment = books.payments.reserveSimilar(transaction, flat.id);
+  return payment && flagSimilarRecord(payment);
 }
 
 /** For a transaction that matches no record. */

@@ -1,12 +1,15 @@
 import { getMonthOfDate, type CalendarDate, type Month } from '../../../common/calendar.ts';
 import type { Flat } from '../../flats/schemas.ts';
+import { getStatementPeriod } from '../statement/period.ts';
 import type { Match, NumberedTransaction, StatementRow } from '../statement/schemas.ts';
 import { indexBooks, type BookRecords } from './books.ts';
+import { findReversals } from './find-reversals.ts';
 import { createFlatIdentifier, type KnownPayer } from './identify-flats.ts';
 import {
   matchByDetails,
   matchByNarration,
   matchByReference,
+  matchBySimilarity,
   matchConfirmed,
   type RuleMatch,
 } from './match-rules.ts';
@@ -14,6 +17,7 @@ import { MATCH_WINDOW_DAYS } from './record-pool.ts';
 import { suggestCategory } from './suggest-category.ts';
 
 const MAX_FLAT_LABEL_COUNT = 4;
+const REVERSAL_MATCH: RuleMatch = { status: 'unmatched', reason: 'reversed' };
 
 export interface MatchInput {
   transactions: NumberedTransaction[];
@@ -35,7 +39,7 @@ function matchByPeriod(
 }
 
 function buildMatch(
-  { status, reason, decision, flatIds, matchedRecordId }: RuleMatch,
+  { status, reason, decision, flatIds, matchedRecordId, similarRecordDate }: RuleMatch,
   labelsById: Map<string, string>,
 ): Match {
   return {
@@ -46,6 +50,7 @@ function buildMatch(
       .slice(0, MAX_FLAT_LABEL_COUNT)
       .flatMap(id => labelsById.get(id ?? '') ?? []),
     matchedRecordId: matchedRecordId ?? null,
+    similarRecordDate: similarRecordDate ?? null,
   };
 }
 
@@ -57,12 +62,14 @@ export function matchTransactions(input: MatchInput): StatementRow[] {
     input.knownPayers,
   );
   const labelsById = new Map(input.flats.map(flat => [flat.id, flat.label]));
+  const reversals = findReversals(input.transactions);
+  const period = getStatementPeriod(input.transactions);
 
   const rows = input.transactions.map(transaction => {
     const match =
       matchConfirmed(books, transaction) ??
       matchByPeriod(input, transaction.date) ??
-      matchByReference(books, transaction);
+      (reversals.has(transaction) ? REVERSAL_MATCH : matchByReference(books, transaction));
     const categoryDecision = suggestCategory(transaction);
     const shouldIdentifyFlat = !match && !categoryDecision && transaction.amount > 0;
     return {
@@ -75,12 +82,12 @@ export function matchTransactions(input: MatchInput): StatementRow[] {
 
   for (let maxDaysApart = 0; maxDaysApart <= MATCH_WINDOW_DAYS; maxDaysApart += 1) {
     for (const row of rows) {
-      row.match ??= matchByDetails(books, row, maxDaysApart);
+      row.match ??= matchByDetails(books, row, { maxDaysApart, period });
     }
   }
 
   return rows.map(row => ({
     ...row.transaction,
-    ...buildMatch(row.match ?? matchByNarration(row), labelsById),
+    ...buildMatch(row.match ?? matchBySimilarity(books, row) ?? matchByNarration(row), labelsById),
   }));
 }

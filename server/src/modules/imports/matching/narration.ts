@@ -11,6 +11,7 @@ const CODE_PATTERNS = [
   /\bP2[AMP]\b/g,
   /\b\d\d?[/.-]\d\d?[/.-](20)?\d\d\b/g,
   /\b20\d\d-(20)?\d\d\b/g,
+  /\b\d\d?(,\d\d)*,\d{3}\b|\b\d{3,}\.\d\d\b/g,
   /\b(RS|INR)[. ]*\d+/g,
   new RegExp(`(?<![A-Z])(${MONTH_SOURCE})([ '-]?(20)?\\d\\d)?\\b`, 'g'),
 ];

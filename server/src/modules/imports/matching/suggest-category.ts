@@ -3,6 +3,8 @@ import type { BankTransaction, Decision } from '../statement/schemas.ts';
 
 const INTEREST_PATTERN = /\b(interest|sbint|int\.? ?(pd|paid|cr|credit))\b/i;
 const HALL_RENT_PATTERN = /\b(hall|club ?house) (rent|booking)\b/i;
+/** Such a credit is not only income: it includes dues or the principal of a deposit. */
+const MIXED_CREDIT_PATTERN = /\b(maint(enance)?|dues?|principal|closure|maturity)\b/i;
 
 const EXPENSE_PATTERNS: [ExpenseCategory, RegExp][] = [
   ['salary', /\b(salary|salaries|wages?)\b/i],
@@ -14,7 +16,15 @@ const EXPENSE_PATTERNS: [ExpenseCategory, RegExp][] = [
 ];
 
 /** The bank's own interest has no reference, unlike a resident's "dues with interest". */
-export function suggestCategory({ amount, description, ref }: BankTransaction): Decision | null {
+export function suggestCategory({
+  amount,
+  description,
+  method,
+  ref,
+}: BankTransaction): Decision | null {
+  if (method === 'cash' || (amount > 0 && MIXED_CREDIT_PATTERN.test(description))) {
+    return null;
+  }
   if (amount < 0) {
     const category = EXPENSE_PATTERNS.find(([, pattern]) => pattern.test(description))?.[0];
     return category ? { type: 'expense', category } : null;

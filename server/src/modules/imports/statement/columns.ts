@@ -1,4 +1,9 @@
-import type { Header, HeaderRules } from '../tables/find-header.ts';
+import {
+  matchColumns,
+  type ColumnMatches,
+  type Header,
+  type HeaderRules,
+} from '../tables/find-header.ts';
 import { parseDirection } from '../tables/parse-amount.ts';
 import { getCell } from '../tables/table.ts';
 
@@ -42,23 +47,42 @@ export const STATEMENT_HEADER_RULES: HeaderRules<StatementField> = {
 /**
  * Returns the Dr/Cr columns, the amount's first. The balance can have one too, which rarely varies
  * and usually follows it. A column titled "Type" that holds the channel instead is omitted.
+ * If no title is recognized, a column that holds both marks is selected.
  */
-function listDirectionColumns({ columns, dataRows }: Header<StatementField>): number[] {
+function listDirectionColumns({ titles, columns, dataRows }: Header<StatementField>): number[] {
   const countDirections = (index: number): number =>
     new Set(dataRows.flatMap(row => parseDirection(getCell(row, index)) ?? [])).size;
   const isAfterBalance = (index: number): boolean => columns.balance.includes(index - 1);
 
-  return columns.direction
+  const otherIndexes = [...titles.keys()].filter(
+    index => !isAfterBalance(index) && !columns.description.includes(index),
+  );
+
+  const titledIndexes = columns.direction
     .filter(index => countDirections(index) > 0)
     .sort(
       (first, second) =>
         countDirections(second) - countDirections(first) ||
         Number(isAfterBalance(first)) - Number(isAfterBalance(second)),
     );
+  return titledIndexes.length > 0 || columns.amount.length === 0
+    ? titledIndexes
+    : otherIndexes.filter(index => countDirections(index) === 2);
+}
+
+/** A title such as "Amount" can span the subtitles "Debit" and "Credit" on the next row. */
+function applySubtitles({
+  columns,
+  dataRows,
+}: Header<StatementField>): ColumnMatches<StatementField> {
+  const subtitles = dataRows[0]?.cells ?? [];
+  const { debit, credit } = matchColumns(subtitles, TITLE_PATTERNS);
+  const hasSubtitles = debit.length > 0 && credit.length > 0 && !/\d/.test(subtitles.join(''));
+  return hasSubtitles ? { ...columns, debit, credit } : columns;
 }
 
 export function selectColumns(header: Header<StatementField>): StatementColumns {
-  const { columns } = header;
+  const columns = applySubtitles(header);
   const hasSeparateAmounts = columns.debit.length > 0 && columns.credit.length > 0;
   const [balance] = columns.balance;
   const directions = listDirectionColumns(header);

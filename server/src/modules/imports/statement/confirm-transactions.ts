@@ -59,11 +59,12 @@ async function storeTransactions(
 ): Promise<void> {
   const replacedIds = items.flatMap(item => item.replacedId ?? []);
   const rows = items.map(
-    ({ date, fingerprint, balanceFingerprint, description, decision, recordId }) => ({
+    ({ date, fingerprint, balanceFingerprint, ref, description, decision, recordId }) => ({
       buildingId: building.id,
       date,
       fingerprint,
       balanceFingerprint,
+      hasReference: ref !== null,
       paymentId: decision.type === 'payment' ? recordId : null,
       expenseId: decision.type === 'expense' ? recordId : null,
       incomeId: decision.type === 'income' ? recordId : null,

@@ -46,7 +46,12 @@ function planByDetails(books: Books, item: ConfirmationItem, flatId: string): Op
     return { type: 'link', recordId: payment.id };
   }
   const claim = books.claims.reserveByDetails(item, flatId);
-  return claim ? { type: 'confirmClaim', claimId: claim.id } : { type: 'create' };
+  if (claim) {
+    return { type: 'confirmClaim', claimId: claim.id };
+  }
+  return !item.allowSimilarPayment && books.payments.reserveSimilar(item, flatId)
+    ? { type: 'fail', errorCode: 'statement_similar_payment' }
+    : { type: 'create' };
 }
 
 function planOperation(

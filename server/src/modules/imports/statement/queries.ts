@@ -1,5 +1,5 @@
 import { and, between, eq, not, or, sql, type SQL } from 'drizzle-orm';
-import { addDays, type CalendarDate, type Month } from '../../../common/calendar.ts';
+import { addDays, type Month } from '../../../common/calendar.ts';
 import type { QueryExecutor } from '../../../database/connection.ts';
 import { buildings } from '../../../database/schema/buildings.ts';
 import { claims } from '../../../database/schema/claims.ts';
@@ -10,17 +10,20 @@ import { payments } from '../../../database/schema/ledger.ts';
 import { equalsAny, getOnlyRow } from '../../../database/sql.ts';
 import type { BookRecords, ConfirmedTransaction } from '../matching/books.ts';
 import type { KnownPayer } from '../matching/identify-flats.ts';
-import { MATCH_WINDOW_DAYS, type BookRecord } from '../matching/record-pool.ts';
+import {
+  MATCH_WINDOW_DAYS,
+  SIMILARITY_WINDOW_DAYS,
+  type BookRecord,
+} from '../matching/record-pool.ts';
+import { getStatementPeriod, type StatementPeriod } from './period.ts';
 import type { BankTransaction } from './schemas.ts';
 
 /** A payer is remembered for this long after their last confirmed credit. */
 const PAYER_RETENTION_DAYS = 400;
 
-interface Scope {
+interface Scope extends StatementPeriod {
   executor: QueryExecutor;
   buildingId: string;
-  firstDate: CalendarDate;
-  lastDate: CalendarDate;
 }
 
 function buildScope(
@@ -28,8 +31,7 @@ function buildScope(
   buildingId: string,
   transactions: BankTransaction[],
 ): Scope {
-  const dates = transactions.map(transaction => transaction.date).sort();
-  return { executor, buildingId, firstDate: dates[0] ?? '', lastDate: dates.at(-1) ?? '' };
+  return { executor, buildingId, ...getStatementPeriod(transactions) };
 }
 
 function buildDateFilter(
@@ -55,7 +57,7 @@ function listPayments(scope: Scope, lowerCaseRefs: string[]): Promise<BookRecord
         eq(payments.kind, 'payment'),
         not(payments.deleted),
         or(
-          buildDateFilter(paidOn, scope, MATCH_WINDOW_DAYS),
+          buildDateFilter(paidOn, scope, SIMILARITY_WINDOW_DAYS),
           equalsAny(sql`lower(${ref})`, lowerCaseRefs),
         ),
       ),
@@ -89,7 +91,7 @@ function listEntries(
     .orderBy(table.sequence);
 }
 
-/** The margin is doubled to include every transaction that is linked to a listed record. */
+/** The margin includes every transaction that is linked to a listed record. */
 function listConfirmedTransactions(scope: Scope): Promise<ConfirmedTransaction[]> {
   const { id, fingerprint, balanceFingerprint, paymentId, expenseId, incomeId } = bankTransactions;
   return scope.executor
@@ -97,6 +99,7 @@ function listConfirmedTransactions(scope: Scope): Promise<ConfirmedTransaction[]
       id,
       fingerprint,
       balanceFingerprint,
+      hasReference: bankTransactions.hasReference,
       recordId: sql<string | null>`coalesce(${paymentId}, ${expenseId}, ${incomeId})`,
       isRecordDeleted: sql<boolean>`coalesce(${payments.deleted}, ${expenses.deleted}, ${incomeEntries.deleted}, false)`,
       flatId: payments.flatId,
@@ -108,7 +111,7 @@ function listConfirmedTransactions(scope: Scope): Promise<ConfirmedTransaction[]
     .where(
       and(
         eq(bankTransactions.buildingId, scope.buildingId),
-        buildDateFilter(bankTransactions.date, scope, 2 * MATCH_WINDOW_DAYS),
+        buildDateFilter(bankTransactions.date, scope, SIMILARITY_WINDOW_DAYS + MATCH_WINDOW_DAYS),
       ),
     );
 }

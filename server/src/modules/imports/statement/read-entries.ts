@@ -16,10 +16,23 @@ export interface StatementEntry {
 }
 
 const SUMMARY_LABEL_PATTERN =
-  /^((grand |page |sub ?|transaction )?totals?|(opening|closing) bal(ance)?|(balance )?([bc]\/f|(brought|carried) forward)|(statement )?summary)\W*$/i;
+  /^((grand |page |sub ?|transaction )?totals?|(opening|closing) bal(ance)?( (as )?(on|at|of) .*)?|(balance )?([bc]\/f|(brought|carried) forward)|(statement )?summary)\W*$/i;
 
 function readDescription(row: TableRow, columns: StatementColumns): string {
   return cleanCellText(columns.descriptions.map(index => getCell(row, index)).join(' '));
+}
+
+/** A payer's remark "Total" beside a narration does not make a dated row a summary. */
+function isSummaryRow(row: TableRow, columns: StatementColumns): boolean {
+  if (!row.cells.some(cell => SUMMARY_LABEL_PATTERN.test(cell))) {
+    return false;
+  }
+  const description = readDescription(row, columns);
+  return (
+    !description ||
+    SUMMARY_LABEL_PATTERN.test(description) ||
+    !parseDate(getCell(row, columns.date))
+  );
 }
 
 /** Distinguishes a transaction whose date is damaged from a footer or a row of totals. */
@@ -66,7 +79,7 @@ function readEntry(row: TableRow, columns: StatementColumns): StatementEntry | n
 
 /** Returns the transactions in file order. A narration can continue on the rows directly below. */
 export function readEntries(dataRows: TableRow[], columns: StatementColumns): StatementEntry[] {
-  const rows = dataRows.filter(row => !row.cells.some(cell => SUMMARY_LABEL_PATTERN.test(cell)));
+  const rows = dataRows.filter(row => !isSummaryRow(row, columns));
   const entries: StatementEntry[] = [];
   let lastReadRowNumber = 0;
 

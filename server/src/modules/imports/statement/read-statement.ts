@@ -7,8 +7,9 @@ import { assertTableIsComplete, readTables } from '../tables/read-tables.ts';
 import { createEmptyFileError, createRowLimitError } from '../tables/table.ts';
 import { selectColumns, STATEMENT_HEADER_RULES } from './columns.ts';
 import { parseReference } from './parse-reference.ts';
-import { readEntries, type StatementEntry } from './read-entries.ts';
-import { listBalanceMismatches, orderOldestFirst } from './running-balance.ts';
+import { readAlignedEntries } from './read-aligned-entries.ts';
+import type { StatementEntry } from './read-entries.ts';
+import { findUnmarkedDebit, listBalanceMismatches } from './running-balance.ts';
 import type { NumberedTransaction, StatementPreview } from './schemas.ts';
 
 export interface Statement extends Omit<StatementPreview, 'rows' | 'flats'> {
@@ -35,9 +36,17 @@ function buildTransactions(entries: StatementEntry[]): NumberedTransaction[] {
       method,
       ref,
       fingerprint: buildFingerprint(date, amount, ref ?? narrationKey),
-      balanceFingerprint: ref || balance === null ? null : buildFingerprint(date, amount, balance),
+      balanceFingerprint: balance === null ? null : buildFingerprint(date, amount, balance),
     };
   });
+}
+
+function assertDebitsAreMarked(entries: StatementEntry[]): void {
+  const row = findUnmarkedDebit(entries)?.rowNumber;
+  if (row) {
+    const message = `Row ${row}: the balance decreases, but the amount has no sign or Dr mark`;
+    throw new BadRequestError('statement_direction_unknown', message, { row });
+  }
 }
 
 export function readStatement(bytes: Uint8Array): Statement {
@@ -50,13 +59,14 @@ export function readStatement(bytes: Uint8Array): Statement {
   }
   assertTableIsComplete(header.table);
 
-  const entries = orderOldestFirst(readEntries(header.dataRows, selectColumns(header)));
+  const entries = readAlignedEntries(header, selectColumns(header));
   if (entries.length === 0) {
     throw createEmptyFileError();
   }
   if (entries.length > LIMITS.maxImportRows) {
     throw createRowLimitError();
   }
+  assertDebitsAreMarked(entries);
 
   return {
     transactions: buildTransactions(entries),

@@ -16,6 +16,17 @@ export function listBalanceMismatches(entries: StatementEntry[]): BalanceMismatc
   return mismatches;
 }
 
+/** In a statement without any debit, finds a credit that lowers the balance by its amount. */
+export function findUnmarkedDebit(entries: StatementEntry[]): StatementEntry | undefined {
+  if (entries.some(entry => entry.amount < 0)) {
+    return undefined;
+  }
+  return entries.find(
+    ({ amount, balance }, index) =>
+      balance !== null && entries[index - 1]?.balance === balance + amount,
+  );
+}
+
 function sortByDate(entries: StatementEntry[]): StatementEntry[] {
   return entries.toSorted((first, second) => first.date.localeCompare(second.date));
 }

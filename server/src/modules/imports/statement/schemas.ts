@@ -33,6 +33,9 @@ const MATCH_REASONS = [
 
   // Unmatched
   'several_flats',
+  'similar_payment',
+  'similar_record',
+  'reversed',
   'amount_differs',
   'record_deleted',
   'future_date',
@@ -71,6 +74,7 @@ const matchSchema = z.object({
   matchedRecordId: idSchema
     .nullable()
     .describe('The matching record, if it was not created from a statement'),
+  similarRecordDate: dateSchema.nullable().describe('For similar_payment and similar_record'),
 });
 
 const statementRowSchema = z
@@ -100,7 +104,10 @@ export const statementPreviewSchema = z
   .meta({ id: 'BankStatementPreview' });
 
 const confirmationItemSchema = transactionSchema
-  .extend({ decision: decisionSchema })
+  .extend({
+    decision: decisionSchema,
+    allowSimilarPayment: z.boolean().optional().describe('Overrides statement_similar_payment'),
+  })
   .refine(
     ({ amount, decision }) =>
       decision.type === 'ignore' || (decision.type === 'expense' ? amount < 0 : amount > 0),

@@ -7,6 +7,7 @@ const MONTH_NAMES =
   );
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
 const TIME_PATTERN = /(,? |t)\d{1,2}:\d\d.*$/;
+const VALUE_DATE_PATTERN = / ?\(.*\)$/;
 const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(st|nd|rd|th)\b/;
 
 /** Excel's day numbers for 2009 to 2064, which a date cell shows after losing its format. */
@@ -47,6 +48,7 @@ export function parseDate(text: string): CalendarDate | null {
   const dateText = normalizeDigits(text)
     .toLowerCase()
     .replace(WEEKDAY_PATTERN, '')
+    .replace(VALUE_DATE_PATTERN, '')
     .replace(TIME_PATTERN, '')
     .replace(ORDINAL_SUFFIX_PATTERN, '')
     .replace(/[\s/.,'-]+/g, ' ')

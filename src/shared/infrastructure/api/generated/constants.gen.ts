@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = 'fa0c0c4234d9e928';
+export const API_SCHEMA_HASH = '7a7366f43640089e';

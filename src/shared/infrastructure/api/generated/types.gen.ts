@@ -5,7 +5,7 @@ export type ClientOptions = {
     baseURL: `${string}://${string}` | (string & {});
 };
 
-export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'invitee_is_caretaker' | 'invitee_is_resident' | 'invitee_is_owner' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'rate_already_started' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'report_period_out_of_range' | 'document_timed_out' | 'handover_to_self' | 'handover_books_changed' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
+export type ErrorCodeInput = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'invitee_is_caretaker' | 'invitee_is_resident' | 'invitee_is_owner' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'rate_already_started' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'statement_similar_payment' | 'report_period_out_of_range' | 'document_timed_out' | 'handover_to_self' | 'handover_books_changed' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponseInput = {
     code: ErrorCodeInput;
@@ -959,7 +959,7 @@ export type FlatFieldInput = 'number' | 'blockName' | 'ownerName' | 'ownerPhone'
 export type FlatCellErrorInput = {
     row: number;
     column: FlatFieldInput;
-    code: 'flat_missing' | 'flat_duplicate' | 'flat_archived' | 'flat_is_date' | 'flat_is_note' | 'phone_damaged' | 'phone_invalid' | 'amount_invalid' | 'amount_negative' | 'amount_too_large' | 'text_too_long' | 'text_damaged';
+    code: 'flat_missing' | 'flat_duplicate' | 'flat_similar' | 'flat_archived' | 'flat_is_date' | 'flat_is_note' | 'flat_has_details' | 'phone_damaged' | 'phone_invalid' | 'amount_invalid' | 'amount_negative' | 'amount_too_large' | 'text_too_long' | 'text_damaged';
 };
 
 export type FlatListRowInput = {
@@ -1064,7 +1064,7 @@ export type BankStatementRowInput = {
     fingerprint: string;
     balanceFingerprint: string | null;
     status: 'suggested' | 'unmatched' | 'recorded';
-    reason: 'confirmed_before' | 'ignored_before' | 'before_start_month' | 'payment_reference' | 'payment_details' | 'expense_details' | 'income_details' | 'claim_reference' | 'claim_details' | 'flat_in_remark' | 'known_payer' | 'owner_name' | 'category_keyword' | 'several_flats' | 'amount_differs' | 'record_deleted' | 'future_date' | 'cash_deposit' | 'cash_withdrawal' | 'unknown_payer' | 'unknown_expense';
+    reason: 'confirmed_before' | 'ignored_before' | 'before_start_month' | 'payment_reference' | 'payment_details' | 'expense_details' | 'income_details' | 'claim_reference' | 'claim_details' | 'flat_in_remark' | 'known_payer' | 'owner_name' | 'category_keyword' | 'several_flats' | 'similar_payment' | 'similar_record' | 'reversed' | 'amount_differs' | 'record_deleted' | 'future_date' | 'cash_deposit' | 'cash_withdrawal' | 'unknown_payer' | 'unknown_expense';
     suggestedMatch: BankDecisionInput | null;
     /**
      * The flats that the reason refers to
@@ -1074,6 +1074,10 @@ export type BankStatementRowInput = {
      * The matching record, if it was not created from a statement
      */
     matchedRecordId: string | null;
+    /**
+     * For similar_payment and similar_record
+     */
+    similarRecordDate: string | null;
 };
 
 export type BankStatementPreviewInput = {
@@ -1472,7 +1476,7 @@ export type WaterMonthInput = {
     flats: Array<FlatReadingInput>;
 };
 
-export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'invitee_is_caretaker' | 'invitee_is_resident' | 'invitee_is_owner' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'rate_already_started' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'report_period_out_of_range' | 'document_timed_out' | 'handover_to_self' | 'handover_books_changed' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
+export type ErrorCode = 'validation_failed' | 'payload_too_large' | 'unauthenticated' | 'forbidden' | 'not_found' | 'rate_limited' | 'version_conflict' | 'record_duplicate' | 'idempotency_key_reused' | 'internal_error' | 'sms_code_invalid' | 'sms_resend_too_soon' | 'sms_delivery_failed' | 'phone_locked' | 'join_code_invalid' | 'start_month_out_of_range' | 'flat_limit_exceeded' | 'flat_number_duplicate' | 'flat_archived' | 'block_limit_exceeded' | 'block_name_duplicate' | 'month_out_of_range' | 'date_in_future' | 'date_before_start_month' | 'reference_duplicate' | 'balance_changed' | 'payment_deleted' | 'file_type_unsupported' | 'file_damaged' | 'file_too_large' | 'image_too_large' | 'file_storage_failed' | 'last_admin' | 'handover_required' | 'member_is_caretaker' | 'invitee_is_caretaker' | 'invitee_is_resident' | 'invitee_is_owner' | 'claim_confirmed' | 'claim_rejected' | 'claim_withdrawn' | 'claim_reference_recorded' | 'effective_month_out_of_range' | 'rate_already_started' | 'levy_without_flats' | 'reminder_nothing_due' | 'reminder_claim_pending' | 'reminder_no_resident' | 'expense_deleted' | 'expense_already_repeated' | 'income_deleted' | 'contract_dates_invalid' | 'contract_already_renewed' | 'request_cost_required' | 'split_unbalanced' | 'split_total_too_small' | 'split_participant_invalid' | 'split_locked' | 'caretaker_flat_missing' | 'caretaker_photo_missing' | 'import_file_pdf' | 'import_file_protected' | 'import_file_unreadable' | 'import_file_empty' | 'import_row_limit_exceeded' | 'import_size_limit_exceeded' | 'import_timed_out' | 'import_row_misaligned' | 'import_row_invalid' | 'statement_header_missing' | 'statement_date_invalid' | 'statement_amount_invalid' | 'statement_direction_unknown' | 'statement_reference_recorded' | 'statement_similar_payment' | 'report_period_out_of_range' | 'document_timed_out' | 'handover_to_self' | 'handover_books_changed' | 'reading_frozen' | 'reading_month_invalid' | 'reading_superseded' | 'water_bill_blocked' | 'water_bill_exists' | 'water_bill_reversed' | 'water_flats_missing' | 'water_preview_stale';
 
 export type ErrorResponse = {
     code: ErrorCode;
@@ -2426,7 +2430,7 @@ export type FlatField = 'number' | 'blockName' | 'ownerName' | 'ownerPhone' | 'd
 export type FlatCellError = {
     row: number;
     column: FlatField;
-    code: 'flat_missing' | 'flat_duplicate' | 'flat_archived' | 'flat_is_date' | 'flat_is_note' | 'phone_damaged' | 'phone_invalid' | 'amount_invalid' | 'amount_negative' | 'amount_too_large' | 'text_too_long' | 'text_damaged';
+    code: 'flat_missing' | 'flat_duplicate' | 'flat_similar' | 'flat_archived' | 'flat_is_date' | 'flat_is_note' | 'flat_has_details' | 'phone_damaged' | 'phone_invalid' | 'amount_invalid' | 'amount_negative' | 'amount_too_large' | 'text_too_long' | 'text_damaged';
 };
 
 export type FlatListRow = {
@@ -2531,7 +2535,7 @@ export type BankStatementRow = {
     fingerprint: string;
     balanceFingerprint: string | null;
     status: 'suggested' | 'unmatched' | 'recorded';
-    reason: 'confirmed_before' | 'ignored_before' | 'before_start_month' | 'payment_reference' | 'payment_details' | 'expense_details' | 'income_details' | 'claim_reference' | 'claim_details' | 'flat_in_remark' | 'known_payer' | 'owner_name' | 'category_keyword' | 'several_flats' | 'amount_differs' | 'record_deleted' | 'future_date' | 'cash_deposit' | 'cash_withdrawal' | 'unknown_payer' | 'unknown_expense';
+    reason: 'confirmed_before' | 'ignored_before' | 'before_start_month' | 'payment_reference' | 'payment_details' | 'expense_details' | 'income_details' | 'claim_reference' | 'claim_details' | 'flat_in_remark' | 'known_payer' | 'owner_name' | 'category_keyword' | 'several_flats' | 'similar_payment' | 'similar_record' | 'reversed' | 'amount_differs' | 'record_deleted' | 'future_date' | 'cash_deposit' | 'cash_withdrawal' | 'unknown_payer' | 'unknown_expense';
     suggestedMatch: BankDecision | null;
     /**
      * The flats that the reason refers to
@@ -2541,6 +2545,10 @@ export type BankStatementRow = {
      * The matching record, if it was not created from a statement
      */
     matchedRecordId: string | null;
+    /**
+     * For similar_payment and similar_record
+     */
+    similarRecordDate: string | null;
 };
 
 export type BankStatementPreview = {
@@ -3471,6 +3479,10 @@ export type ConfirmBankTransactionsData = {
             fingerprint: string;
             balanceFingerprint: string | null;
             decision: BankDecisionInput;
+            /**
+             * Overrides statement_similar_payment
+             */
+            allowSimilarPayment?: boolean;
         }>;
         /**
          * Every matchedRecordId of the preview. No item is linked to one of these records.
