@@ -315,6 +315,7 @@ CREATE TABLE "memberships" (
 	"role" text NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	"joined_at" timestamp with time zone NOT NULL,
+	"ended_at" timestamp with time zone,
 	"is_co_owner" boolean DEFAULT false NOT NULL,
 	"history_starts_at" timestamp with time zone
 );

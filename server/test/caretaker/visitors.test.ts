@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { readBody, type ApiClient } from '../../dev/api-client.ts';
+import { addSeconds } from '../../src/common/calendar.ts';
 import type { Page } from '../../src/common/pagination.ts';
 import { memberships } from '../../src/database/schema/members.ts';
 import type { Visitor } from '../../src/modules/visitors/schemas.ts';
@@ -82,6 +83,23 @@ describe('visitors', () => {
 
     expect(await listVisitorNames(owner)).toEqual(['Suresh']);
     expect(await listVisitorNames(tenant)).toEqual([]);
+  });
+
+  it('hides a visit that was queued before a tenant left from the owner', async () => {
+    const building = await createStaffedBuilding(context);
+    const owner = await addTestMember(building, 'owner');
+    const { userId } = (await addTestMember(building, 'tenant')).identity;
+    const capturedAt = context.clock.getNow();
+    context.clock.setNow(addSeconds(capturedAt, 60));
+    await building.admin.delete(`/members/${userId}`);
+
+    await syncItems(building, [
+      buildVisitor(building, { name: 'During', capturedAt }),
+      buildVisitor(building, { name: 'After' }),
+    ]);
+
+    expect(await listVisitorNames(owner)).toEqual(['After']);
+    expect(JSON.stringify(await listInbox(owner))).not.toContain('During');
   });
 
   it("gives a caretaker today's visitors and the names of earlier ones", async () => {

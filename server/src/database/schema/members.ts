@@ -23,6 +23,7 @@ export const memberships = pgTable(
     role: text('role', { enum: MEMBERSHIP_ROLES }).notNull(),
     active: boolean('active').notNull().default(true),
     joinedAt: instant('joined_at').notNull(),
+    endedAt: instant('ended_at'),
     /** An owner who joined while the flat list had another number for the flat. */
     isCoOwner: boolean('is_co_owner').notNull().default(false),
     /** The flat's earlier records are hidden from this member. Null hides none. */

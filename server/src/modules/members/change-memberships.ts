@@ -40,7 +40,7 @@ export async function deactivateMemberships(
   const ids = targets.map(membership => membership.id);
   await context.transaction
     .update(memberships)
-    .set({ active: false })
+    .set({ active: false, endedAt: context.now })
     .where(equalsAny(memberships.id, ids));
   await recordAuditEntries(
     context,

@@ -5,21 +5,28 @@ import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { visitors } from '../../database/schema/caretaker.ts';
 import { memberships } from '../../database/schema/members.ts';
 import { equalsAny, insertRows } from '../../database/sql.ts';
-import type { ActiveMembership } from '../members/access.ts';
 import { notifyUsers } from '../notifications/notify.ts';
 import { getOccupancyStart } from './access.ts';
 import { buildVisitorMessage } from './messages.ts';
 import type { Visitor } from './schemas.ts';
+
+type MembershipRow = typeof memberships.$inferSelect;
 
 interface Occupants {
   occupantRole: 'owner' | 'tenant';
   occupantIds: string[];
 }
 
-function determineOccupants(flatMemberships: ActiveMembership[], at: Instant): Occupants {
-  const candidates = flatMemberships.filter(membership => getOccupancyStart(membership) <= at);
+function isResidentAt(membership: MembershipRow, at: Instant): boolean {
+  const { active, endedAt } = membership;
+  return getOccupancyStart(membership) <= at && (active || (endedAt !== null && at < endedAt));
+}
+
+/** A tenant who left after `at` is not notified, and their visitor stays hidden from the owners. */
+function determineOccupants(flatMemberships: MembershipRow[], at: Instant): Occupants {
+  const candidates = flatMemberships.filter(membership => isResidentAt(membership, at));
   const occupantRole = candidates.some(({ role }) => role === 'tenant') ? 'tenant' : 'owner';
-  const occupants = candidates.filter(({ role }) => role === occupantRole);
+  const occupants = candidates.filter(({ active, role }) => active && role === occupantRole);
   return { occupantRole, occupantIds: occupants.map(({ userId }) => userId) };
 }
 
@@ -37,13 +44,7 @@ export async function logVisitors(
   const residents = await transaction
     .select()
     .from(memberships)
-    .where(
-      and(
-        eq(memberships.buildingId, building.id),
-        equalsAny(memberships.flatId, flatIds),
-        memberships.active,
-      ),
-    );
+    .where(and(eq(memberships.buildingId, building.id), equalsAny(memberships.flatId, flatIds)));
   const residentsByFlatId = groupBy(residents, resident => resident.flatId);
   const visits = newVisitors.map(visitor => ({
     ...visitor,
