@@ -220,6 +220,14 @@ CREATE TABLE "income_entries" (
 	CONSTRAINT "income_entries_amount_check" CHECK ("income_entries"."amount" > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "late_fee_assessments" (
+	"building_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"assessed_on" date NOT NULL,
+	"fee_amount" bigint NOT NULL,
+	CONSTRAINT "late_fee_assessments_building_id_month_pk" PRIMARY KEY("building_id","month")
+);
+--> statement-breakpoint
 CREATE TABLE "allocations" (
 	"building_id" uuid NOT NULL,
 	"payment_id" uuid NOT NULL,
@@ -242,6 +250,8 @@ CREATE TABLE "dues" (
 	"due_date" date NOT NULL,
 	"levy_id" uuid,
 	"assessed_on" date,
+	"assessed_amount" bigint,
+	"is_amount_overridden" boolean DEFAULT false NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "dues_building_key" UNIQUE("building_id","id"),
@@ -556,6 +566,7 @@ ALTER TABLE "bank_transactions" ADD CONSTRAINT "bank_transactions_expense_fk" FO
 ALTER TABLE "bank_transactions" ADD CONSTRAINT "bank_transactions_income_fk" FOREIGN KEY ("building_id","income_id") REFERENCES "public"."income_entries"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "income_entries" ADD CONSTRAINT "income_entries_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "income_entries" ADD CONSTRAINT "income_entries_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "late_fee_assessments" ADD CONSTRAINT "late_fee_assessments_building_id_buildings_id_fk" FOREIGN KEY ("building_id") REFERENCES "public"."buildings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_payment_fk" FOREIGN KEY ("building_id","payment_id") REFERENCES "public"."payments"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_due_fk" FOREIGN KEY ("building_id","due_id") REFERENCES "public"."dues"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dues" ADD CONSTRAINT "dues_flat_fk" FOREIGN KEY ("building_id","flat_id") REFERENCES "public"."flats"("building_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -630,6 +641,7 @@ CREATE UNIQUE INDEX "dues_opening_balance_index" ON "dues" USING btree ("flat_id
 CREATE INDEX "dues_levy_index" ON "dues" USING btree ("levy_id") WHERE "dues"."levy_id" is not null;--> statement-breakpoint
 CREATE INDEX "dues_month_index" ON "dues" USING btree ("building_id","month") WHERE "dues"."month" is not null;--> statement-breakpoint
 CREATE INDEX "dues_flat_index" ON "dues" USING btree ("flat_id","month");--> statement-breakpoint
+CREATE INDEX "dues_deferred_index" ON "dues" USING btree ("flat_id","due_date") WHERE "dues"."kind" in ('levy', 'water');--> statement-breakpoint
 CREATE INDEX "dues_unpaid_index" ON "dues" USING btree ("building_id","flat_id") WHERE "dues"."remaining_amount" > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_opening_advance_index" ON "payments" USING btree ("flat_id") WHERE "payments"."kind" = 'opening_advance';--> statement-breakpoint
 CREATE INDEX "payments_sequence_index" ON "payments" USING btree ("building_id","sequence");--> statement-breakpoint

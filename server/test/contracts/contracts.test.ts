@@ -100,9 +100,9 @@ describe('renewal', () => {
 });
 
 describe('listEndingContracts', () => {
-  it('lists the unrenewed contracts that end within 30 days, earliest first', async () => {
+  it('lists the unrenewed contracts within 30 days of their end, earliest first', async () => {
     const building = await createTestBuilding(context);
-    for (const endDate of ['2027-02-12', '2027-02-11', TODAY, '2027-01-11']) {
+    for (const endDate of ['2027-02-12', '2027-02-11', TODAY, '2026-12-13', '2026-12-12']) {
       await createContract(building, { endDate });
     }
     const renewed = await createContract(building, { endDate: '2027-01-20' });
@@ -110,6 +110,10 @@ describe('listEndingContracts', () => {
 
     const contracts = await listEndingContracts(context.database, building.id, TODAY);
 
-    expect(contracts.map(contract => contract.endDate)).toEqual([TODAY, '2027-02-11']);
+    expect(contracts.map(contract => contract.endDate)).toEqual([
+      '2026-12-13',
+      TODAY,
+      '2027-02-11',
+    ]);
   });
 });

@@ -75,6 +75,24 @@ describe("the building's rate", () => {
     });
   });
 
+  it('keeps a changed due that a rate equalled for a time', async () => {
+    await changeDue(building, 'maintenance', { amount: 250_000 });
+    await changeSettings(building, { dueAmount: 250_000, effectiveMonth: '2026-12' });
+
+    await changeSettings(building, { dueAmount: 200_000, effectiveMonth: '2026-12' });
+
+    expect(await listRupeesThroughFebruary()).toEqual([2_500, 2_000, 2_000]);
+  });
+
+  it('reprices a due that an admin changed back to its rate', async () => {
+    await changeDue(building, 'maintenance', { amount: 100_000 });
+    await changeDue(building, 'maintenance', { amount: 200_000 });
+
+    await changeSettings(building, { dueAmount: 250_000, effectiveMonth: '2026-12' });
+
+    expect(await listRupeesThroughFebruary()).toEqual([2_500, 2_500, 2_500]);
+  });
+
   it('keeps a due that an admin changed', async () => {
     await changeDue(building, 'maintenance', { amount: 100_000 });
 

@@ -88,12 +88,30 @@ describe('a tenant who joined later', () => {
     expect((await tenant.get(`/payments/${payment.id}`)).statusCode).toBe(404);
   });
 
-  it('has a statement that starts with the due they paid', async () => {
+  it('has a statement that starts with the balance brought forward', async () => {
     await recordPayment(building, { amount: 150_000 });
 
     expect((await getStatement(tenant)).items).toMatchObject([
       { kind: 'payment', balance: 0 },
-      { kind: 'maintenance', month: '2027-01', balance: 150_000 },
+      { kind: 'brought_forward', date: '2027-01-20', amount: 150_000, balance: 150_000 },
     ]);
+  });
+
+  it('gets a payment backdated to before joining only in the balance brought forward', async () => {
+    await recordPayment(building, { amount: 200_000, paidOn: '2027-01-19' });
+
+    expect((await getStatement(tenant)).items).toMatchObject([
+      { kind: 'brought_forward', balance: -50_000 },
+    ]);
+  });
+
+  it('gets the balance brought forward on the last page', async () => {
+    await recordPayment(building);
+    const { nextCursor } = await getStatement(tenant, { limit: 1 });
+
+    expect(await getStatement(tenant, { cursor: nextCursor })).toMatchObject({
+      items: [{ kind: 'brought_forward' }],
+      nextCursor: null,
+    });
   });
 });

@@ -92,7 +92,9 @@ describe('GET /flats/:id/statement/pdf', () => {
 
     const text = await readPdfText(tenant, `/flats/${building.flatId}/statement/pdf`);
 
-    expect(text).toContain('Charged ₹2,000.00 Paid ₹0.00 Balance due ₹2,000.00');
+    expect(text).toContain(
+      'Brought forward ₹2,000.00 Charged ₹0.00 Paid ₹0.00 Balance due ₹2,000.00',
+    );
     expect(text).not.toContain('Receipt');
   });
 

@@ -42,6 +42,10 @@ export const dues = pgTable(
     levyId: uuid('levy_id'),
     /** Set on a late fee that is waived and restored automatically, by the payments dated earlier. */
     assessedOn: date('assessed_on'),
+    /** The amount when the month's late fees were assessed, if this due counted toward them. */
+    assessedAmount: paise('assessed_amount'),
+    /** An admin set a maintenance amount that differs from the rate, so repricing skips this due. */
+    isAmountOverridden: boolean('is_amount_overridden').notNull().default(false),
     version: integer('version').notNull().default(1),
     createdAt: instant('created_at').notNull(),
   },
@@ -69,6 +73,9 @@ export const dues = pgTable(
       .on(table.buildingId, table.month)
       .where(sql`${table.month} is not null`),
     index('dues_flat_index').on(table.flatId, table.month),
+    index('dues_deferred_index')
+      .on(table.flatId, table.dueDate)
+      .where(sql`${table.kind} in ('levy', 'water')`),
     index('dues_unpaid_index')
       .on(table.buildingId, table.flatId)
       .where(sql`${table.remainingAmount} > 0`),

@@ -47,14 +47,18 @@ export async function getContract(
   return contract;
 }
 
-/** Lists the contracts without a renewal that end within `ENDING_PERIOD_DAYS`, earliest first. */
+/** The unrenewed contracts that end within `ENDING_PERIOD_DAYS` before or after `today`. */
 export function listEndingContracts(
   executor: QueryExecutor,
   buildingId: string,
   today: CalendarDate,
 ): Promise<EndingContract[]> {
   const filter = and(
-    between(contracts.endDate, today, addDays(today, ENDING_PERIOD_DAYS)),
+    between(
+      contracts.endDate,
+      addDays(today, -ENDING_PERIOD_DAYS),
+      addDays(today, ENDING_PERIOD_DAYS),
+    ),
     isNull(contracts.renewalId),
   );
   return listContracts(executor, { buildingId, today }, filter);

@@ -4,7 +4,6 @@ import type { Instant } from '../../common/calendar.ts';
 import { NotFoundError } from '../../common/errors.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { dues } from '../../database/schema/ledger.ts';
-import { levies } from '../../database/schema/levies.ts';
 import {
   equalsAny,
   memoizeQuery,
@@ -13,6 +12,7 @@ import {
 } from '../../database/sql.ts';
 import { listUnallocatedPayments } from '../allocations/queries.ts';
 import { getFlat } from '../flats/queries.ts';
+import { dueDescriptionFields } from './description.ts';
 import type { Due, DuesQuery, FlatBalance } from './schemas.ts';
 
 /** A literal, not a parameter, so that prepared statements can use `dues_unpaid_index`. */
@@ -32,9 +32,8 @@ function selectOldestDues(
   filter: SQL | undefined,
 ): PreparableQuery<Due> {
   return executor
-    .select({ ...getTableColumns(dues), levyName: levies.name })
+    .select({ ...getTableColumns(dues), ...dueDescriptionFields })
     .from(dues)
-    .leftJoin(levies, eq(levies.id, dues.levyId))
     .where(and(eq(dues.buildingId, buildingId), filter))
     .orderBy(dues.month, dues.dueDate, dues.createdAt, dues.id);
 }

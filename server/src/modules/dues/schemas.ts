@@ -11,20 +11,31 @@ import {
 } from '../../common/schemas.ts';
 import { DUE_KINDS } from '../../database/schema/ledger.ts';
 
-export const dueKindSchema = z.enum(DUE_KINDS).meta({ id: 'DueKind' });
+const dueKindSchema = z.enum(DUE_KINDS).meta({ id: 'DueKind' });
 
 export const duesQuerySchema = buildingQuerySchema.extend({
   flatId: idSchema,
   month: monthSchema.optional(),
 });
 
+/** The fields from which a due's label is built. */
+export const dueDescriptionSchema = z.object({
+  month: monthSchema,
+  kind: dueKindSchema,
+  levyName: z.string().nullable(),
+  waterUsage: z
+    .object({
+      month: monthSchema.describe('The month in which the water was used'),
+      consumption: z.number().nullable().describe('Null if the building had no meters'),
+    })
+    .nullable(),
+});
+
 export const dueSchema = z
   .object({
     id: idSchema,
     flatId: idSchema,
-    month: monthSchema,
-    kind: dueKindSchema,
-    levyName: z.string().nullable(),
+    ...dueDescriptionSchema.shape,
     amount: paiseSchema,
     paidAmount: paiseSchema,
     remainingAmount: paiseSchema,
@@ -66,6 +77,7 @@ export const flatBalanceSchema = z
   .meta({ id: 'FlatBalance' });
 
 export type DuesQuery = z.infer<typeof duesQuerySchema>;
+export type DueDescription = z.infer<typeof dueDescriptionSchema>;
 export type Due = z.infer<typeof dueSchema>;
 export type FlatBalance = z.infer<typeof flatBalanceSchema>;
 export type DueChanges = z.infer<typeof dueChangesSchema>;

@@ -1,7 +1,7 @@
 import type { Instant } from '../../common/calendar.ts';
 import type { Transaction } from '../../database/connection.ts';
 import type { YearlyFinancesQuery } from '../finances/schemas.ts';
-import { INCOME_KIND_LABELS } from '../reports/labels.ts';
+import { formatChargeName } from '../reports/labels.ts';
 import { loadYearlyReport } from '../reports/load-report.ts';
 import { listLevyItems } from '../reports/queries/records.ts';
 import {
@@ -27,7 +27,7 @@ function buildDueTable(dues: DueItem[]): Table {
   return buildTable('Dues', dues, [
     defineColumn('Month', 'month', due => due.month),
     defineColumn('Flat', 'text', due => due.flatLabel),
-    defineColumn('Charge', 'text', due => due.levyName ?? INCOME_KIND_LABELS[due.kind]),
+    defineColumn('Charge', 'text', formatChargeName),
     defineColumn('Due date', 'date', due => due.dueDate),
     defineColumn('Charged', 'amount', due => (due.waived ? null : due.amount)),
     defineColumn('Waived', 'amount', due => (due.waived ? due.amount : null)),

@@ -1,14 +1,13 @@
-import { and, gt, isNotNull, lt, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from '../../common/arrays.ts';
-import { addDays, getInstantOnDate, type CalendarDate, type Month } from '../../common/calendar.ts';
+import type { CalendarDate, Month } from '../../common/calendar.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { flats } from '../../database/schema/buildings.ts';
+import { lateFeeAssessments } from '../../database/schema/late-fees.ts';
 import { dues } from '../../database/schema/ledger.ts';
 import { equalsAny } from '../../database/sql.ts';
 import type { Due } from '../dues/schemas.ts';
-import { listFlats } from '../flats/queries.ts';
-import type { Flat } from '../flats/schemas.ts';
-import { getAssessedMonth } from './schedule.ts';
+import { buildShortfall } from './shortfall.ts';
 
 export interface CandidatePayment {
   flatId: string;
@@ -19,52 +18,29 @@ export interface CandidatePayment {
 
 type CancellableLateFee = Pick<Due, 'id' | 'flatId' | 'month' | 'amount' | 'paidAmount'>;
 
-interface Assessment {
-  flatId: SQLWrapper;
-  month: SQLWrapper | Month;
-  assessedOn: SQLWrapper | CalendarDate;
-}
+type MissingLateFee = Pick<Due, 'flatId' | 'month' | 'amount'> & { assessedOn: CalendarDate };
 
-/**
- * The dues of `month` that were past their date on `assessedOn`, minus the payments dated earlier.
- * A payment for `month` counts in full; any other, less what it paid for its own or an earlier month.
- */
-function buildShortfall({ flatId, month, assessedOn }: Assessment): SQL {
-  return sql`(
-    (
-      select coalesce(sum(cause.amount), 0) from dues as cause
-      where cause.flat_id = ${flatId} and cause.month = ${month} and cause.kind <> 'late_fee'
-        and not cause.waived and cause.due_date < ${assessedOn}
-    ) - (
-      select coalesce(sum(case when payments.month = ${month} then payments.amount else advance_amount + (
-        select coalesce(sum(allocations.amount), 0)
-        from allocations join dues as covered on covered.id = allocations.due_id
-        where allocations.payment_id = payments.id
-          and covered.month >= ${month} and covered.month <> payments.month
-      ) end), 0)
-      from payments
-      where payments.flat_id = ${flatId} and not deleted
-        and last_payable_month >= ${month} and paid_on < ${assessedOn}
-    )
-  )`;
-}
-
-/** The flats that paid late for the month assessed on `assessedOn` and have no late fee for it. */
-export function listFlatsToCharge(
+/** The fee of each flat and assessed month in `filter` that was paid late and has no late fee. */
+export function listMissingLateFees(
   executor: QueryExecutor,
   buildingId: string,
-  assessedOn: CalendarDate,
-): Promise<Flat[]> {
-  const month = getAssessedMonth(assessedOn);
-  const filter = and(
-    not(flats.archived),
-    lt(flats.createdAt, getInstantOnDate(addDays(assessedOn, 1))),
-    sql`not exists (
-      select from dues where flat_id = ${flats.id} and month = ${month} and kind = 'late_fee'
-    )`,
-    sql`${buildShortfall({ flatId: flats.id, month, assessedOn })} > 0`,
-  );
-  return listFlats(executor, buildingId, filter);
+  filter: SQL,
+): Promise<MissingLateFee[]> {
+  const { month, assessedOn, feeAmount } = lateFeeAssessments;
+  return executor
+    .select({ flatId: flats.id, month, assessedOn, amount: feeAmount })
+    .from(flats)
+    .innerJoin(lateFeeAssessments, eq(lateFeeAssessments.buildingId, flats.buildingId))
+    .where(
+      and(
+        eq(flats.buildingId, buildingId),
+        filter,
+        sql`not exists (
+          select from dues where flat_id = ${flats.id} and dues.month = ${month} and kind = 'late_fee'
+        )`,
+        sql`${buildShortfall({ flatId: flats.id, month, assessedOn })} > 0`,
+      ),
+    );
 }
 
 /** The automatic late fees whose `waived` no longer agrees with their flat's payments. */

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../../common/calendar.ts';
 import type { WriteContext } from '../../database/building-transaction.ts';
 import { storeDueChanges } from '../dues/store-due-changes.ts';
+import { notifyLateFees } from './notify-late-fees.ts';
 import { listOutdatedLateFees } from './queries.ts';
 
 /**
@@ -22,6 +23,8 @@ export async function reconcileLateFees(
     { ...context, actorId: null },
     outdatedFees.map(due => ({ due, waived: !due.waived })),
   );
+  const restoredFees = outdatedFees.filter(due => due.waived);
+  await notifyLateFees(context, restoredFees);
   await reconcileLateFees(
     context,
     outdatedFees.map(due => due.flatId),

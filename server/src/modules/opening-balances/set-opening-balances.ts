@@ -8,7 +8,7 @@ import { addDues } from '../dues/add-dues.ts';
 import { getFlats } from '../dues/get-flats.ts';
 import { storeDueChanges } from '../dues/store-due-changes.ts';
 import { voidDues } from '../dues/void-dues.ts';
-import { reconcileLateFees } from '../late-fees/reconcile-late-fees.ts';
+import { reassessLateFees } from '../late-fees/assess-late-fees.ts';
 import { openingDueFilter } from './queries.ts';
 import type { OpeningBalance } from './schemas.ts';
 import { storeOpeningAdvances } from './store-opening-advances.ts';
@@ -67,5 +67,5 @@ export async function setOpeningBalances(
   await storeOpeningArrears(context, month, arrears);
 
   await allocatePayments(context, flatIds);
-  await reconcileLateFees(context, flatIds);
+  await reassessLateFees(context, flatIds);
 }

@@ -4,7 +4,7 @@ import { allocations, payments } from '../../database/schema/ledger.ts';
 import { allocatePayments, releaseAllocations } from '../allocations/allocate-payments.ts';
 import { recordAuditEntries } from '../audit/record-audit-entries.ts';
 import { adjustMonthlyTotals } from '../finances/adjust-monthly-totals.ts';
-import { reconcileLateFees } from '../late-fees/reconcile-late-fees.ts';
+import { reassessLateFees } from '../late-fees/assess-late-fees.ts';
 import { notifyFlatResidents } from '../notifications/notify.ts';
 import { buildPaymentSnapshot } from './audit-snapshot.ts';
 import { getEditablePayment } from './get-editable-payment.ts';
@@ -26,7 +26,7 @@ export async function deletePayment(
     .set({ deleted: true, deletionReason: reason, version: version + 1 })
     .where(eq(payments.id, paymentId));
   await allocatePayments(context, [payment.flatId]);
-  await reconcileLateFees(context, [payment.flatId]);
+  await reassessLateFees(context, [payment.flatId]);
 
   await adjustMonthlyTotals(context, [{ date: payment.paidOn, incomeAmount: -payment.amount }]);
 

@@ -16,8 +16,8 @@ import { buildPage, type Page } from '../../common/pagination.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { blocks, flats } from '../../database/schema/buildings.ts';
 import { allocations, dues, payments } from '../../database/schema/ledger.ts';
-import { levies } from '../../database/schema/levies.ts';
 import { memoizeQuery, type PreparableQuery } from '../../database/sql.ts';
+import { dueDescriptionFields } from '../dues/description.ts';
 import { flatLabel } from '../flats/queries.ts';
 import type {
   CoveredDue,
@@ -111,14 +111,11 @@ export function listCoveredDues(executor: QueryExecutor, paymentId: string): Pro
   return executor
     .select({
       dueId: dues.id,
-      month: dues.month,
-      kind: dues.kind,
-      levyName: levies.name,
+      ...dueDescriptionFields,
       amount: allocations.amount,
     })
     .from(allocations)
     .innerJoin(dues, eq(dues.id, allocations.dueId))
-    .leftJoin(levies, eq(levies.id, dues.levyId))
     .where(eq(allocations.paymentId, paymentId))
     .orderBy(dues.month, dues.dueDate);
 }

@@ -15,7 +15,7 @@ import {
   versionSchema,
 } from '../../common/schemas.ts';
 import { PAYMENT_METHODS } from '../../database/schema/ledger.ts';
-import { dueKindSchema } from '../dues/schemas.ts';
+import { dueDescriptionSchema } from '../dues/schemas.ts';
 
 export const paymentMethodSchema = z.enum(PAYMENT_METHODS).meta({ id: 'PaymentMethod' });
 
@@ -88,9 +88,7 @@ export const paymentSchema = z
 const coveredDueSchema = z
   .object({
     dueId: idSchema,
-    month: monthSchema,
-    kind: dueKindSchema,
-    levyName: z.string().nullable(),
+    ...dueDescriptionSchema.shape,
     amount: paiseSchema,
   })
   .meta({ id: 'CoveredDue' });

@@ -5,7 +5,7 @@ import { allocations, payments } from '../../database/schema/ledger.ts';
 import { allocatePayments, releaseAllocations } from '../allocations/allocate-payments.ts';
 import { recordAuditEntries } from '../audit/record-audit-entries.ts';
 import { adjustMonthlyTotals } from '../finances/adjust-monthly-totals.ts';
-import { reconcileLateFees } from '../late-fees/reconcile-late-fees.ts';
+import { reassessLateFees } from '../late-fees/assess-late-fees.ts';
 import { notifyFlatResidents } from '../notifications/notify.ts';
 import { buildPaymentSnapshot } from './audit-snapshot.ts';
 import { getEditablePayment } from './get-editable-payment.ts';
@@ -41,7 +41,7 @@ export async function updatePayment(
     .set({ ...changes, version: version + 1 })
     .where(eq(payments.id, paymentId));
   await allocatePayments(context, [previous.flatId]);
-  await reconcileLateFees(context, [previous.flatId]);
+  await reassessLateFees(context, [previous.flatId]);
 
   await adjustMonthlyTotals(context, [
     { date: previous.paidOn, incomeAmount: -previous.amount },

@@ -24,7 +24,7 @@ function findBilledAmount(
   );
 }
 
-/** A due whose amount differs from its previous rate was changed by an admin, and is kept. */
+/** Plans a change for each issued due whose rate changes, unless an admin set its amount. */
 export async function planRepricing(
   executor: QueryExecutor,
   buildingId: string,
@@ -36,14 +36,12 @@ export async function planRepricing(
   const newSchedule = buildRateSchedule([...storedRates, ...newRates]);
 
   const issuedDues = await listMaintenanceDues(executor, buildingId, effectiveMonth);
-  const affectedDues = issuedDues
-    .map(due => ({
-      due,
-      previousRate: findBilledAmount(previousSchedule, due),
-      amount: findBilledAmount(newSchedule, due),
-    }))
-    .filter(({ previousRate, amount }) => amount !== previousRate);
-  const dueChanges = affectedDues.filter(({ due, previousRate }) => due.amount === previousRate);
+  const affectedDues = issuedDues.filter(
+    due => findBilledAmount(newSchedule, due) !== findBilledAmount(previousSchedule, due),
+  );
+  const dueChanges = affectedDues
+    .filter(due => !due.isAmountOverridden)
+    .map(due => ({ due, amount: findBilledAmount(newSchedule, due) }));
 
   return { dueChanges, keptDueCount: affectedDues.length - dueChanges.length };
 }

@@ -6,7 +6,12 @@ import { getBuilding } from '../buildings/queries.ts';
 import { canReadFlat, getFlatHistoryStart, type Member } from '../members/access.ts';
 import { getPayment, listCoveredDues, type StoredPayment } from '../payments/queries.ts';
 import type { CoveredDue } from '../payments/schemas.ts';
-import { INCOME_KIND_LABELS, METHOD_LABELS, UNNAMED_MEMBER_LABEL } from '../reports/labels.ts';
+import {
+  formatChargeName,
+  INCOME_KIND_LABELS,
+  METHOD_LABELS,
+  UNNAMED_MEMBER_LABEL,
+} from '../reports/labels.ts';
 import type { PdfDocument, Section } from '../reports/pdf/document.ts';
 import { buildAmountFigure } from '../reports/pdf/summary-sections.ts';
 import { buildOptionalTableSection } from '../reports/pdf/table-section.ts';
@@ -48,10 +53,11 @@ function buildDetails(payment: StoredPayment, authorName: string | null): Sectio
 }
 
 function buildCoveredDueTable(dues: CoveredDue[], advanceAmount: number): Table {
-  const advance = { kind: 'advance', levyName: null, month: null, amount: advanceAmount } as const;
+  const rows = dues.map(due => ({ ...due, name: formatChargeName(due) }));
+  const advance = { name: INCOME_KIND_LABELS.advance, month: null, amount: advanceAmount };
 
-  return buildTable('What it pays', advanceAmount > 0 ? [...dues, advance] : dues, [
-    defineColumn('Charge', 'text', due => due.levyName ?? INCOME_KIND_LABELS[due.kind]),
+  return buildTable('What it pays', advanceAmount > 0 ? [...rows, advance] : rows, [
+    defineColumn('Charge', 'text', due => due.name),
     defineColumn('Month', 'month', due => due.month),
     defineColumn('Amount', 'amount', due => due.amount),
   ]);

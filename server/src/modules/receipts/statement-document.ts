@@ -5,7 +5,7 @@ import type { Transaction } from '../../database/connection.ts';
 import { getBuilding } from '../buildings/queries.ts';
 import { getFlat } from '../flats/queries.ts';
 import { getFlatHistoryStart, type Member } from '../members/access.ts';
-import { INCOME_KIND_LABELS, joinLabels, METHOD_LABELS } from '../reports/labels.ts';
+import { formatChargeName, joinLabels, METHOD_LABELS } from '../reports/labels.ts';
 import type { PdfDocument, Section } from '../reports/pdf/document.ts';
 import { buildAmountFigure } from '../reports/pdf/summary-sections.ts';
 import { buildTableSection } from '../reports/pdf/table-section.ts';
@@ -25,6 +25,9 @@ function getPaidAmount(entry: StatementEntry): number {
 }
 
 function describeEntry({ kind, method, isCancelled, ...entry }: StatementEntry): string {
+  if (kind === 'brought_forward') {
+    return 'Brought forward';
+  }
   if (kind === 'opening_advance') {
     return 'Advance from the earlier books';
   }
@@ -36,8 +39,8 @@ function describeEntry({ kind, method, isCancelled, ...entry }: StatementEntry):
     ]);
   }
   return joinLabels([
-    entry.levyName ?? INCOME_KIND_LABELS[kind],
-    formatShortMonth(entry.month, 'en'),
+    formatChargeName({ ...entry, kind }),
+    entry.waterUsage ? null : formatShortMonth(entry.month, 'en'),
     isCancelled ? `${formatAmount(entry.amount)} waived` : null,
   ]);
 }

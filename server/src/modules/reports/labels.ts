@@ -1,3 +1,5 @@
+import { formatMonth } from '../../common/formatting.ts';
+import type { DueDescription } from '../dues/schemas.ts';
 import type { ExpenseCategory, IncomeKind, IncomeMethod } from './schemas.ts';
 
 const MAX_BLOCK_CODE_LENGTH = 2;
@@ -34,6 +36,20 @@ export const EXPENSE_CATEGORY_LABELS: Record<ExpenseCategory, string> = {
   repair: 'Repairs',
   other: 'Other',
 };
+
+/** `Maintenance`, a levy's name, or `December 2026 water, 16 units`. */
+export function formatChargeName({ kind, levyName, waterUsage }: DueDescription): string {
+  if (!waterUsage) {
+    return levyName ?? INCOME_KIND_LABELS[kind];
+  }
+
+  const { month, consumption } = waterUsage;
+  const name = `${formatMonth(month, 'en')} water`;
+  if (consumption === null) {
+    return name;
+  }
+  return `${name}, ${consumption.toLocaleString('en-IN')} ${consumption === 1 ? 'unit' : 'units'}`;
+}
 
 /** `Block A` for `A`. A longer name, such as `Tower 2`, is returned unchanged. */
 export function formatBlockName(name: string): string {

@@ -1,13 +1,8 @@
 import { z } from 'zod';
 import { pageSizeSchema } from '../../common/pagination.ts';
-import {
-  buildingQuerySchema,
-  dateSchema,
-  idSchema,
-  monthSchema,
-  paiseSchema,
-} from '../../common/schemas.ts';
+import { buildingQuerySchema, dateSchema, idSchema, paiseSchema } from '../../common/schemas.ts';
 import { DUE_KINDS, PAYMENT_KINDS } from '../../database/schema/ledger.ts';
+import { dueDescriptionSchema } from '../dues/schemas.ts';
 import { paymentMethodSchema } from '../payments/schemas.ts';
 
 export const statementQuerySchema = buildingQuerySchema.extend({
@@ -20,15 +15,14 @@ export const statementQuerySchema = buildingQuerySchema.extend({
 
 export const statementEntrySchema = z
   .object({
-    id: idSchema.describe('The id of the due or payment'),
-    kind: z.enum([...DUE_KINDS, ...PAYMENT_KINDS]),
+    ...dueDescriptionSchema.shape,
+    id: idSchema.describe('The id of the due or payment; for brought_forward, of the flat'),
+    kind: z.enum([...DUE_KINDS, ...PAYMENT_KINDS, 'brought_forward']),
     date: dateSchema,
-    month: monthSchema,
     amount: paiseSchema,
     isCancelled: z.boolean().describe('A waived due or a deleted payment'),
     previousBalance: paiseSchema,
     balance: paiseSchema.describe('What the flat owes after this entry; negative for an advance'),
-    levyName: z.string().nullable(),
     method: paymentMethodSchema.nullable(),
     receiptNumber: z.int().nullable(),
   })

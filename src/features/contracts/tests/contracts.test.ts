@@ -22,6 +22,15 @@ describe('Contracts', () => {
     expect(await screen.findByText('19 days left')).toBeOnTheScreen();
   });
 
+  it('keeps an ended contract on Admin home', async () => {
+    const admin = await createAdmin(server);
+    await createContract(admin, { endDate: '2027-01-09' });
+
+    await renderApp(admin.device);
+
+    expect(await screen.findByText('Lift contract ended 3 days ago')).toBeOnTheScreen();
+  });
+
   it('adds a one-year contract with a PDF', async () => {
     const { api, query } = await openContracts();
 

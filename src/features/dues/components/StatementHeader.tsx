@@ -4,17 +4,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBuilding } from '../../../shared/application/buildingContext';
+import { getMonthOfDate } from '../../../shared/domain/calendar';
+import { sumAmounts } from '../../../shared/domain/money';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { FlatBalance } from '../../../shared/infrastructure/api/generated';
 import { AmountBanner } from '../../../shared/ui/components/AmountBanner';
 import { PillButton } from '../../../shared/ui/components/PillButton';
 import { Text } from '../../../shared/ui/components/Text';
-import { useToday } from '../../../shared/ui/hooks/useToday';
+import { useCurrentMonth, useToday } from '../../../shared/ui/hooks/useToday';
 import { useReminders } from '../hooks/useReminders';
 
-function ReminderButtons({ balance }: { balance: FlatBalance }): ReactElement {
+/** A reminder excludes dues whose date is in a later month. */
+function ReminderButtons({ balance }: { balance: FlatBalance }): ReactElement | null {
   const { t } = useTranslation('dues');
   const { sendReminders, shareFlatReminder } = useReminders();
+  const currentMonth = useCurrentMonth();
+  const currentDues = balance.unpaidDues.filter(due => getMonthOfDate(due.dueDate) <= currentMonth);
+  const unpaidAmount = sumAmounts(currentDues, due => due.remainingAmount);
+  if (unpaidAmount === 0) {
+    return null;
+  }
 
   return (
     <View className="flex-row flex-wrap gap-x-2 pt-2">
@@ -26,7 +35,7 @@ function ReminderButtons({ balance }: { balance: FlatBalance }): ReactElement {
       <PillButton
         icon={Share2}
         label={t('reminders.share')}
-        onPress={() => shareFlatReminder(balance)}
+        onPress={() => shareFlatReminder({ flatLabel: balance.flatLabel, unpaidAmount })}
       />
     </View>
   );
@@ -52,7 +61,7 @@ export function StatementHeader({ balance }: { balance: FlatBalance }): ReactEle
             : t('payments:record.nothingDue')}
         </Text>
       </AmountBanner>
-      {isAdmin && unpaidAmount > 0 && <ReminderButtons balance={balance} />}
+      {isAdmin && <ReminderButtons balance={balance} />}
       <Text size="detail" color="muted-foreground" className="pb-2 pt-3">
         {t(isAdmin ? 'statement.adminHint' : 'statement.hint')}
       </Text>

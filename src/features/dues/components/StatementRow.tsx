@@ -30,6 +30,9 @@ function useEntryDetails({ flatId, entry }: StatementRowProps): EntryDetails {
   const isAdmin = useBuilding().role === 'admin';
   const { id, kind, month, method, receiptNumber, isCancelled } = entry;
 
+  if (kind === 'brought_forward') {
+    return { title: t('dues:statement.broughtForward'), isCredit: entry.amount < 0 };
+  }
   if (kind === 'opening_advance') {
     return { title: t('openingAdvance'), isCredit: true };
   }
@@ -63,7 +66,7 @@ export function StatementRow(props: StatementRowProps): ReactElement {
       subtitle={joinDetails(formatDate(date), note)}
       trailing={
         <RowAmount
-          amount={isCredit ? -amount : amount}
+          amount={isCredit ? -Math.abs(amount) : amount}
           color={isCredit ? 'success' : 'foreground'}
           isCancelled={isCancelled}
         >

@@ -35,6 +35,24 @@ describe('Attachment field', () => {
     expect(await saveExpense(admin)).toMatchObject({ amount: 120_000, fileId: expect.any(String) });
   });
 
+  it("keeps a removed bill in the expense's history", async () => {
+    const admin = await openExpenseForm();
+    await pressControl('Take photo');
+    await screen.findByText('Tap to view');
+    const { id, version } = (await saveExpense(admin))!;
+    await admin.api.updateExpense({
+      query: admin.query,
+      path: { id },
+      body: { version, fileId: null },
+    });
+
+    await pressControl(/₹1,200.00/);
+
+    expect(await screen.findByRole('button', { name: /Tap to view/ })).toHaveTextContent(
+      /Earlier bill/,
+    );
+  });
+
   it('blocks saving after a failed upload', async () => {
     const { device } = await openExpenseForm();
     device.network.injectFault('dropRequest', UPLOAD_PATTERN);

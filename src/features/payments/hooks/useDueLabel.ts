@@ -1,20 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { addMonths } from '../../../shared/domain/calendar';
+import { formatUnits } from '../../../shared/domain/units';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { Due } from '../../../shared/infrastructure/api/generated';
 import { useCurrentMonth } from '../../../shared/ui/hooks/useToday';
 
-/** Names a due, such as `January maintenance`. A due that is a year old or more has its year. */
-export function useDueLabel(): (
-  due: Pick<Due, 'kind' | 'month'> & Partial<Pick<Due, 'levyName'>>,
-) => string {
-  const { t } = useTranslation('payments');
+type DueDescription = Pick<Due, 'kind' | 'month' | 'levyName' | 'waterUsage'>;
+
+/** Names a due, such as `December water, 16 units`. A month that is a year old or more has its year. */
+export function useDueLabel(): (due: DueDescription) => string {
+  const { t } = useTranslation(['payments', 'water']);
   const { formatDate } = useFormatters();
   const sameMonthLastYear = addMonths(useCurrentMonth(), -12);
 
-  return ({ kind, month, levyName }) =>
-    levyName ??
-    t(`dueKinds.${kind}`, {
-      month: formatDate(month, month > sameMonthLastYear ? 'month' : 'monthYear'),
-    });
+  return due => {
+    const { month, consumption } = due.waterUsage ?? { month: due.month, consumption: null };
+    const monthName = formatDate(month, month > sameMonthLastYear ? 'month' : 'monthYear');
+    const name = due.levyName ?? t(`dueKinds.${due.kind}`, { month: monthName });
+    if (consumption === null) {
+      return name;
+    }
+    return `${name}, ${t('water:units', { count: consumption, units: formatUnits(consumption) })}`;
+  };
 }

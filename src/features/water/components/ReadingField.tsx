@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../shared/ui/components/Icon';
 import { TextField } from '../../../shared/ui/forms/TextField';
 import { findMinimumReading, type ReadingFieldName } from '../domain/readingValues';
-import { formatUnits, parseReading } from '../domain/units';
+import { formatUnits } from '../../../shared/domain/units';
+import { parseReading } from '../domain/units';
 import type { ReadingForm } from '../hooks/useReadingForm';
 
 interface ReadingFieldProps {

@@ -5,7 +5,7 @@ import { formatAmount } from '../../../shared/domain/money';
 import type { FlatWaterShare } from '../../../shared/infrastructure/api/generated';
 import { DetailRow } from '../../../shared/ui/components/DetailRow';
 import { Text } from '../../../shared/ui/components/Text';
-import { formatUnits } from '../domain/units';
+import { formatUnits } from '../../../shared/domain/units';
 import { useUnitFormatters } from '../hooks/useUnitFormatters';
 
 function formatFormula({ bill, consumption, amount }: FlatWaterShare): string {

@@ -3,11 +3,6 @@ import { LIMITS } from '../../../shared/infrastructure/api/generated/constants.g
 /** Commas must group digits, so that a decimal comma, as in `12,5`, is not read as 125. */
 const READING_PATTERN = /^(\d+|\d{1,3}(,\d{2,3})*,\d{3})(\.\d{0,3})?$/;
 
-/** `1,23,456.5`: Indian grouping, and only the decimals that the value has. */
-export function formatUnits(units: number): string {
-  return String(units).replace(/^\d+/, digits => digits.replace(/\B(?=(\d\d)*\d{3}$)/g, ','));
-}
-
 /** Returns null unless `text` is a meter reading with at most three decimals. */
 export function parseReading(text: string): number | null {
   const reading = Number(text.replaceAll(',', ''));

@@ -1,4 +1,5 @@
-import { formatUnits, parseReading } from '../domain/units';
+import { formatUnits } from '../../../shared/domain/units';
+import { parseReading } from '../domain/units';
 
 describe('formatUnits', () => {
   it.each([

@@ -117,6 +117,7 @@ export const dues = {
     adminHint: 'Tap a charge to waive or change it.',
     emptyTitle: 'Nothing here yet',
     emptyMessage: 'New charges and payments will show here.',
+    broughtForward: 'Brought forward',
   },
   edit: {
     title: 'Waive or change',

@@ -115,6 +115,7 @@ export const dues = {
     adminHint: 'माफ़ करने या बदलने के लिए शुल्क पर टैप करें।',
     emptyTitle: 'अभी यहाँ कुछ नहीं',
     emptyMessage: 'नए शुल्क और भुगतान यहाँ दिखेंगे।',
+    broughtForward: 'पिछला हिसाब',
   },
   edit: {
     title: 'माफ़ करें या बदलें',

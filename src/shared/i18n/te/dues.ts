@@ -115,6 +115,7 @@ export const dues = {
     adminHint: 'మాఫీ లేదా మార్పు కోసం ఛార్జీపై నొక్కండి.',
     emptyTitle: 'ఇంకా ఏమీ లేదు',
     emptyMessage: 'కొత్త ఛార్జీలు, చెల్లింపులు ఇక్కడ కనిపిస్తాయి.',
+    broughtForward: 'పాత లెక్క',
   },
   edit: {
     title: 'మాఫీ లేదా మార్పు',

@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = '7a7366f43640089e';
+export const API_SCHEMA_HASH = '57e178c9a4bf638b';

@@ -261,6 +261,16 @@ export type DueInput = {
     month: string;
     kind: DueKindInput;
     levyName: string | null;
+    waterUsage: {
+        /**
+         * The month in which the water was used
+         */
+        month: string;
+        /**
+         * Null if the building had no meters
+         */
+        consumption: number | null;
+    } | null;
     amount: number;
     paidAmount: number;
     remainingAmount: number;
@@ -318,6 +328,16 @@ export type CoveredDueInput = {
     month: string;
     kind: DueKindInput;
     levyName: string | null;
+    waterUsage: {
+        /**
+         * The month in which the water was used
+         */
+        month: string;
+        /**
+         * Null if the building had no meters
+         */
+        consumption: number | null;
+    } | null;
     amount: number;
 };
 
@@ -1188,7 +1208,14 @@ export type UnpaidFlatInput = {
     flatId: string;
     flatLabel: string;
     ownerName: string | null;
+    /**
+     * Excludes dues whose date is in a later month
+     */
     unpaidAmount: number;
+    /**
+     * Paid toward dues whose date is in a later month
+     */
+    prepaidAmount: number;
     /**
      * The part of unpaidAmount that is past its due date
      */
@@ -1200,7 +1227,7 @@ export type UnpaidFlatInput = {
      */
     hasResident: boolean;
     /**
-     * Pending claims add up to unpaidAmount or more
+     * Pending claims cover unpaidAmount less prepaidAmount
      */
     isCoveredByClaims: boolean;
 };
@@ -1351,13 +1378,24 @@ export type SplitTotalsInput = {
 };
 
 export type StatementEntryInput = {
+    month: string;
+    kind: 'maintenance' | 'water' | 'late_fee' | 'opening_balance' | 'levy' | 'payment' | 'opening_advance' | 'brought_forward';
+    levyName: string | null;
+    waterUsage: {
+        /**
+         * The month in which the water was used
+         */
+        month: string;
+        /**
+         * Null if the building had no meters
+         */
+        consumption: number | null;
+    } | null;
     /**
-     * The id of the due or payment
+     * The id of the due or payment; for brought_forward, of the flat
      */
     id: string;
-    kind: 'maintenance' | 'water' | 'late_fee' | 'opening_balance' | 'levy' | 'payment' | 'opening_advance';
     date: string;
-    month: string;
     amount: number;
     /**
      * A waived due or a deleted payment
@@ -1368,7 +1406,6 @@ export type StatementEntryInput = {
      * What the flat owes after this entry; negative for an advance
      */
     balance: number;
-    levyName: string | null;
     method: PaymentMethodInput | null;
     receiptNumber: number | null;
 };
@@ -1732,6 +1769,16 @@ export type Due = {
     month: string;
     kind: DueKind;
     levyName: string | null;
+    waterUsage: {
+        /**
+         * The month in which the water was used
+         */
+        month: string;
+        /**
+         * Null if the building had no meters
+         */
+        consumption: number | null;
+    } | null;
     amount: number;
     paidAmount: number;
     remainingAmount: number;
@@ -1789,6 +1836,16 @@ export type CoveredDue = {
     month: string;
     kind: DueKind;
     levyName: string | null;
+    waterUsage: {
+        /**
+         * The month in which the water was used
+         */
+        month: string;
+        /**
+         * Null if the building had no meters
+         */
+        consumption: number | null;
+    } | null;
     amount: number;
 };
 
@@ -2659,7 +2716,14 @@ export type UnpaidFlat = {
     flatId: string;
     flatLabel: string;
     ownerName: string | null;
+    /**
+     * Excludes dues whose date is in a later month
+     */
     unpaidAmount: number;
+    /**
+     * Paid toward dues whose date is in a later month
+     */
+    prepaidAmount: number;
     /**
      * The part of unpaidAmount that is past its due date
      */
@@ -2671,7 +2735,7 @@ export type UnpaidFlat = {
      */
     hasResident: boolean;
     /**
-     * Pending claims add up to unpaidAmount or more
+     * Pending claims cover unpaidAmount less prepaidAmount
      */
     isCoveredByClaims: boolean;
 };
@@ -2822,13 +2886,24 @@ export type SplitTotals = {
 };
 
 export type StatementEntry = {
+    month: string;
+    kind: 'maintenance' | 'water' | 'late_fee' | 'opening_balance' | 'levy' | 'payment' | 'opening_advance' | 'brought_forward';
+    levyName: string | null;
+    waterUsage: {
+        /**
+         * The month in which the water was used
+         */
+        month: string;
+        /**
+         * Null if the building had no meters
+         */
+        consumption: number | null;
+    } | null;
     /**
-     * The id of the due or payment
+     * The id of the due or payment; for brought_forward, of the flat
      */
     id: string;
-    kind: 'maintenance' | 'water' | 'late_fee' | 'opening_balance' | 'levy' | 'payment' | 'opening_advance';
     date: string;
-    month: string;
     amount: number;
     /**
      * A waived due or a deleted payment
@@ -2839,7 +2914,6 @@ export type StatementEntry = {
      * What the flat owes after this entry; negative for an advance
      */
     balance: number;
-    levyName: string | null;
     method: PaymentMethod | null;
     receiptNumber: number | null;
 };
