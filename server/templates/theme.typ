@@ -33,11 +33,16 @@
   body,
 )
 
-// Adds break opportunities to a run of ASCII characters that is too long for its container.
-#let wrap-long-words(value) = value.replace(
-  regex("[!-~]{24,}"),
-  match => match.text.clusters().join("\u{200B}"),
-)
+#let long-word-pattern = regex("\\S{24,}")
+
+// Adds break opportunities between the grapheme clusters of a long word. U+200B would enter the
+// PDF's text and make the word unsearchable.
+#let wrap-long-words(value) = if value.contains(long-word-pattern) {
+  show long-word-pattern: word => word.text.clusters().chunks(4).map(array.join).join(h(0.001pt))
+  value
+} else {
+  value
+}
 
 // Reduces the font size until `value` fits on one line.
 #let fit-text(value, size, ..style) = layout(container => {

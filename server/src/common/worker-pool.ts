@@ -29,17 +29,21 @@ export function createWorkerPool<Input, Output>({
   timeoutMilliseconds,
   maxHeapMegabytes,
 }: WorkerPoolOptions): WorkerPool<Input, Output> {
+  // Passed with each task, so that a load error rejects the task instead of leaving it queued.
+  const filename = moduleUrl.href + MODULE_EXTENSION;
   const pool = new Piscina<Input, Output>({
-    filename: moduleUrl.href + MODULE_EXTENSION,
     execArgv: MODULE_EXTENSION === '.ts' ? ['--import', 'tsx'] : [],
     minThreads: 0,
     maxThreads: MAX_THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MILLISECONDS,
     resourceLimits: { maxOldGenerationSizeMb: maxHeapMegabytes },
   });
+  // Emitted when a thread without a task fails. Without a listener it terminates the process.
+  pool.on('error', (error: Error) => process.emitWarning(error));
 
   return {
-    runTask: input => pool.run(input, { signal: AbortSignal.timeout(timeoutMilliseconds) }),
+    runTask: input =>
+      pool.run(input, { filename, signal: AbortSignal.timeout(timeoutMilliseconds) }),
     close: () => pool.destroy(),
   };
 }

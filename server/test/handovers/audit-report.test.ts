@@ -94,6 +94,16 @@ describe('second audit report', () => {
     });
   });
 
+  it('lists the appointment of an admin with its author', async () => {
+    const building = await createTestBuilding(context);
+    const owner = await addTestMember(building, 'owner');
+    await createHandover(building.admin, owner);
+
+    expect(await readHandoverText(owner, building.admin)).toContain(
+      'Test Admin Member · Test owner Role: none to admin',
+    );
+  });
+
   it('explains an opening balance that a correction has changed', async () => {
     const building = await createReportBuilding(context);
     const owner = await addTestMember(building, 'owner');

@@ -79,6 +79,20 @@ describe('POST /handover', () => {
     expect(await listRoles(admin, owner)).toEqual(['admin', 'resident']);
   });
 
+  it('keeps the roles when a payment is recorded after the summary was read', async () => {
+    const { building, admin, owner } = await createParties();
+    const { booksVersion } = (await admin.get('/handover/summary')).json();
+    await recordPayment(building);
+
+    const response = await admin.post('/handover', {
+      toUserId: owner.identity.userId,
+      booksVersion,
+    });
+
+    expect(response.json().code).toBe('handover_books_changed');
+    expect(await listRoles(admin, owner)).toEqual(['admin', 'resident']);
+  });
+
   it('keeps the roles when a payment is recorded after the report was rendered', async () => {
     const { building, admin, owner } = await createParties();
     vi.spyOn(context.fileStorage, 'writeFile').mockImplementation(async () => {

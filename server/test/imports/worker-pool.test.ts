@@ -31,3 +31,14 @@ it('runs the next task after one exhausts its heap', async () => {
 
   expect((await pool.runTask([4])).sum).toBe(4);
 });
+
+it('rejects each task when the worker module fails to load', async () => {
+  const pool = createWorkerPool({
+    moduleUrl: new URL('./missing-worker', import.meta.url),
+    timeoutMilliseconds: 30_000,
+  });
+  onTestFinished(() => pool.close());
+
+  await expect(pool.runTask(1)).rejects.toThrow('missing-worker');
+  await expect(pool.runTask(2)).rejects.toThrow('missing-worker');
+});

@@ -192,11 +192,49 @@ describe('corrections', () => {
     );
   });
 
+  it('include a first opening advance only for a month that had ended', async () => {
+    const building = await createReportBuilding(context);
+
+    await setOpeningBalance(building, -300_000);
+
+    expect(await readMonthlyText(building)).toContain('Opening advance: ₹0.00 to ₹3,000.00');
+    expect((await getMonthlySummary(building, JANUARY)).correctionCount).toBe(0);
+  });
+
+  it('include the dues of a deleted flat, except in a block report', async () => {
+    const building = await createReportBuilding(context);
+    const blockQuery = { ...DECEMBER, blockId: building.flats[2]!.blockId };
+
+    await readBody(building.admin.delete(`/flats/${building.flatIds[1]}`));
+
+    expect(await readMonthlyText(building)).toContain('Flat · A-102 Deleted · ₹6,000.00');
+    expect(await readMonthlyText(building, blockQuery)).not.toContain('A-102');
+  });
+
   it('exclude an edit that changes no figure', async () => {
     const { expense, ...building } = await createReportBuilding(context);
 
     await readBody(building.admin.patch(`/expenses/${expense.id}`, { version: 1, note: 'Valve' }));
 
     expect((await getMonthlySummary(building)).correctionCount).toBe(0);
+  });
+});
+
+describe('late entries', () => {
+  it("include backdated records that changed the next month's opening balance", async () => {
+    const building = await createReportBuilding(context);
+
+    expect(await readMonthlyText(building, JANUARY)).toContain(
+      'Test Admin Expense · in the opening balance 1 ₹1,000.00',
+    );
+  });
+
+  it('include opening arrears only for a month that had ended', async () => {
+    const building = await createTestBuilding(context, { startMonth: DECEMBER.month });
+
+    await setOpeningBalance(building, 300_000);
+
+    expect(await readMonthlyText(building)).toContain('Test Admin Due 1 ₹3,000.00');
+    expect(await readMonthlyText(building, JANUARY)).not.toContain('Entered later');
   });
 });

@@ -1,3 +1,4 @@
+import { getDocumentProxy } from 'unpdf';
 import { describe, expect, it } from 'vitest';
 import { createTestBuilding } from '../support/buildings.ts';
 import { CURRENT_MONTH, setUpTestContext } from '../support/context.ts';
@@ -32,6 +33,29 @@ describe('PDF typesetting', () => {
     );
     // PDF.js extracts extra characters for the glyphs of a cluster.
     expect(await readMonthlyText(building, JANUARY)).toMatch(/A-101 पा.?नी.? की/);
+  });
+
+  it('wraps a long Telugu word inside the page', async () => {
+    const building = await createTestBuilding(context);
+    await createExpense(building, { note: 'కలప'.repeat(40) });
+
+    const { rawPayload } = await building.admin.get('/reports/monthly', JANUARY);
+
+    const document = await getDocumentProxy(new Uint8Array(rawPayload));
+    const { items } = await (await document.getPage(1)).getTextContent();
+    const lineWidths = items.flatMap(item =>
+      'str' in item && item.str.includes('క') ? item.width : [],
+    );
+    expect(lineWidths.length).toBeGreaterThan(1);
+    expect(Math.max(...lineWidths)).toBeLessThan(250);
+  });
+
+  it('keeps a long reference searchable', async () => {
+    const note = 'T2701121030123456789012345';
+    const building = await createTestBuilding(context);
+    await createExpense(building, { note });
+
+    expect(await readMonthlyText(building, JANUARY)).toContain(note);
   });
 
   it('fits an empty month on one page', async () => {

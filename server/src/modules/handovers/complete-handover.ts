@@ -1,5 +1,4 @@
 import { eq } from 'drizzle-orm';
-import { ConflictError } from '../../common/errors.ts';
 import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { handovers } from '../../database/schema/handovers.ts';
 import { users } from '../../database/schema/users.ts';
@@ -9,24 +8,11 @@ import { assertIsAdmin } from '../members/access.ts';
 import { grantAdminRole, revokeAdminRole } from '../members/admin-role.ts';
 import { getActingMember } from '../members/current-member.ts';
 import { notifyAdminsAndResidents } from '../notifications/notify.ts';
+import { assertBooksVersion } from './books-version.ts';
 import { buildHandoverMessage } from './messages.ts';
 import { getLastAuditEntryId } from './queries.ts';
 import type { CreatedHandover } from './schemas.ts';
 import type { StoredReport } from './store-report.ts';
-
-/** Role changes are audited, so this also refuses the second of two concurrent handovers. */
-async function assertBooksUnchanged(
-  { transaction, building }: UserWriteContext,
-  report: StoredReport,
-): Promise<void> {
-  const lastAuditEntryId = await getLastAuditEntryId(transaction, building.id);
-  if (lastAuditEntryId !== report.lastAuditEntryId) {
-    throw new ConflictError(
-      'handover_books_changed',
-      `Report covers audit entries through ${report.lastAuditEntryId}, the latest is ${lastAuditEntryId}`,
-    );
-  }
-}
 
 export async function completeHandover(
   context: UserWriteContext,
@@ -35,7 +21,8 @@ export async function completeHandover(
   const { transaction, building, actorId, now } = context;
   const { toUserId, reportFileId } = report;
   assertIsAdmin(await getActingMember(context));
-  await assertBooksUnchanged(context, report);
+  // Role changes are audited, so this also refuses the second of two concurrent handovers.
+  assertBooksVersion(report.lastAuditEntryId, await getLastAuditEntryId(transaction, building.id));
 
   await grantAdminRole(context, toUserId);
   await revokeAdminRole(context, actorId);

@@ -77,5 +77,6 @@ export function summarizeBooks(books: HandoverBooks): HandoverSummary {
     vendorCount: openItems.vendors.length,
     transactionCount: transactions.transactionCount,
     changeCount: books.changes.length,
+    booksVersion: books.lastAuditEntryId,
   };
 }

@@ -70,7 +70,7 @@ export const handoverRoutes: FastifyPluginCallbackZod = app => {
     },
     async (request, reply) => {
       const { member, body } = request;
-      const report = await storeHandoverReport(reportDependencies, member, body.toUserId);
+      const report = await storeHandoverReport(reportDependencies, member, body);
       const handover = await runBuildingWrite(request, context =>
         completeHandover(context, report),
       );

@@ -9,7 +9,14 @@ import {
 } from '../../common/schemas.ts';
 import { balancesSchema } from '../reports/schemas.ts';
 
-export const newHandoverSchema = z.object({ toUserId: idSchema });
+export const newHandoverSchema = z.object({
+  toUserId: idSchema,
+  booksVersion: z
+    .int()
+    .min(0)
+    .optional()
+    .describe('From the reviewed summary. An outdated value returns 409.'),
+});
 
 export const createdHandoverSchema = z.object({
   id: idSchema,
@@ -44,9 +51,11 @@ export const handoverSummarySchema = z
     vendorCount: z.int(),
     transactionCount: z.int(),
     changeCount: z.int(),
+    booksVersion: z.int().describe('Increases with every audited write'),
   })
   .meta({ id: 'HandoverSummary' });
 
+export type NewHandover = z.infer<typeof newHandoverSchema>;
 export type CreatedHandover = z.infer<typeof createdHandoverSchema>;
 export type HandoversQuery = z.infer<typeof handoversQuerySchema>;
 export type Handover = z.infer<typeof handoverSchema>;

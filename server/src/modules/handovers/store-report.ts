@@ -9,8 +9,10 @@ import { listBuildingMembers } from '../members/queries.ts';
 import { UNNAMED_MEMBER_LABEL } from '../reports/labels.ts';
 import type { PdfDocument } from '../reports/pdf/document.ts';
 import type { Renderer } from '../reports/renderer.ts';
+import { assertBooksVersion } from './books-version.ts';
 import { buildHandoverDocument, type PartyNames } from './handover-document.ts';
 import { loadHandoverBooks } from './load-books.ts';
+import type { NewHandover } from './schemas.ts';
 
 export type StoredReport = Pick<
   HandoverRow,
@@ -46,7 +48,7 @@ async function getPartyNames(
 export async function storeHandoverReport(
   dependencies: Dependencies & { renderPdf: Renderer<PdfDocument> },
   member: Member,
-  toUserId: string,
+  { toUserId, booksVersion }: NewHandover,
 ): Promise<StoredReport> {
   const { database, clock, renderPdf } = dependencies;
   const now = clock.getNow();
@@ -54,6 +56,9 @@ export async function storeHandoverReport(
   const books = await readSnapshot(database, snapshot =>
     loadHandoverBooks(snapshot, member.buildingId, now),
   );
+  if (booksVersion !== undefined) {
+    assertBooksVersion(booksVersion, books.lastAuditEntryId);
+  }
 
   const bytes = await renderPdf(buildHandoverDocument(books, partyNames, now));
   const file = await storeFile(dependencies, member, {

@@ -17,7 +17,7 @@ export async function buildCorrectionSections(
       note: 'Records changed after their period had ended. The figures above include these changes, so they can differ from an earlier report.',
     }),
     ...buildOptionalTableSection(buildLateEntryTable(lateEntryGroups), {
-      note: 'Records of the whole building that are dated in this period and were entered after it. The figures above include them.',
+      note: 'Records of the whole building that were entered after their period had ended. The figures above include them.',
     }),
   ];
 }

@@ -11,7 +11,7 @@ import type { Successor } from '../domain/successors';
 /** The server renders the audit report before it responds. */
 const HANDOVER_TIMEOUT_MS = 120_000;
 
-export function useHandoverForm({ userId, name }: Successor): FormSubmission {
+export function useHandoverForm({ userId, name }: Successor, booksVersion: number): FormSubmission {
   const { t } = useTranslation(['handover', 'common']);
   const api = useApi();
   const buildingId = useBuilding().id;
@@ -22,7 +22,7 @@ export function useHandoverForm({ userId, name }: Successor): FormSubmission {
     sendRequest: (toUserId: string, headers) =>
       api.createHandover({
         query: { buildingId },
-        body: { toUserId },
+        body: { toUserId, booksVersion },
         headers,
         timeout: HANDOVER_TIMEOUT_MS,
       }),

@@ -2,24 +2,29 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../shared/domain/text';
+import type { HandoverSummary } from '../../../shared/infrastructure/api/generated';
 import { Avatar } from '../../../shared/ui/components/Avatar';
 import { RowGroup } from '../../../shared/ui/components/Card';
 import { ListRow } from '../../../shared/ui/components/ListRow';
+import { FormLoader } from '../../../shared/ui/forms/FormLoader';
 import { FormScreen } from '../../../shared/ui/forms/FormScreen';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
+import type { QueryState } from '../../../shared/ui/states/QueryState';
 import { HandoverOverview } from '../components/HandoverOverview';
 import type { Successor } from '../domain/successors';
 import { useHandoverSummaryQuery } from '../hooks/queries';
 import { useHandoverForm } from '../hooks/useHandoverForm';
 
-export function ReviewHandoverScreen({
-  route,
-}: StaticScreenProps<{ successor: Successor }>): ReactElement {
+interface HandoverFormProps {
+  successor: Successor;
+  booksVersion: number;
+  query: QueryState<HandoverSummary>;
+}
+
+function HandoverForm({ successor, booksVersion, query }: HandoverFormProps): ReactElement {
   const { t } = useTranslation('handover');
-  const { successor } = route.params;
-  const form = useHandoverForm(successor);
-  const query = useHandoverSummaryQuery();
+  const form = useHandoverForm(successor, booksVersion);
 
   return (
     <FormScreen
@@ -29,7 +34,7 @@ export function ReviewHandoverScreen({
       submitLabel={t('review.submit')}
       offlineMessage={t('review.offline')}
     >
-      <QueryBoundary query={query} skeleton={{ hasSummary: true, rowCount: 4 }}>
+      <QueryBoundary query={query}>
         {summary => (
           <ScrollContent canRefresh>
             <RowGroup>
@@ -44,5 +49,24 @@ export function ReviewHandoverScreen({
         )}
       </QueryBoundary>
     </FormScreen>
+  );
+}
+
+export function ReviewHandoverScreen({
+  route,
+}: StaticScreenProps<{ successor: Successor }>): ReactElement {
+  const { t } = useTranslation('handover');
+  const query = useHandoverSummaryQuery();
+
+  return (
+    <FormLoader title={t('review.title')} query={query} offlineMessage={t('review.offline')}>
+      {({ booksVersion }) => (
+        <HandoverForm
+          successor={route.params.successor}
+          booksVersion={booksVersion}
+          query={query}
+        />
+      )}
+    </FormLoader>
   );
 }

@@ -73,12 +73,34 @@ describe('Handover', () => {
     expect(screen.getByText('₹4,000.00')).toBeOnTheScreen();
   });
 
+  it('is unavailable until the summary has loaded', async () => {
+    await createMember(server, admin);
+    await openSuccessors();
+    admin.device.network.injectFault('dropRequest', /handover\/summary/);
+
+    await pressControl('Meera Nair');
+
+    expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Hand over' })).toBeNull();
+  });
+
   it('is unavailable offline', async () => {
     await openReview();
 
     await setOnline(admin.device, false);
 
     expect(screen.getByRole('button', { name: 'Hand over' })).toBeDisabled();
+  });
+
+  it('shows the new figures when the books changed during the review', async () => {
+    await openReview();
+    await recordPayment(admin);
+
+    await pressControl('Hand over');
+    await pressControl('Yes, hand over');
+
+    expect(await screen.findByText(/The books changed just now/)).toBeOnTheScreen();
+    expect(await screen.findByText('₹52,000.00')).toBeOnTheScreen();
   });
 
   it("opens the resident's tabs when the response is lost", async () => {

@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, gte, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gte, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { addDays, getInstantOnDate, type CalendarDate } from '../../../common/calendar.ts';
 import type { QueryExecutor } from '../../../database/connection.ts';
@@ -8,11 +8,13 @@ import { users } from '../../../database/schema/users.ts';
 import { sumPaise } from '../../../database/sql.ts';
 import type { AuditEntry } from '../../audit/schemas.ts';
 import { flatLabel } from '../../flats/queries.ts';
-import type { ReportScope } from '../period.ts';
+import type { Period, ReportScope } from '../period.ts';
 
 /** The records of one type that one user entered on one day, after their period had ended. */
 export interface LateEntryGroup extends Pick<AuditEntry, 'entity' | 'byUser' | 'byUserName'> {
   date: CalendarDate;
+  /** True for records dated before the report's period, which restate its opening balance. */
+  isBeforePeriod: boolean;
   recordCount: number;
   amount: number;
 }
@@ -26,7 +28,18 @@ function selectRecordMonth(snapshot: typeof before | typeof after): SQL {
   return sql`left(coalesce(${snapshot} ->> 'paidOn', ${snapshot} ->> 'date', ${snapshot} ->> 'month'), 7)`;
 }
 
-/** Updates and deletions, oldest first. `filter` can refer to `flats`. */
+/** Matches entries that restated the period after it ended, or its opening figures after it started. */
+function buildRestatementFilter(
+  restatedMonth: SQL,
+  { firstMonth, lastMonth, firstDate, lastDate }: Period,
+): SQL {
+  return sql`(
+    (${restatedMonth} < ${firstMonth} and ${at} >= ${getInstantOnDate(firstDate)})
+    or (${restatedMonth} <= ${lastMonth} and ${at} >= ${getInstantOnDate(addDays(lastDate, 1))})
+  )`;
+}
+
+/** Updates, deletions and admin appointments, oldest first. `filter` can refer to `flats`. */
 export function listChanges(
   executor: QueryExecutor,
   buildingId: string,
@@ -41,52 +54,68 @@ export function listChanges(
     })
     .from(auditEntries)
     .leftJoin(users, eq(users.id, auditEntries.byUser))
-    .leftJoin(subjectUsers, sql`${subjectUsers.id} = (${before} ->> 'userId')::uuid`)
+    .leftJoin(
+      subjectUsers,
+      sql`${subjectUsers.id} = coalesce(${before} ->> 'userId', ${after} ->> 'userId')::uuid`,
+    )
     .leftJoin(flats, sql`${flats.id} = (${before} ->> 'flatId')::uuid`)
     .leftJoin(blocks, eq(blocks.id, flats.blockId))
-    .where(and(eq(auditEntries.buildingId, buildingId), ne(action, 'create'), filter))
+    .where(
+      and(
+        eq(auditEntries.buildingId, buildingId),
+        or(ne(action, 'create'), sql`${after} ->> 'role' = 'admin'`),
+        filter,
+      ),
+    )
     .orderBy(auditEntries.id);
 }
 
 /**
- * Lists the changes that restated the period after it ended, or its opening figures after it
- * started. The opening corpus and opening advances precede every month.
+ * The opening corpus and opening advances precede every month. A flat's first opening advance is
+ * part of the setup, so it corrects only a period that had ended. A deleted flat has no block.
  */
 export function listCorrections(
   executor: QueryExecutor,
   scope: ReportScope,
 ): Promise<AuditEntry[]> {
-  const { buildingId, blockId, firstMonth, lastMonth, firstDate, lastDate } = scope;
+  const { buildingId, blockId, firstMonth } = scope;
   const restatedMonth = sql`case
     when ${entity} in ('payment', 'expense', 'income', 'due')
       then least(${selectRecordMonth(before)}, ${selectRecordMonth(after)})
     when ${before} -> 'corpusOpening' <> ${after} -> 'corpusOpening'
       or ${before} ->> 'openingAdvance' <> '0'
       then '0000-00'
+    when ${before} ->> 'openingAdvance' = '0' then ${firstMonth}
+    when ${entity} = 'flat' and ${action} = 'delete' then ${before} ->> 'startMonth'
   end`;
 
-  const filter = sql`(
-      (${restatedMonth} < ${firstMonth} and ${at} >= ${getInstantOnDate(firstDate)})
-      or (${restatedMonth} <= ${lastMonth} and ${at} >= ${getInstantOnDate(addDays(lastDate, 1))})
-    )
+  const filter = sql`${buildRestatementFilter(restatedMonth, scope)}
     and (${action} = 'delete' or ${before} - ${NON_FINANCIAL_KEYS} <> ${after} - ${NON_FINANCIAL_KEYS})
-    ${sql`and (${flats.id} is null or ${flats.blockId} = ${blockId})`.if(blockId)}`;
+    ${sql`and ((${flats.id} is null and ${entity} <> 'flat') or ${flats.blockId} = ${blockId})`.if(blockId)}`;
 
   return listChanges(executor, buildingId, filter);
 }
 
+/** Dues never change the opening balance. Water dues are listed as their bill. */
 export function listLateEntryGroups(
   executor: QueryExecutor,
-  { buildingId, firstMonth, lastMonth, lastDate }: ReportScope,
+  scope: ReportScope,
 ): Promise<LateEntryGroup[]> {
+  const { buildingId, firstMonth, firstDate } = scope;
   const date = sql<CalendarDate>`(${at} at time zone 'Asia/Kolkata')::date`;
   const amount = sumPaise(sql`coalesce(${after} ->> 'amount', ${after} ->> 'totalCost')::bigint`);
-  const month = sql`coalesce(${after} ->> 'billingMonth', ${selectRecordMonth(after)})`;
+  const restatedMonth = sql`case
+    when ${entity} in ('payment', 'expense', 'income') then ${selectRecordMonth(after)}
+    when ${entity} = 'water_bill' or (${entity} = 'due' and ${after} ->> 'kind' <> 'water')
+      then greatest(coalesce(${after} ->> 'billingMonth', ${after} ->> 'month'), ${firstMonth})
+  end`;
+  const isBeforePeriod = sql<boolean>`${restatedMonth} < ${firstMonth}`.as('is_before_period');
 
   return executor
     .select({
       date,
       entity,
+      isBeforePeriod,
       byUser: users.id,
       byUserName: users.name,
       recordCount: count(),
@@ -98,11 +127,10 @@ export function listLateEntryGroups(
       and(
         eq(auditEntries.buildingId, buildingId),
         eq(action, 'create'),
-        inArray(entity, ['payment', 'expense', 'income', 'water_bill']),
-        gte(at, getInstantOnDate(addDays(lastDate, 1))),
-        sql`${month} between ${firstMonth} and ${lastMonth}`,
+        gte(at, getInstantOnDate(firstDate)),
+        buildRestatementFilter(restatedMonth, scope),
       ),
     )
-    .groupBy(date, entity, users.id)
-    .orderBy(date, entity);
+    .groupBy(date, entity, isBeforePeriod, users.id)
+    .orderBy(date, entity, isBeforePeriod);
 }

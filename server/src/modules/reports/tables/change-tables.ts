@@ -1,7 +1,7 @@
 import { groupBy } from '../../../common/arrays.ts';
 import { getCalendarDate } from '../../../common/calendar.ts';
 import type { AuditEntry } from '../../audit/schemas.ts';
-import { UNNAMED_MEMBER_LABEL } from '../labels.ts';
+import { joinLabels, UNNAMED_MEMBER_LABEL } from '../labels.ts';
 import type { LateEntryGroup } from '../queries/changes.ts';
 import { describeChange, describeRecord, ENTITY_LABELS } from './describe-change.ts';
 import { buildTable, defineColumn, type Table } from './table.ts';
@@ -43,7 +43,12 @@ export function buildLateEntryTable(groups: LateEntryGroup[]): Table {
   return buildTable('Entered later', groups, [
     defineColumn('Entered on', 'date', group => group.date),
     defineColumn('By', 'text', getActorName),
-    defineColumn('Record', 'text', group => ENTITY_LABELS[group.entity]),
+    defineColumn('Record', 'text', group =>
+      joinLabels([
+        ENTITY_LABELS[group.entity],
+        group.isBeforePeriod ? 'in the opening balance' : null,
+      ]),
+    ),
     defineColumn('Entries', 'number', group => group.recordCount),
     defineColumn('Amount', 'balance', group => group.amount),
   ]);

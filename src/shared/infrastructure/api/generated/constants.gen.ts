@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = '57e178c9a4bf638b';
+export const API_SCHEMA_HASH = 'fe8c6ae90704763b';

@@ -915,6 +915,10 @@ export type HandoverSummaryInput = {
     vendorCount: number;
     transactionCount: number;
     changeCount: number;
+    /**
+     * Increases with every audited write
+     */
+    booksVersion: number;
 };
 
 export type AdminHomeInput = {
@@ -2423,6 +2427,10 @@ export type HandoverSummary = {
     vendorCount: number;
     transactionCount: number;
     changeCount: number;
+    /**
+     * Increases with every audited write
+     */
+    booksVersion: number;
 };
 
 export type AdminHome = {
@@ -5474,6 +5482,10 @@ export type GetHandoverSummaryResponse = GetHandoverSummaryResponses[keyof GetHa
 export type CreateHandoverData = {
     body: {
         toUserId: string;
+        /**
+         * From the reviewed summary. An outdated value returns 409.
+         */
+        booksVersion?: number;
     };
     headers?: {
         'idempotency-key'?: string;
