@@ -93,6 +93,10 @@ describe('flat lists', () => {
     expect(readFlats('Flat,Pending months\n101,3').rows).toMatchObject([{ openingBalance: 0 }]);
   });
 
+  it('does not read a paid amount as arrears', () => {
+    expect(readFlats('Flat,Balance paid\n101,3').rows).toMatchObject([{ openingBalance: 0 }]);
+  });
+
   it.each([
     ['A,1', ['flat_similar']],
     [',A102', ['flat_similar']],

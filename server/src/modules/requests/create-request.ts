@@ -30,16 +30,14 @@ export async function createRequest(
   await transaction
     .insert(requests)
     .values({ ...fields, id, buildingId, raisedBy: actorId, createdAt });
-  await transaction
-    .insert(requestEvents)
-    .values({
-      buildingId,
-      requestId: id,
-      kind: 'raised',
-      state: 'open',
-      byUser: actorId,
-      at: createdAt,
-    });
+  await transaction.insert(requestEvents).values({
+    buildingId,
+    requestId: id,
+    kind: 'raised',
+    state: 'open',
+    byUser: actorId,
+    at: createdAt,
+  });
 
   const request = await getRequest(transaction, { buildingId, id });
   await notifyAdmins(context, [buildRaisedMessage(request)]);

@@ -15,17 +15,15 @@ export async function createSplit(
   const shares = calculateShares(newSplit);
   const id = randomUUID();
 
-  await transaction
-    .insert(splits)
-    .values({
-      id,
-      title,
-      total,
-      method,
-      buildingId: building.id,
-      createdBy: actorId,
-      createdAt: now,
-    });
+  await transaction.insert(splits).values({
+    id,
+    title,
+    total,
+    method,
+    buildingId: building.id,
+    createdBy: actorId,
+    createdAt: now,
+  });
   await replaceShares(context, { id, title }, shares);
   return getSplitAsActor(context, id);
 }

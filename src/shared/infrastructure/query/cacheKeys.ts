@@ -63,7 +63,6 @@ export const UNPERSISTED_RESOURCES: CachedResource[] = ['photo', 'preview'];
 
 export const STALE_RESOURCES_BY_EVENT = {
   announcementsChanged: ['announcements'],
-  caretakerSynced: ['caretaker'],
   handoverCompleted: [...MEMBER_RESOURCES, 'handovers'],
   statementImported: [...LEDGER_RESOURCES, 'expenses', 'income'],
   waterChanged: [...LEDGER_RESOURCES, 'water'],

@@ -24,5 +24,5 @@ export const FLAT_TITLE_PATTERNS = {
   dueAmount:
     /^(monthly ?)?(maintenance|maint|dues?|amount|rate|charges?|fees?|subscription|contribution) ?(amount|amt|charges?|fees?|dues?)?( per month| month| monthly| p ?m)?$|^(monthly|per month)$|^(मासिक|मेंटेनेंस|నెలవారీ|మెయింటెనెన్స్)/u,
   openingBalance:
-    /^(total |old |previous |past )?(opening|arrear|outstanding|pending|balance|op bal)(?!.* (months|days|since)\b)|^(old|previous|past) dues?\b|^(dues?|amount|due ?amount|amount ?due)$|^(बकाया|पिछला बकाया|బకాయి|పాత బకాయి)/u,
+    /^(total |old |previous |past )?(opening|arrear|outstanding|pending|balance|op bal)(?!.* (months|days|since|paid|received)\b)|^(old|previous|past) dues?\b|^(dues?|amount|due ?amount|amount ?due)$|^(बकाया|पिछला बकाया|బకాయి|పాత బకాయి)/u,
 };
