@@ -44,6 +44,13 @@ test('settings', async ({ app }) => {
   await app.captureScreen('flat-rates', dues.rates.own);
   await app.pressControl(dues.rates.action_other);
   await app.captureScreen('flat-rates-edit', dues.rates.type);
+
+  await app.fillField(dues.rates.amount, '3,200');
+  await app.pressControl(common.save);
+  await app.captureScreen('flat-rates-scheduled', dues.rates.hint);
+  await app.page.getByRole('checkbox', { name: /A-503/ }).click();
+  await app.pressControl(dues.rates.action_one);
+  await app.captureScreen('flat-rates-undo', settings.scheduled.title);
 });
 
 test('overdue flats, statement and levies', async ({ app }) => {
