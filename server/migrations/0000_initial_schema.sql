@@ -618,7 +618,9 @@ CREATE INDEX "audit_entries_entity_index" ON "audit_entries" USING btree ("entit
 CREATE UNIQUE INDEX "blocks_name_index" ON "blocks" USING btree ("building_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "flats_owner_phone_index" ON "flats" USING btree ("owner_phone");--> statement-breakpoint
 CREATE UNIQUE INDEX "flats_number_index" ON "flats" USING btree (coalesce("block_id", "building_id"),lower("number"));--> statement-breakpoint
+CREATE INDEX "applied_sync_items_applied_index" ON "applied_sync_items" USING btree ("applied_at");--> statement-breakpoint
 CREATE INDEX "visitors_building_index" ON "visitors" USING btree ("building_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "visitors_at_index" ON "visitors" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "visitors_flat_index" ON "visitors" USING btree ("flat_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "claims_sequence_index" ON "claims" USING btree ("building_id","sequence");--> statement-breakpoint
 CREATE INDEX "claims_flat_index" ON "claims" USING btree ("flat_id","sequence");--> statement-breakpoint
@@ -653,12 +655,15 @@ CREATE INDEX "levies_sequence_index" ON "levies" USING btree ("building_id","seq
 CREATE INDEX "join_codes_phone_index" ON "join_codes" USING btree ("phone","code");--> statement-breakpoint
 CREATE INDEX "join_codes_flat_index" ON "join_codes" USING btree ("building_id","flat_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_flat_id_index" ON "memberships" USING btree ("flat_id");--> statement-breakpoint
 CREATE INDEX "memberships_flat_index" ON "memberships" USING btree ("building_id","flat_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "notifications_created_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_undelivered_index" ON "notifications" USING btree ("id") WHERE "notifications"."delivered_at" is null;--> statement-breakpoint
 CREATE INDEX "push_devices_user_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "request_events_request_index" ON "request_events" USING btree ("request_id","id");--> statement-breakpoint
+CREATE INDEX "requests_sequence_index" ON "requests" USING btree ("building_id","sequence");--> statement-breakpoint
 CREATE INDEX "requests_state_index" ON "requests" USING btree ("building_id","state","sequence");--> statement-breakpoint
 CREATE INDEX "requests_flat_index" ON "requests" USING btree ("flat_id","sequence");--> statement-breakpoint
 CREATE INDEX "requests_author_index" ON "requests" USING btree ("raised_by","sequence");--> statement-breakpoint

@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { LIMITS } from './common/limits.ts';
 import { serializeError, serializeRequest } from './common/logging.ts';
 import type { Dependencies } from './dependencies.ts';
@@ -10,6 +10,7 @@ import { registerAuthorization } from './plugins/authorization.ts';
 import { registerConnectionDraining } from './plugins/connection-draining.ts';
 import { handleError, registerErrorHandler } from './plugins/error-handler.ts';
 import { registerOpenApi } from './plugins/openapi.ts';
+import { compileResponseSerializer } from './plugins/response-serializer.ts';
 import { registerRouteContract } from './plugins/route-contract.ts';
 import { ROUTE_PLUGINS } from './routes.ts';
 
@@ -29,7 +30,7 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
 
   app.decorate('dependencies', dependencies);
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileResponseSerializer);
 
   await app.register(helmet);
   await app.register(compress, {

@@ -55,6 +55,7 @@ export const visitors = pgTable(
   table => [
     referenceInBuilding('visitors_flat_fk', [table.buildingId, table.flatId], flats),
     index('visitors_building_index').on(table.buildingId, table.at, table.sequence),
+    index('visitors_at_index').on(table.at),
     index('visitors_flat_index').on(table.flatId, table.at, table.sequence),
   ],
 );
@@ -72,5 +73,8 @@ export const appliedSyncItems = pgTable(
     clientId: text('client_id').notNull(),
     appliedAt: instant('applied_at').notNull(),
   },
-  table => [primaryKey({ columns: [table.buildingId, table.userId, table.clientId] })],
+  table => [
+    primaryKey({ columns: [table.buildingId, table.userId, table.clientId] }),
+    index('applied_sync_items_applied_index').on(table.appliedAt),
+  ],
 );

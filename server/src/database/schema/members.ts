@@ -32,6 +32,7 @@ export const memberships = pgTable(
   table => [
     referenceInBuilding('memberships_flat_fk', [table.buildingId, table.flatId], flats),
     index('memberships_user_index').on(table.userId),
+    index('memberships_flat_id_index').on(table.flatId),
     index('memberships_flat_index').on(table.buildingId, table.flatId),
   ],
 );

@@ -1,4 +1,4 @@
-import { integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
 import { users } from './users.ts';
 
@@ -25,5 +25,8 @@ export const idempotencyKeys = pgTable(
     result: json('result'),
     createdAt: instant('created_at').notNull(),
   },
-  table => [primaryKey({ columns: [table.userId, table.route, table.keyHash] })],
+  table => [
+    primaryKey({ columns: [table.userId, table.route, table.keyHash] }),
+    index('idempotency_keys_created_index').on(table.createdAt),
+  ],
 );

@@ -44,6 +44,7 @@ export const requests = pgTable(
     referenceInBuilding('requests_vendor_fk', [table.buildingId, table.vendorId], vendors),
     referenceInBuilding('requests_expense_fk', [table.buildingId, table.expenseId], expenses),
     check('requests_cost_check', sql`${table.cost} is null or ${table.expenseId} is null`),
+    index('requests_sequence_index').on(table.buildingId, table.sequence),
     index('requests_state_index').on(table.buildingId, table.state, table.sequence),
     index('requests_flat_index').on(table.flatId, table.sequence),
     index('requests_author_index').on(table.raisedBy, table.sequence),

@@ -3,7 +3,7 @@ import { NotFoundError } from '../../common/errors.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { blocks, buildings, flats, type BuildingRow } from '../../database/schema/buildings.ts';
 import { memberships, type MembershipRole } from '../../database/schema/members.ts';
-import { getOnlyRow } from '../../database/sql.ts';
+import { getOnlyRow, memoizeQuery } from '../../database/sql.ts';
 import { flatLabel, flatOrder } from '../flats/queries.ts';
 import { getBuildingRole } from '../members/access.ts';
 import type { Building } from './schemas.ts';
@@ -52,9 +52,17 @@ export async function getUserBuilding(
   return building;
 }
 
+const getBuildingQuery = memoizeQuery(executor =>
+  executor
+    .select()
+    .from(buildings)
+    .where(eq(buildings.id, sql.placeholder('buildingId')))
+    .prepare('get_building'),
+);
+
 export async function getBuilding(
   executor: QueryExecutor,
   buildingId: string,
 ): Promise<BuildingRow> {
-  return getOnlyRow(await executor.select().from(buildings).where(eq(buildings.id, buildingId)));
+  return getOnlyRow(await getBuildingQuery(executor).execute({ buildingId }));
 }

@@ -1,4 +1,16 @@
-import { and, count, desc, eq, getTableColumns, gte, lt, not, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  lt,
+  not,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import type { Instant } from '../../common/calendar.ts';
 import { NotFoundError } from '../../common/errors.ts';
 import { LIMITS } from '../../common/limits.ts';
@@ -8,7 +20,13 @@ import { blocks, flats } from '../../database/schema/buildings.ts';
 import { claims } from '../../database/schema/claims.ts';
 import { payments } from '../../database/schema/ledger.ts';
 import { users } from '../../database/schema/users.ts';
-import { equalsAny, getOnlyRow, sumPaise } from '../../database/sql.ts';
+import {
+  equalsAny,
+  getOnlyRow,
+  memoizeQuery,
+  sumPaise,
+  type PreparableQuery,
+} from '../../database/sql.ts';
 import { flatLabel } from '../flats/queries.ts';
 import type { Claim, ClaimsQuery, PendingClaimSummary } from './schemas.ts';
 
@@ -23,8 +41,8 @@ export function selectNewestClaims(
     buildingId,
     filter,
     limit = LIMITS.maxBulkItems,
-  }: { buildingId: string; filter?: SQL; limit?: number },
-): Promise<(Claim & { sequence: number })[]> {
+  }: { buildingId: string | Placeholder; filter?: SQL; limit?: number },
+): PreparableQuery<Claim & { sequence: number }> {
   return executor
     .select({ ...getTableColumns(claims), flatLabel, userName: users.name })
     .from(claims)
@@ -78,11 +96,11 @@ export async function findClaimIdsWithRecordedRef(
   executor: QueryExecutor,
   buildingId: string,
 ): Promise<Set<string>> {
-  const rows = await executor
-    .select({ id: claims.id })
-    .from(claims)
-    .innerJoin(
-      payments,
+  // Lateral, because for a large building a plain join is planned as a scan of all payments.
+  const recordedPayment = executor
+    .select({ id: payments.id })
+    .from(payments)
+    .where(
       and(
         eq(payments.buildingId, claims.buildingId),
         eq(payments.flatId, claims.flatId),
@@ -90,18 +108,28 @@ export async function findClaimIdsWithRecordedRef(
         not(payments.deleted),
       ),
     )
+    .limit(1)
+    .as('recorded_payment');
+
+  const rows = await executor
+    .select({ id: claims.id })
+    .from(claims)
+    .crossJoinLateral(recordedPayment)
     .where(and(eq(claims.buildingId, buildingId), pendingClaimFilter));
   return new Set(rows.map(row => row.id));
 }
+
+const getPendingSummaryQuery = memoizeQuery(executor =>
+  executor
+    .select({ claimCount: count(), amount: sumPaise(claims.amount) })
+    .from(claims)
+    .where(and(eq(claims.buildingId, sql.placeholder('buildingId')), pendingClaimFilter))
+    .prepare('get_pending_claim_summary'),
+);
 
 export async function getPendingClaimSummary(
   executor: QueryExecutor,
   buildingId: string,
 ): Promise<PendingClaimSummary> {
-  return getOnlyRow(
-    await executor
-      .select({ claimCount: count(), amount: sumPaise(claims.amount) })
-      .from(claims)
-      .where(and(eq(claims.buildingId, buildingId), pendingClaimFilter)),
-  );
+  return getOnlyRow(await getPendingSummaryQuery(executor).execute({ buildingId }));
 }

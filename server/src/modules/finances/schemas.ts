@@ -3,8 +3,9 @@ import { buildingQuerySchema, monthSchema, paiseSchema } from '../../common/sche
 
 export const financesQuerySchema = buildingQuerySchema.extend({ month: monthSchema.optional() });
 
+/** `month` can precede the requested month, and so the range of `monthSchema`. */
 const monthTotalsSchema = z
-  .object({ month: monthSchema, incomeAmount: paiseSchema, expenseAmount: paiseSchema })
+  .object({ month: z.string(), incomeAmount: paiseSchema, expenseAmount: paiseSchema })
   .meta({ id: 'MonthTotals' });
 
 export const financesSchema = z

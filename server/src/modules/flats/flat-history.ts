@@ -17,10 +17,7 @@ export async function findFlatIdsWithHistory(
   flatIds: string[],
 ): Promise<Set<string>> {
   const referencingRows = FLAT_HISTORY_TABLES.map(table =>
-    executor
-      .select()
-      .from(table)
-      .where(and(eq(table.buildingId, flats.buildingId), eq(table.flatId, flats.id))),
+    executor.select().from(table).where(eq(table.flatId, flats.id)),
   );
   const laterDues = executor
     .select()

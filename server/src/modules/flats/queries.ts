@@ -1,7 +1,8 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { NotFoundError } from '../../common/errors.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { blocks, flats } from '../../database/schema/buildings.ts';
+import type { PreparableQuery } from '../../database/sql.ts';
 import type { Flat } from './schemas.ts';
 
 /** `A-101`, or `101` without a block. The query must join `flats` and `blocks`. */
@@ -13,9 +14,9 @@ export const flatOrder = sql`${blocks.sortKey} collate "C" nulls first, ${flats.
 /** Includes archived flats. */
 export function listFlats(
   executor: QueryExecutor,
-  buildingId: string,
+  buildingId: string | Placeholder,
   filter?: SQL,
-): Promise<Flat[]> {
+): PreparableQuery<Flat> {
   return executor
     .select({
       id: flats.id,

@@ -6,8 +6,6 @@ import {
   type Instant,
 } from '../../common/calendar.ts';
 import type { Database } from '../../database/connection.ts';
-import { flats } from '../../database/schema/buildings.ts';
-import { equalsAny } from '../../database/sql.ts';
 import type { OpenItem } from '../allocations/calculate-allocations.ts';
 import { listUnallocatedPayments } from '../allocations/queries.ts';
 import { getBuilding } from '../buildings/queries.ts';
@@ -15,10 +13,14 @@ import type { Claim } from '../claims/schemas.ts';
 import { listUnpaidDues } from '../dues/queries.ts';
 import type { Due } from '../dues/schemas.ts';
 import { getFinances } from '../finances/queries.ts';
-import { listFlats } from '../flats/queries.ts';
 import type { Flat } from '../flats/schemas.ts';
 import type { Member } from '../members/access.ts';
-import { listRecentClaims, listRecentPayments, type PaymentRow } from './queries.ts';
+import {
+  listMemberFlats,
+  listRecentClaims,
+  listRecentPayments,
+  type PaymentRow,
+} from './queries.ts';
 import type { ResidentFlat, ResidentHome } from './schemas.ts';
 
 const REJECTION_DISPLAY_SECONDS = 14 * SECONDS_PER_DAY;
@@ -81,7 +83,7 @@ export async function getResidentHome(
   const [building, finances, memberFlats, dues, advances, claims, payments] = await Promise.all([
     getBuilding(database, buildingId),
     getFinances(database, buildingId, getCalendarMonth(now)),
-    listFlats(database, buildingId, equalsAny(flats.id, flatIds)),
+    listMemberFlats(database, buildingId, flatIds),
     listUnpaidDues(database, buildingId, flatIds),
     listUnallocatedPayments(database, buildingId, flatIds),
     listRecentClaims(database, member, { flatIds, resolvedSince }),

@@ -12,7 +12,7 @@ import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
 import { ShareReceiptButton } from '../../receipts';
 import { CoveredDuesSection } from '../components/CoveredDuesSection';
-import { PaymentAuditHistory } from '../components/PaymentAuditHistory';
+import { RecordHistory } from '../../audit';
 import { PaymentSummaryCard } from '../components/PaymentSummaryCard';
 import { usePaymentQuery } from '../hooks/queries';
 
@@ -42,7 +42,7 @@ export function PaymentScreen({ route }: StaticScreenProps<{ paymentId: string }
           <ScrollContent canRefresh>
             <PaymentSummaryCard payment={payment} />
             {!payment.deleted && <CoveredDuesSection payment={payment} />}
-            {isAdmin && <PaymentAuditHistory paymentId={payment.id} />}
+            {isAdmin && <RecordHistory entityId={payment.id} />}
             {canChange && (
               <Button
                 variant="destructiveOutline"

@@ -124,8 +124,6 @@ export const dues = {
     paid: 'Paid so far',
     waive: 'Waive this charge',
     waiveHint: 'Anything paid for it goes toward other dues.',
-    status: 'Status',
-    charged: 'Charged',
     waived: '{{label}} waived',
     saved: '{{label}} is now {{amount}}',
     removedTitle: 'This charge was removed',

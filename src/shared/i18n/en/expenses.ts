@@ -34,8 +34,6 @@ export const expenses = {
   notePlaceholder: 'What was it for?',
   bill: 'Bill photo',
   billHint: 'Residents can see this expense and its bill.',
-  currentBill: 'Attached',
-  earlierBill: 'Earlier bill',
   empty: {
     title: 'No expenses yet',
     adminMessage: 'Salaries, electricity and repairs that you add for {{month}} will show here.',

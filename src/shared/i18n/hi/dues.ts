@@ -122,8 +122,6 @@ export const dues = {
     paid: 'अब तक जमा',
     waive: 'यह शुल्क माफ़ करें',
     waiveHint: 'इसके लिए जमा रकम दूसरे बकाये में जाएगी।',
-    status: 'स्थिति',
-    charged: 'लागू',
     waived: '{{label}}: माफ़ किया',
     saved: '{{label}} अब {{amount}} है',
     removedTitle: 'यह शुल्क हटा दिया गया',

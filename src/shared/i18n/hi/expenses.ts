@@ -34,8 +34,6 @@ export const expenses = {
   notePlaceholder: 'किस काम के लिए?',
   bill: 'बिल की फ़ोटो',
   billHint: 'निवासी यह खर्च और इसका बिल देख सकते हैं।',
-  currentBill: 'लगाई गई',
-  earlierBill: 'पहले वाला बिल',
   empty: {
     title: 'अभी कोई खर्च नहीं',
     adminMessage: '{{month}} के लिए जोड़ी गई तनख्वाह, बिजली और मरम्मत यहाँ दिखेगी।',

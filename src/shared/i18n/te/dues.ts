@@ -122,8 +122,6 @@ export const dues = {
     paid: 'ఇప్పటివరకు చెల్లించినది',
     waive: 'ఈ ఛార్జీ మాఫీ చేయండి',
     waiveHint: 'దీనికి చెల్లించినది ఇతర బకాయిలకు జమ అవుతుంది.',
-    status: 'స్థితి',
-    charged: 'వర్తిస్తుంది',
     waived: '{{label}} మాఫీ అయింది',
     saved: '{{label}} ఇప్పుడు {{amount}}',
     removedTitle: 'ఈ ఛార్జీని తొలగించారు',

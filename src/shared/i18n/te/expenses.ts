@@ -34,8 +34,6 @@ export const expenses = {
   notePlaceholder: 'దేని కోసం?',
   bill: 'బిల్లు ఫోటో',
   billHint: 'ఈ ఖర్చు, దాని బిల్లు నివాసులకు కనిపిస్తాయి.',
-  currentBill: 'జత చేశారు',
-  earlierBill: 'పాత బిల్లు',
   empty: {
     title: 'ఇంకా ఖర్చులు లేవు',
     adminMessage: '{{month}} కోసం మీరు చేర్చే జీతాలు, కరెంట్, రిపేర్లు ఇక్కడ కనిపిస్తాయి.',

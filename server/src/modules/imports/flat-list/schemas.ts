@@ -113,5 +113,4 @@ export type CellError = z.infer<typeof cellErrorSchema>;
 export type FlatValues = z.infer<typeof flatValuesSchema>;
 export type FlatListRow = z.infer<typeof flatListRowSchema>;
 export type FlatListPreview = z.infer<typeof flatListPreviewSchema>;
-export type FlatImport = z.infer<typeof flatImportSchema>;
 export type FlatImportResult = z.infer<typeof flatImportResultSchema>;
