@@ -59,12 +59,28 @@ const environmentSchema = z.object({
   FOREIGN_SMS_DAILY_LIMIT: z.coerce.number().int().min(0).default(100),
 });
 
+/** A gateway can return 200 for a request that contains no recipient or code. */
+function assertSmsPlaceholders(variables: z.infer<typeof environmentSchema>): void {
+  const bodyTemplate =
+    variables.SMS_GATEWAY_METHOD === 'POST' && variables.SMS_GATEWAY_BODY_TEMPLATE;
+  const templates = `${variables.SMS_GATEWAY_URL} ${bodyTemplate || ''}`;
+
+  if (!/\{\{phone(Digits)?\}\}/.test(templates) || !/\{\{(code|message)\}\}/.test(templates)) {
+    throw new Error(
+      'SMS_GATEWAY_URL, or the SMS_GATEWAY_BODY_TEMPLATE of a POST, must contain ' +
+        '{{phone}} or {{phoneDigits}}, and {{message}} or {{code}}',
+    );
+  }
+}
+
 /** Throws an error that names every missing or invalid variable. */
 export function parseConfig(environment: NodeJS.ProcessEnv): ServerConfig {
   const { data: variables, error } = environmentSchema.safeParse(environment);
   if (error) {
     throw new Error(`Invalid environment variables:\n${z.prettifyError(error)}`);
   }
+
+  assertSmsPlaceholders(variables);
 
   return {
     databaseUrl: variables.DATABASE_URL,

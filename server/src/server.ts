@@ -1,3 +1,4 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import { buildApp } from './app.ts';
 import { systemClock } from './common/clock.ts';
 import { parseConfig } from './config.ts';
@@ -9,6 +10,9 @@ import { createPostgresPushGateway } from './gateways/postgres-push-gateway.ts';
 import { serveUntilSignal } from './lifecycle.ts';
 
 const config = parseConfig(process.env);
+await mkdir(config.filesDirectory, { recursive: true });
+await access(config.filesDirectory, constants.W_OK);
+
 const database = connectDatabase(config.databaseUrl, config.databasePoolSize);
 await migrateDatabase(database);
 

@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { runScheduledJobs } from '../../src/jobs/scheduled-jobs.ts';
-import { createTestBuilding } from '../support/buildings.ts';
+import { createTestBuilding, listItems } from '../support/buildings.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { uploadPhoto } from '../support/files.ts';
 
@@ -27,5 +27,26 @@ describe('a failing scheduled job', () => {
 
   it('fails the run, so that the worker retries it', async () => {
     await expect(runJobsWithoutContractsTable()).rejects.toThrow('sendContractReminders');
+  });
+});
+
+describe("a failure in one building's transaction", () => {
+  it('does not stop the other buildings', async () => {
+    const buildings = [
+      await createTestBuilding(context),
+      await createTestBuilding(context),
+      await createTestBuilding(context),
+    ];
+    await context.database.execute(
+      `alter table dues add constraint simulated_failure check (building_id <> '${buildings[1]!.id}') not valid`,
+    );
+    context.clock.setNow('2027-02-01T10:00:00+05:30');
+
+    await runScheduledJobs({ ...context, logger: context.app.log.child({}, { level: 'silent' }) });
+
+    const dueLists = await Promise.all(
+      buildings.map(({ admin, flatId }) => listItems(admin, '/dues', { flatId })),
+    );
+    expect(dueLists.map(dues => dues.length)).toEqual([2, 1, 2]);
   });
 });

@@ -1,5 +1,5 @@
 import { CFB } from '@e965/xlsx';
-import { zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { performance } from 'node:perf_hooks';
 import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../../src/common/limits.ts';
@@ -56,6 +56,15 @@ describe.each(['flats', 'statements'])('POST /imports/%s/preview', kind => {
   ])('refuses %s with %s', async (_, code, buildBytes) => {
     expect(await uploadFile(kind, await buildBytes())).toMatchObject({ code });
   });
+});
+
+it('reads a workbook of exactly the uncompressed size limit', async () => {
+  const entries = unzipSync(readFixture('flats-typed.xlsx'));
+  const usedByteCount = Object.values(entries).reduce((total, bytes) => total + bytes.length, 0);
+  const padding = new Uint8Array(LIMITS.maxImportUncompressedBytes - usedByteCount);
+  const workbook = zipSync({ ...entries, 'padding.bin': padding }, { level: 1 });
+
+  expect((await uploadFile('flats', Buffer.from(workbook))).rows).toHaveLength(5);
 });
 
 it('refuses one transaction more than the row limit', async () => {

@@ -15,6 +15,15 @@ describe('parseConfig', () => {
     });
   });
 
+  it.each([{ SMS_GATEWAY_BODY_TEMPLATE: undefined }, { SMS_GATEWAY_METHOD: 'GET' }])(
+    'refuses an SMS request without the number and code: %j',
+    overrides => {
+      expect(() => parseConfig({ ...EXAMPLE_ENVIRONMENT, ...overrides })).toThrow(
+        'must contain {{phone}}',
+      );
+    },
+  );
+
   it.each(['DATABASE_URL', 'SMS_CODE_SECRET', 'SMS_GATEWAY_URL'])('has no default for %s', name => {
     expect(() => parseConfig({ ...EXAMPLE_ENVIRONMENT, [name]: undefined })).toThrow(name);
   });

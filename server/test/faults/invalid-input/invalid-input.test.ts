@@ -11,6 +11,7 @@ import {
   type RequestValues,
 } from './requests.ts';
 import { buildRollbackApp, type RequestOutcome, type RollbackApp } from './rollback-app.ts';
+import { UNKNOWN_ID } from './valid-values.ts';
 
 const context = setUpTestContext();
 let fixture: Fixture;
@@ -96,4 +97,29 @@ describe.each(listRoutes())('$method $path', route => {
       expect(statusCode).toBe(404);
     },
   );
+});
+
+describe.each(
+  listRoutes().filter(
+    route => route.method.toUpperCase() === 'GET' && typeof route.access === 'object',
+  ),
+)('GET $path', route => {
+  it('answers for an id of another building as it does for an unknown id', async () => {
+    const foreignIdValues: unknown[] = Object.values(foreignIds);
+    const foreignRequests = listMutatedRequests(route, getValueSources(route)).filter(
+      ({ replacement }) => foreignIdValues.includes(replacement),
+    );
+    const leakingFields: string[] = [];
+
+    for (const { fieldPath, replacement, value } of foreignRequests) {
+      const replaceId = (text: string) => text.replaceAll(String(replacement), UNKNOWN_ID);
+      const foreignOutcome = await sendRequest(route, value);
+      const unknownOutcome = await sendRequest(route, JSON.parse(replaceId(JSON.stringify(value))));
+      if (replaceId(foreignOutcome.body) !== unknownOutcome.body) {
+        leakingFields.push(fieldPath);
+      }
+    }
+
+    expect(leakingFields).toEqual([]);
+  });
 });

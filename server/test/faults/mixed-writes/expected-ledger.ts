@@ -17,6 +17,8 @@ export interface ExpectedRecord {
 /** What one building must contain, built only from the responses that its clients received. */
 export class ExpectedLedger {
   readonly records: ExpectedRecord[] = [];
+  /** Each acknowledged opening balance, as an absolute amount. */
+  readonly openingBalances: { flatId: string; amount: number }[] = [];
 
   addRecord(entity: Entity, id: string, amount: number) {
     const record: ExpectedRecord = {

@@ -101,6 +101,19 @@ describe.each([0, 1])('building %i after writes with faults', buildingIndex => {
     }
   });
 
+  it('has an audit entry for every acknowledged opening balance', async () => {
+    const { id, ledger } = buildings[buildingIndex]!;
+
+    const auditedBalances = await selectRows(sql`
+      select after ->> 'flatId' as "flatId", coalesce(after -> 'openingAdvance', after -> 'amount') as amount
+      from audit_entries
+      where building_id = ${id} and (after ? 'openingAdvance' or after ->> 'kind' = 'opening_balance')
+    `);
+
+    expect(ledger.openingBalances).not.toEqual([]);
+    expect(auditedBalances).toEqual(expect.arrayContaining(ledger.openingBalances));
+  });
+
   it('reports the corpus as the acknowledged income minus expenses', async () => {
     const building = buildings[buildingIndex]!;
     const { ledger } = building;

@@ -133,9 +133,10 @@ const createExpensesInBulk: Write = async ({ building, amount, date, sendWrite }
   }
 };
 
-const setOpeningBalance: Write = async ({ flatId, amount, selector, sendWrite }) => {
+const setOpeningBalance: Write = async ({ building, flatId, amount, selector, sendWrite }) => {
   const items = [{ flatId, amount: selector % 2 === 0 ? amount : -amount }];
   await sendWrite({ method: 'PATCH', path: '/opening-balances', body: { items } });
+  building.ledger.openingBalances.push({ flatId, amount });
 };
 
 const recordPayment = defineCreation('payment', '/payments', ({ flatId, month, date }) => ({
