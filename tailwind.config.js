@@ -9,7 +9,7 @@ module.exports = {
   presets: [require('nativewind/preset')],
   content: { relative: true, files: ['./App.tsx', './src/**/*.tsx'] },
   // Identifiers in the source that Tailwind reads as classes without a native style.
-  blocklist: ['!block', 'block', 'filter', 'inline'],
+  blocklist: ['!block', 'block', 'contents', 'filter', 'inline', 'static'],
   corePlugins: { accentColor: false },
   theme: {
     colors: {

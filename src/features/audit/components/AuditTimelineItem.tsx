@@ -45,7 +45,9 @@ export function AuditTimelineItem({
       {changedKeys.map(key => (
         <FieldChange
           key={key}
-          label={t(`fields.${key}`)}
+          label={
+            entry.entity === 'income' && key === 'category' ? t('incomeSource') : t(`fields.${key}`)
+          }
           oldValue={getFieldText(key, before)}
           newValue={
             key === 'fileId' && before?.fileId && after?.fileId

@@ -82,4 +82,5 @@ export const audit = {
     hasMeters: 'Water meters',
   },
   previousBill: 'Earlier bill',
+  incomeSource: 'Source',
 };

@@ -82,4 +82,5 @@ export const audit = {
     hasMeters: 'पानी के मीटर',
   },
   previousBill: 'पिछला बिल',
+  incomeSource: 'कहाँ से',
 };

@@ -82,4 +82,5 @@ export const audit = {
     hasMeters: 'నీటి మీటర్లు',
   },
   previousBill: 'పాత బిల్లు',
+  incomeSource: 'ఎక్కడి నుంచి',
 };
