@@ -7,13 +7,14 @@ import '@fontsource/noto-sans-telugu/700.css';
 import '@fontsource/roboto/400.css';
 import '@fontsource/roboto/500.css';
 import '@fontsource/roboto/700.css';
+// NativeWind reads its dark mode setting from this stylesheet when App is imported.
+import '../../global.css';
+import './preview.css';
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
-import '../../global.css';
 import { browserDependencies } from './browserDependencies';
 import { DemoPanel } from './DemoPanel';
-import './preview.css';
 
 function renderInto(elementId: string, content: ReactElement): void {
   createRoot(document.getElementById(elementId) as HTMLElement).render(content);
