@@ -49,5 +49,6 @@ export default defineConfig<PreviewOptions>({
       ...screenshotTests,
       use: { viewport: { width: 320, height: 568 }, language: 'te' },
     },
+    { name: 'large-text', ...screenshotTests, use: { fontScale: 2 } },
   ],
 });

@@ -14,6 +14,13 @@ body * {
   scrollbar-width: none;
 }
 
+/* On a phone, text in a row does not shrink unless its style says so. */
+:where(div[dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
+
 input,
 textarea {
   outline: none;

@@ -4,6 +4,9 @@ import type { TestServer } from '../../dev/testing/startTestServer';
 import { DEMO_LOGINS } from '../../server/dev/seed/logins';
 import { RESOURCES } from '../../src/shared/i18n/resources';
 import type { Language } from '../../src/shared/infrastructure/api/generated';
+import { findLayoutFaults } from './findLayoutFaults';
+
+const MAX_SCREENSHOT_HEIGHT = 2_600;
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -77,23 +80,52 @@ export class PreviewPage {
     await this.pressControl('Lake View Residency');
   }
 
-  /** Waits for `expectedText`, saves a screenshot, and fails on a serious accessibility violation. */
+  /** Waits for `expectedText`, saves screenshots, and fails on layout or accessibility faults. */
   async captureScreen(name: string, expectedText: string, { isLoading = false } = {}) {
     await expect(this.getText(expectedText)).toBeVisible();
     if (!isLoading) {
       await expect(this.getControl(this.text.common.loading, 'progressbar')).toBeHidden();
     }
     await this.page.evaluate(() => document.fonts.ready);
-    await this.page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
+    const outputDirectory = `screenshots/${test.info().project.name}`;
+    await this.page.screenshot({ path: `${outputDirectory}/${name}.png` });
 
+    expect.soft(await this.page.evaluate(findLayoutFaults), `Layout faults on ${name}`).toEqual([]);
+    expect
+      .soft(await this.findAccessibilityViolations(), `Accessibility violations on ${name}`)
+      .toEqual([]);
+    await this.captureScrollHeight(`${outputDirectory}/full/${name}.png`);
+  }
+
+  private async findAccessibilityViolations() {
     // A phone scrolls by touch, so a scroll view needs no keyboard focus.
     const { violations } = await new AxeBuilder({ page: this.page })
       .setLegacyMode()
       .disableRules('scrollable-region-focusable')
       .analyze();
-    const seriousViolations = violations
+    return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
-    expect.soft(seriousViolations, `Accessibility violations on ${name}`).toEqual([]);
+  }
+
+  /** If the screen scrolls, saves it in a viewport that is tall enough for its content. */
+  private async captureScrollHeight(path: string) {
+    const overflowHeight = await this.page.evaluate(() => {
+      const root = document.querySelector('[aria-modal=true]') ?? document.body;
+      const scrollDistances = [...root.querySelectorAll('div')]
+        .filter(element => getComputedStyle(element).overflowY === 'auto')
+        .filter(element => !element.closest('[aria-hidden=true]'))
+        .map(element => element.scrollHeight - element.clientHeight);
+      return Math.max(0, ...scrollDistances);
+    });
+    if (overflowHeight === 0) {
+      return;
+    }
+
+    const viewport = this.page.viewportSize()!;
+    const height = Math.min(viewport.height + overflowHeight, MAX_SCREENSHOT_HEIGHT);
+    await this.page.setViewportSize({ ...viewport, height });
+    await this.page.screenshot({ path, scale: 'css' });
+    await this.page.setViewportSize(viewport);
   }
 }

@@ -5,6 +5,8 @@ import { PreviewPage } from './PreviewPage';
 
 export interface PreviewOptions {
   language: Language;
+  /** The phone's text size setting, where 2 is 200%. */
+  fontScale: number;
   hasDemoData: boolean;
 }
 
@@ -15,7 +17,11 @@ interface PreviewFixtures {
   openSecondApp: () => Promise<PreviewPage>;
 }
 
-async function openPreview(context: BrowserContext, server: TestServer, language: Language) {
+async function openPreview(
+  context: BrowserContext,
+  server: TestServer,
+  { language, fontScale }: Omit<PreviewOptions, 'hasDemoData'>,
+) {
   const previewUrl = process.env.PREVIEW_URL!;
   const apiUrl = `${previewUrl}api`;
   await context.route(`${apiUrl}/**`, route =>
@@ -25,13 +31,14 @@ async function openPreview(context: BrowserContext, server: TestServer, language
   await context.addInitScript(value => localStorage.setItem('storage:language', value), language);
 
   const page = await context.newPage();
-  await page.goto(previewUrl);
+  await page.goto(`${previewUrl}?fontScale=${fontScale}`);
   return new PreviewPage(page, server, language);
 }
 
 /** Gives each test its own server and database. An uncaught error in the page fails the test. */
 export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
   language: ['en', { option: true }],
+  fontScale: [1, { option: true }],
   hasDemoData: [true, { option: true }],
 
   server: async ({ hasDemoData }, runTest) => {
@@ -40,15 +47,15 @@ export const test = baseTest.extend<PreviewOptions & PreviewFixtures>({
     await server.stopServer();
   },
 
-  app: async ({ context, server, language }, runTest) => {
-    const app = await openPreview(context, server, language);
+  app: async ({ context, server, language, fontScale }, runTest) => {
+    const app = await openPreview(context, server, { language, fontScale });
     await runTest(app);
     expect(await app.page.pageErrors()).toEqual([]);
   },
 
-  openSecondApp: async ({ browser, server, language }, runTest) => {
+  openSecondApp: async ({ browser, server, language, fontScale }, runTest) => {
     const context = await browser.newContext();
-    await runTest(() => openPreview(context, server, language));
+    await runTest(() => openPreview(context, server, { language, fontScale }));
     await context.close();
   },
 });

@@ -32,7 +32,7 @@ export function Input({
 }: InputProps): ReactElement {
   const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
-  const singleLineClass = isCompact ? 'min-h-10 py-1' : 'min-h-12 py-3';
+  const singleLineClass = isCompact ? '-my-0.5 min-h-11 py-1' : 'min-h-12 py-3';
   const heightClass = inputProps.multiline ? 'max-h-48 min-h-24 py-3' : singleLineClass;
   const textStyle = {
     fontSize: isProminent ? FONT_SIZES.title : FONT_SIZES.row,
