@@ -37,6 +37,7 @@ describe('first audit report', () => {
     await recordPayment(building, { flatId: building.flatIds[1], amount: 670_000 });
     await createVendor(building);
     await createContract(building);
+    await createContract(building, { title: 'Pest control', endDate: '2027-01-11' });
 
     summary = await readBody(admin.get('/handover/summary'));
     text = await readHandoverText(admin, owner);
@@ -55,11 +56,15 @@ describe('first audit report', () => {
   });
 
   it.each([
-    ['arrears', 'A-101 ₹2,000.00 B-201 ₹6,000.00 Total ₹8,000.00'],
+    [
+      'what flats owe',
+      'Owed by flats Flat Owner Total owed A-101 ₹2,000.00 B-201 ₹6,000.00 Total ₹8,000.00',
+    ],
     ['advances', 'A-102 ₹700.00'],
     ['pending claims', 'A-101 Jan 2027 12 Jan 2027 UTR77 ₹2,000.00'],
     ['open requests', 'A-101 Leaking tap Open'],
-    ['contracts', 'Lift contract 1 Apr 2026 31 Mar 2027'],
+    ['contracts', 'Lift contract 1 Apr 2026 31 Mar 2027 Active'],
+    ['an ended contract', 'Pest control 1 Apr 2026 11 Jan 2027 Ended'],
     ['vendors', 'Balaji Plumbing Plumber +919123456789'],
     ['payments', '5 Dec 2026 1 A-101 Dec 2026 UPI Test Admin ₹4,000.00'],
     ['expenses', 'Repairs Terrace valve Test Admin ₹1,200.00'],

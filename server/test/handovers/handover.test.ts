@@ -7,6 +7,8 @@ import { listBuildings } from '../support/members.ts';
 import { listInbox } from '../support/notifications.ts';
 import { createHandover, sendHandover } from './support.ts';
 
+const IDEMPOTENCY_HEADERS = { 'idempotency-key': '5b0c6f0e-7a53-4c0b-9d55-3f1f4f6f2a10' };
+
 const context = setUpTestContext();
 
 async function createParties() {
@@ -46,6 +48,43 @@ describe('POST /handover', () => {
       { body: "Test owner now looks after the building's accounts." },
     ]);
     expect(await listInbox(caretaker)).toEqual([]);
+  });
+
+  it('returns the first result when the former admin repeats the request', async () => {
+    const { admin, owner } = await createParties();
+    const firstResponse = await sendHandover(admin, owner, IDEMPOTENCY_HEADERS);
+
+    const response = await sendHandover(admin, owner, IDEMPOTENCY_HEADERS);
+
+    expect([response.statusCode, response.json()]).toEqual([201, firstResponse.json()]);
+  });
+
+  it('returns one result for a request and its concurrent repeat', async () => {
+    const { admin, owner } = await createParties();
+    synchronizeTwoHandovers();
+
+    const [firstResponse, secondResponse] = await Promise.all([
+      sendHandover(admin, owner, IDEMPOTENCY_HEADERS),
+      sendHandover(admin, owner, IDEMPOTENCY_HEADERS),
+    ]);
+
+    expect([secondResponse.statusCode, secondResponse.json()]).toEqual([201, firstResponse.json()]);
+  });
+
+  it("returns 403 for the former admin's key with another successor", async () => {
+    const { building, admin, owner } = await createParties();
+    const tenant = await addTestMember(building, 'tenant');
+    await sendHandover(admin, owner, IDEMPOTENCY_HEADERS);
+
+    expect((await sendHandover(admin, tenant, IDEMPOTENCY_HEADERS)).statusCode).toBe(403);
+  });
+
+  it('returns 403 for a resident', async () => {
+    const { building, owner } = await createParties();
+
+    const response = await sendHandover(owner, await addTestMember(building, 'tenant'));
+
+    expect(response.statusCode).toBe(403);
   });
 
   it('refuses the caller as successor', async () => {

@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { Piscina } from 'piscina';
+import { describe, expect, it, vi } from 'vitest';
 import { readBody } from '../../dev/api-client.ts';
 import type { FlatDetail } from '../../src/modules/flats/schemas.ts';
 import type { FlatListPreview } from '../../src/modules/imports/flat-list/schemas.ts';
@@ -9,7 +10,7 @@ import {
   type TestBuilding,
 } from '../support/buildings.ts';
 import { CURRENT_MONTH, runJobsOn, setUpTestContext } from '../support/context.ts';
-import { getCollection, getFinances } from '../support/ledger.ts';
+import { getCollection, getFinances, recordPayment } from '../support/ledger.ts';
 import { createSampleBuilding, readFixture, readFlats } from './support.ts';
 
 const EXPECTED_COLLECTIONS = [
@@ -153,6 +154,22 @@ describe('in a building', () => {
     await readBody(postImport(building, 'Flat,Owner\nA-001,Kota Srinivas'));
 
     expect(await getFirstFlat(building)).toMatchObject({ ownerName: 'Kota Srinivas', ownerCode });
+  });
+
+  it('does not hold the building lock while it waits for a worker thread', async () => {
+    const building = await createTestBuilding(context);
+    vi.spyOn(Piscina.prototype, 'run').mockImplementationOnce(async function (
+      this: Piscina,
+      task,
+      options,
+    ) {
+      await recordPayment(building);
+      return this.run(task, options);
+    });
+
+    const response = await postImport(building, 'Flat\n901');
+
+    expect(response.json()).toMatchObject({ newCount: 1 });
   });
 
   it('stores no row if one is invalid', async () => {

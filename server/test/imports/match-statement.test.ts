@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { readBody } from '../../dev/api-client.ts';
+import type { StatementPreview } from '../../src/modules/imports/statement/schemas.ts';
 import { submitClaim } from '../claims/support.ts';
 import { addTestMember } from '../support/buildings.ts';
 import { setUpTestContext } from '../support/context.ts';
@@ -117,4 +119,16 @@ describe('recorded payments', () => {
 
     expect(rows).toMatchObject([{ status: 'unmatched' }]);
   });
+});
+
+it('does not offer an archived flat for a credit', async () => {
+  const building = await createSampleBuilding(context);
+  await recordPayment(building);
+  await readBody(building.admin.delete(`/flats/${building.flatId}`));
+
+  const { flats } = await readBody<StatementPreview>(
+    building.admin.uploadFile('/imports/statements/preview', buildStatement(CREDIT_LINE)),
+  );
+
+  expect(flats.map(flat => flat.label)).toEqual(['A-102', 'A-103', 'B-001', 'B-102']);
 });

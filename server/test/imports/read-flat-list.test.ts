@@ -90,7 +90,63 @@ describe('columns', () => {
   });
 });
 
+describe('advance column', () => {
+  function readBalances(text: string) {
+    return readFlats(text).rows.map(row => row.openingBalance);
+  }
+
+  it.each(['Advance', 'Advance paid (Rs)', 'Opening advance', 'Opening Cr', 'అడ్వాన్స్'])(
+    'reads "%s" as a negative opening balance',
+    title => {
+      expect(readBalances(`Flat,${title}\n101,2500.50\n102,-`)).toEqual([-250_050, 0]);
+    },
+  );
+
+  it('is subtracted from the arrears', () => {
+    expect(readBalances('Flat,Arrears,Advance\n1,5000,0\n2,,125000\n3,5000,1000')).toEqual([
+      500_000, -12_500_000, 400_000,
+    ]);
+  });
+
+  it('can have a minus sign on every advance', () => {
+    expect(readBalances('Flat,Advance\n101,-2500\n102,0')).toEqual([-250_000, 0]);
+  });
+
+  it('reports a value that is not an amount', () => {
+    expect(readFlats('Flat,Arrears,Advance\n101,0,two months').rows).toMatchObject([
+      { errors: [{ column: 'openingBalance', code: 'amount_invalid' }] },
+    ]);
+  });
+
+  it('does not include a rent advance', () => {
+    expect(readFlats('Flat,Rent advance\n101,50000').unreadColumns).toEqual(['Rent advance']);
+  });
+});
+
 describe('rows', () => {
+  it.each([
+    'Total,2',
+    ',Total(2)',
+    'Grand-Total,,5000',
+    'No. of flats,2',
+    'Prepared by,Anita Rao',
+    ',Prepared by Anita Rao',
+    'Treasurer,Secretary',
+    'Date:,12/01/2027',
+    ',Note: pay by the 10th,',
+    ',Page 1 of 2',
+  ])('skips the footer "%s"', footer => {
+    expect(readLabels(`Owner,Flat,Maintenance\nRao,101,2500\n${footer}`)).toEqual(['101']);
+  });
+
+  it('keeps a flat whose row starts with a committee post', () => {
+    expect(readLabels('Post,Flat\nTreasurer,101')).toEqual(['101']);
+  });
+
+  it('keeps a last flat that has a name instead of a number', () => {
+    expect(readLabels('Flat,Owner\n101,Rao\nOffice,Total Solutions')).toEqual(['101', 'Office']);
+  });
+
   it('keeps a flat whose owner has "Total" in the name', () => {
     expect(readLabels('Owner,Flat\nTotal Solutions,101\nGrand total,')).toEqual(['101']);
   });
@@ -113,7 +169,7 @@ describe('rows', () => {
   it.each([
     [';Rao', 'flat_missing'],
     ['02-Jan;Rao', 'flat_is_date'],
-    ['Prepared by the treasurer', 'flat_is_note'],
+    ['Please pay before the tenth', 'flat_is_note'],
     ['101;???? ???', 'text_damaged'],
     [`101;${'a'.repeat(121)}`, 'text_too_long'],
     ['101;;9000000101, 9000000102', 'phone_invalid'],

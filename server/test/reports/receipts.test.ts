@@ -1,9 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { Piscina } from 'piscina';
+import { describe, expect, it, vi } from 'vitest';
 import { formatAmountInWords } from '../../src/modules/receipts/amount-in-words.ts';
 import { addTestMember, createTestBuilding } from '../support/buildings.ts';
-import { runJobsOn, setUpTestContext } from '../support/context.ts';
+import { CURRENT_MONTH, runJobsOn, setUpTestContext } from '../support/context.ts';
 import { deletePayment, recordPayment } from '../support/ledger.ts';
-import { createReportBuilding, readPdfText } from './support.ts';
+import { buildFlats, createReportBuilding, readPdfText } from './support.ts';
 
 const context = setUpTestContext();
 
@@ -36,6 +37,17 @@ describe('GET /payments/:id/receipt', () => {
     expect(text).toContain(
       'Maintenance Dec 2026 ₹2,000.00 Maintenance Jan 2027 ₹2,000.00 Advance ₹500.00 Total ₹4,500.00',
     );
+  });
+
+  it('is not queued in the worker pool of a large report', async () => {
+    const building = await createTestBuilding(context, { flats: buildFlats(301) });
+    const { id } = await recordPayment(building);
+    const runTask = vi.spyOn(Piscina.prototype, 'run');
+
+    await building.admin.get('/reports/monthly', { month: CURRENT_MONTH });
+    await building.admin.get(`/payments/${id}/receipt`);
+
+    expect(new Set(runTask.mock.contexts).size).toBe(2);
   });
 
   it('marks the receipt of a deleted payment void', async () => {

@@ -83,7 +83,7 @@ describe('GET /reports/yearly', () => {
       '2026-27 2025-26 Change Repairs ₹9,000.90 ₹100.01 ₹8,900.89',
     ],
     ['levies as of the year end', 'Painting 31 Jan 2027 3 ₹4,500.00 ₹1,500.00 ₹3,000.00'],
-    ['arrears as of the year end', '102 ₹27,500.00 103 ₹27,500.00 Total ₹55,000.00'],
+    ['what flats owe at the year end', 'Total owed 102 ₹27,500.00 103 ₹27,500.00 Total ₹55,000.00'],
     ['advances as of the year end', '101 ₹250.00 Total ₹250.00'],
     ['contracts', 'Lift contract 1 Apr 2026 31 Mar 2027'],
     ['signature lines', 'Treasurer Name and date Auditor Name and date'],

@@ -11,7 +11,7 @@ import {
   listPaymentItems,
 } from '../reports/queries/transactions.ts';
 import { buildChangeTable } from '../reports/tables/change-tables.ts';
-import { buildAdvanceTable, buildArrearsTable } from '../reports/tables/flat-tables.ts';
+import { buildAdvanceTable, buildOwedTable } from '../reports/tables/flat-tables.ts';
 import { buildLevyTable } from '../reports/tables/record-tables.ts';
 import { buildTable, defineColumn, type Table } from '../reports/tables/table.ts';
 import {
@@ -50,7 +50,7 @@ export async function buildYearTables(
     buildIncomeTable(await listIncomeItems(snapshot, dateFilter)),
     buildExpenseTable(await listExpenseItems(snapshot, dateFilter)),
     buildDueTable(await listDueItems(snapshot, scope)),
-    buildArrearsTable(flats),
+    buildOwedTable(flats),
     buildAdvanceTable(flats),
     buildLevyTable(await listLevyItems(snapshot, scope)),
     buildVoidReceiptTable(payments),

@@ -1,11 +1,16 @@
-import { formatInstant, getCalendarDate, type Instant } from '../../common/calendar.ts';
+import {
+  formatInstant,
+  getCalendarDate,
+  type CalendarDate,
+  type Instant,
+} from '../../common/calendar.ts';
 import { formatAmount } from '../../common/formatting.ts';
 import type { PdfDocument, Section } from '../reports/pdf/document.ts';
 import { buildAmountFigure, buildBalanceFigures } from '../reports/pdf/summary-sections.ts';
 import { buildOptionalTableSection, buildTableSection } from '../reports/pdf/table-section.ts';
 import { formatPeriod } from '../reports/period.ts';
 import { buildChangeTable } from '../reports/tables/change-tables.ts';
-import { buildAdvanceTable, buildArrearsTable } from '../reports/tables/flat-tables.ts';
+import { buildAdvanceTable, buildOwedTable } from '../reports/tables/flat-tables.ts';
 import { buildContractTable } from '../reports/tables/record-tables.ts';
 import { buildTable, defineColumn, type Table } from '../reports/tables/table.ts';
 import {
@@ -33,7 +38,7 @@ function buildSummarySections(
     {
       type: 'figures',
       items: [
-        buildAmountFigure('Arrears', summary.arrearsAmount),
+        buildAmountFigure('Owed by flats', summary.arrearsAmount),
         buildAmountFigure('Advances', summary.advanceAmount),
         { label: 'Pending claims', value: String(summary.pendingClaimCount) },
         { label: 'Open requests', value: String(summary.openRequestCount) },
@@ -50,7 +55,10 @@ function buildSummarySections(
   return sections;
 }
 
-function buildOpenItemTables({ claims, requests, contracts, vendors }: OpenItems): Table[] {
+function buildOpenItemTables(
+  { claims, requests, contracts, vendors }: OpenItems,
+  today: CalendarDate,
+): Table[] {
   return [
     buildTable('Pending claims', claims, [
       defineColumn('Flat', 'text', claim => claim.flatLabel),
@@ -65,7 +73,7 @@ function buildOpenItemTables({ claims, requests, contracts, vendors }: OpenItems
       defineColumn('Request', 'text', request => request.title),
       defineColumn('State', 'text', request => (request.state === 'open' ? 'Open' : 'In progress')),
     ]),
-    buildContractTable(contracts),
+    buildContractTable(contracts, today),
     buildTable('Vendors', vendors, [
       defineColumn('Vendor', 'text', vendor => vendor.name),
       defineColumn('Trade', 'text', vendor => vendor.trade),
@@ -99,6 +107,7 @@ export function buildHandoverDocument(
 ): PdfDocument {
   const { building, flats, openItems, transactions, changes } = books;
   const summary = summarizeBooks(books);
+  const today = getCalendarDate(now);
   const parties = [
     { label: 'Handed over by', value: fromName },
     { label: 'Taken over by', value: toName },
@@ -107,7 +116,7 @@ export function buildHandoverDocument(
   return {
     buildingName: building.name,
     title: 'Handover audit report',
-    subtitle: formatPeriod({ firstDate: summary.sinceDate, lastDate: getCalendarDate(now) }),
+    subtitle: formatPeriod({ firstDate: summary.sinceDate, lastDate: today }),
     generatedAt: formatInstant(now),
     sections: [
       ...buildSummarySections(books, summary),
@@ -115,9 +124,9 @@ export function buildHandoverDocument(
         type: 'details',
         items: [...parties, { label: "Building's UPI ID", value: building.upiId ?? 'Not set' }],
       },
-      buildTableSection(buildArrearsTable(flats)),
+      buildTableSection(buildOwedTable(flats)),
       buildTableSection(buildAdvanceTable(flats)),
-      ...buildOpenItemTables(openItems).map(table => buildTableSection(table)),
+      ...buildOpenItemTables(openItems, today).map(table => buildTableSection(table)),
       ...buildPaymentSections(transactions),
       buildTableSection(buildIncomeTable(transactions.incomeEntries)),
       buildTableSection(buildExpenseTable(transactions.expenses)),

@@ -3,6 +3,8 @@ import { createPageSchema } from '../../common/pagination.ts';
 import { buildingQuerySchema, idempotencyHeadersSchema } from '../../common/schemas.ts';
 import { readSnapshot } from '../../database/snapshot.ts';
 import { runBuildingWrite } from '../../plugins/building-write.ts';
+import { findIdempotentResult } from '../../plugins/idempotency.ts';
+import { assertIsAdmin } from '../members/access.ts';
 import { getPdfRenderer } from '../reports/renderer.ts';
 import { completeHandover } from './complete-handover.ts';
 import { loadHandoverBooks, summarizeBooks } from './load-books.ts';
@@ -13,6 +15,7 @@ import {
   handoversQuerySchema,
   handoverSummarySchema,
   newHandoverSchema,
+  type CreatedHandover,
 } from './schemas.ts';
 import { storeHandoverReport } from './store-report.ts';
 
@@ -58,7 +61,8 @@ export const handoverRoutes: FastifyPluginCallbackZod = app => {
   app.post(
     '/handover',
     {
-      config: { access: ['admin'] },
+      // A former admin repeats the request as a resident when its response was lost.
+      config: { access: ['admin', 'resident'] },
       schema: {
         operationId: 'createHandover',
         tags,
@@ -69,12 +73,19 @@ export const handoverRoutes: FastifyPluginCallbackZod = app => {
       },
     },
     async (request, reply) => {
-      const { member, body } = request;
-      const report = await storeHandoverReport(reportDependencies, member, body);
-      const handover = await runBuildingWrite(request, context =>
-        completeHandover(context, report),
-      );
-      return reply.code(201).send(handover);
+      reply.code(201);
+      try {
+        assertIsAdmin(request.member);
+        const report = await storeHandoverReport(reportDependencies, request.member, request.body);
+        return await runBuildingWrite(request, context => completeHandover(context, report));
+      } catch (error) {
+        // The first request can commit at any step of its repeat, and then fails that step.
+        const firstResult = await findIdempotentResult<CreatedHandover>(request);
+        if (!firstResult) {
+          throw error;
+        }
+        return firstResult;
+      }
     },
   );
 };

@@ -43,7 +43,7 @@ export const handoverSummarySchema = z
   .object({
     sinceDate: dateSchema.describe('The date of the previous handover, or the start of the books'),
     ...balancesSchema.shape,
-    arrearsAmount: paiseSchema,
+    arrearsAmount: paiseSchema.describe('All that flats owe, the current month included'),
     advanceAmount: paiseSchema,
     pendingClaimCount: z.int(),
     openRequestCount: z.int(),

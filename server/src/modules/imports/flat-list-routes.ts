@@ -1,10 +1,8 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { getCalendarMonth } from '../../common/calendar.ts';
 import { buildingQuerySchema, idempotencyHeadersSchema } from '../../common/schemas.ts';
-import type { QueryExecutor } from '../../database/connection.ts';
 import { runBuildingWrite } from '../../plugins/building-write.ts';
 import { registerUploads, UPLOAD_SCHEMA } from '../../plugins/upload.ts';
-import type { CheckedRow } from './flat-list/check-rows.ts';
 import { importFlats } from './flat-list/import-flats.ts';
 import { listStoredFlats } from './flat-list/queries.ts';
 import {
@@ -15,7 +13,6 @@ import {
   flatListPreviewSchema,
   pastedFlatListSchema,
   sourceRowsSchema,
-  type SourceRow,
 } from './flat-list/schemas.ts';
 import { createImportWorkers } from './import-workers.ts';
 import { enforcePreviewLimit } from './preview-rate-limit.ts';
@@ -28,19 +25,6 @@ export const flatListRoutes: FastifyPluginCallbackZod = app => {
   const workers = createImportWorkers();
   app.addHook('onClose', workers.close);
   registerUploads(app);
-
-  async function compareRows(
-    executor: QueryExecutor,
-    buildingId: string,
-    rows: SourceRow[],
-  ): Promise<CheckedRow[]> {
-    const storedFlats = await listStoredFlats(
-      executor,
-      buildingId,
-      getCalendarMonth(clock.getNow()),
-    );
-    return workers.runTask('checkRows', { rows, storedFlats });
-  }
 
   app.post(
     '/imports/flats/preview',
@@ -105,9 +89,11 @@ export const flatListRoutes: FastifyPluginCallbackZod = app => {
         response: { 200: checkedRowsSchema },
       },
     },
-    async ({ member, body }) => ({
-      rows: await compareRows(database, member.buildingId, body.rows),
-    }),
+    async ({ member, body }) => {
+      const currentMonth = getCalendarMonth(clock.getNow());
+      const storedFlats = await listStoredFlats(database, member.buildingId, currentMonth);
+      return { rows: await workers.runTask('checkRows', { ...body, storedFlats }) };
+    },
   );
 
   app.post(
@@ -123,10 +109,12 @@ export const flatListRoutes: FastifyPluginCallbackZod = app => {
         response: { 200: flatImportResultSchema },
       },
     },
-    request =>
-      runBuildingWrite(request, async context => {
-        const rows = await compareRows(context.transaction, context.building.id, request.body.rows);
-        return importFlats(context, rows, request.body.startMonth);
-      }),
+    async request => {
+      // Awaited before the building lock is taken, because the task can queue behind large files.
+      const rows = await workers.runTask('parseRows', request.body.rows);
+      return runBuildingWrite(request, context =>
+        importFlats(context, rows, request.body.startMonth),
+      );
+    },
   );
 };

@@ -1,11 +1,12 @@
 import type { ErrorCode } from '../../common/error-codes.ts';
 import { ApiError, type ErrorDetails } from '../../common/errors.ts';
 import { checkRows } from './flat-list/check-rows.ts';
+import { parseRows } from './flat-list/parse-cells.ts';
 import { readFlatList } from './flat-list/read-flat-list.ts';
 import { matchTransactions } from './matching/match-transactions.ts';
 import { readStatement } from './statement/read-statement.ts';
 
-const TASKS = { readFlatList, checkRows, readStatement, matchTransactions };
+const TASKS = { readFlatList, parseRows, checkRows, readStatement, matchTransactions };
 
 export type TaskName = keyof typeof TASKS;
 export type TaskInput<Name extends TaskName> = Parameters<(typeof TASKS)[Name]>[0];

@@ -48,7 +48,7 @@ function buildCollectionSections({ summary: { collection }, flats, blockName }: 
         { label: 'Flats paid', value: `${collection.paidCount} of ${flats.length}` },
         buildAmountFigure("This month's dues", collection.dueAmount),
         buildAmountFigure('Collected of these', collection.paidAmount),
-        buildAmountFigure('Owed, with arrears', collection.outstandingAmount),
+        buildAmountFigure('Owed by flats', collection.outstandingAmount),
       ],
     },
   ];

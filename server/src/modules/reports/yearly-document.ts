@@ -21,7 +21,7 @@ import { findPeriod, formatPeriod, getYearRange } from './period.ts';
 import { listContractItems, listLevyItems } from './queries/records.ts';
 import { getPeriodTotals } from './queries/totals.ts';
 import { FLAT_INCOME_KINDS, INCOME_KINDS, type ReportSummary } from './schemas.ts';
-import { buildAdvanceTable, buildArrearsTable } from './tables/flat-tables.ts';
+import { buildAdvanceTable, buildOwedTable } from './tables/flat-tables.ts';
 import { buildContractTable, buildLevyTable } from './tables/record-tables.ts';
 import {
   buildCategoryTable,
@@ -39,7 +39,7 @@ function buildYearEndFigures({ incomeAmount, expenseAmount, collection }: Report
     type: 'figures',
     items: [
       buildAmountFigure(netAmount < 0 ? 'Deficit' : 'Surplus', Math.abs(netAmount)),
-      buildAmountFigure('Arrears', collection.outstandingAmount),
+      buildAmountFigure('Owed by flats', collection.outstandingAmount),
       buildAmountFigure('Advances', collection.advanceAmount),
     ],
   };
@@ -102,9 +102,11 @@ async function buildYearEndSections(
   const note = `As of ${formatDate(scope.lastDate, 'en')}.`;
   return [
     buildTableSection(buildLevyTable(levies), { note }),
-    buildTableSection(buildArrearsTable(flats), { note }),
+    buildTableSection(buildOwedTable(flats), { note }),
     buildTableSection(buildAdvanceTable(flats), { note }),
-    buildTableSection(buildContractTable(yearContracts), { note: 'In force during the year.' }),
+    buildTableSection(buildContractTable(yearContracts, scope.lastDate), {
+      note: `In force during the year. ${note}`,
+    }),
   ];
 }
 

@@ -27,7 +27,8 @@ export function useTransactionText(
   function formatDecision(decision: BankDecision): string {
     switch (decision.type) {
       case 'payment':
-        return flats.find(flat => flat.id === decision.flatId)?.label ?? t('statement.flatPayment');
+        // `flats` omits an archived flat, whose pending claim can still be suggested.
+        return flats.find(flat => flat.id === decision.flatId)?.label ?? flatList;
       case 'income':
         return decision.category === 'other'
           ? t('statement.otherIncome')

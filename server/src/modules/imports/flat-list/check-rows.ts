@@ -1,5 +1,5 @@
 import { FLAT_FIELDS } from './fields.ts';
-import { parseCells, type ParsedCells } from './parse-cells.ts';
+import { parseRows, type ParsedCells, type ParsedRow } from './parse-cells.ts';
 import type { CellError, FlatListRow, FlatValues, SourceRow } from './schemas.ts';
 import { createSimilarFlatDetector } from './similar-flats.ts';
 
@@ -60,15 +60,8 @@ function getStatus(values: FlatValues, stored: StoredFlat | null): FlatListRow['
   return FLAT_FIELDS.some(field => values[field] !== stored[field]) ? 'changed' : 'unchanged';
 }
 
-/** Validates each row and compares it with the stored flat that has the same label. */
-export function checkRows({
-  rows,
-  storedFlats,
-}: {
-  rows: SourceRow[];
-  storedFlats: StoredFlat[];
-}): CheckedRow[] {
-  const parsedRows = rows.map(row => ({ row, parsed: parseCells(row.cells) }));
+/** Compares each row with the stored flat that has the same label. */
+export function compareRows(parsedRows: ParsedRow[], storedFlats: StoredFlat[]): CheckedRow[] {
   const blockNames = parsedRows.flatMap(({ parsed }) => parsed.blockName.value ?? []);
   const blockSpellings = selectBlockSpellings(blockNames, storedFlats);
   const storedByKey = new Map(storedFlats.map(flat => [flat.label.toLowerCase(), flat]));
@@ -104,4 +97,14 @@ export function checkRows({
       status: errors.length > 0 ? 'invalid' : status,
     };
   });
+}
+
+export function checkRows({
+  rows,
+  storedFlats,
+}: {
+  rows: SourceRow[];
+  storedFlats: StoredFlat[];
+}): CheckedRow[] {
+  return compareRows(parseRows(rows), storedFlats);
 }

@@ -26,3 +26,7 @@ export const FLAT_TITLE_PATTERNS = {
   openingBalance:
     /^(total |old |previous |past )?(opening|arrear|outstanding|pending|balance|op bal)(?!.* (months|days|since|paid|received)\b)|^(old|previous|past) dues?\b|^(dues?|amount|due ?amount|amount ?due)$|^(बकाया|पिछला बकाया|బకాయి|పాత బకాయి)/u,
 };
+
+/** A column that is subtracted from the opening balance. A rent or security advance is not one. */
+export const ADVANCE_TITLE_PATTERN =
+  /^((opening|maintenance|total|paid in) )?(advances?|adv|prepaid|excess)( (paid|received|payment|maintenance|amount|amt|balance))*$|^(opening|(opening )?balance) (cr|credit|advance)$|^credit balance$|^(एडवांस|अग्रिम|అడ్వాన్స్)$/u;

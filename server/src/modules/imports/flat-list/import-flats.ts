@@ -1,11 +1,13 @@
-import type { Month } from '../../../common/calendar.ts';
+import { getCalendarMonth, type Month } from '../../../common/calendar.ts';
 import { BadRequestError } from '../../../common/errors.ts';
 import type { UserWriteContext } from '../../../database/building-transaction.ts';
 import { addFlats } from '../../flats/add-flats.ts';
 import { updateFlatOwners } from '../../flats/update-flat-owners.ts';
 import { setOpeningBalances } from '../../opening-balances/set-opening-balances.ts';
 import { setFlatRates } from '../../rates/set-flat-rates.ts';
-import type { CheckedRow } from './check-rows.ts';
+import { compareRows, type CheckedRow } from './check-rows.ts';
+import type { ParsedRow } from './parse-cells.ts';
+import { listStoredFlats } from './queries.ts';
 import type { FlatImportResult } from './schemas.ts';
 
 function assertRowsAreValid(rows: CheckedRow[]): void {
@@ -35,13 +37,16 @@ async function storeChanges(context: UserWriteContext, changedRows: CheckedRow[]
   }
 }
 
-/** `rows` must have been checked against the flats that this transaction reads. */
 export async function importFlats(
   context: UserWriteContext,
-  rows: CheckedRow[],
+  parsedRows: ParsedRow[],
   startMonth?: Month,
 ): Promise<FlatImportResult> {
+  const { transaction, building, now } = context;
+  const storedFlats = await listStoredFlats(transaction, building.id, getCalendarMonth(now));
+  const rows = compareRows(parsedRows, storedFlats);
   assertRowsAreValid(rows);
+
   const newRows = rows.filter(row => row.status === 'new');
   const changedRows = rows.filter(row => row.status === 'changed');
 

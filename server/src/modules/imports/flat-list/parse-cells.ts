@@ -14,6 +14,11 @@ interface ParsedCell<Value> {
 
 export type ParsedCells = { [Field in FlatField]: ParsedCell<NonNullable<FlatValues[Field]>> };
 
+export interface ParsedRow {
+  row: SourceRow;
+  parsed: ParsedCells;
+}
+
 /** What a save in a legacy encoding leaves of the characters that the encoding lacks. */
 const DAMAGED_TEXT_PATTERN = /\uFFFD|\?{2}/;
 const SCIENTIFIC_NOTATION_PATTERN = /^[\d.,]+e\+?\d+$/i;
@@ -82,7 +87,7 @@ function parseOptionalCell<Value>(
   return isBlankCell(text) ? {} : parseText(text);
 }
 
-export function parseCells({ number, blockName, ...details }: SourceRow['cells']): ParsedCells {
+function parseCells({ number, blockName, ...details }: SourceRow['cells']): ParsedCells {
   return {
     number: parseFlatNumber(cleanCellText(number), Object.values(details).some(Boolean)),
     blockName: parseOptionalCell(blockName, parseName),
@@ -91,4 +96,8 @@ export function parseCells({ number, blockName, ...details }: SourceRow['cells']
     dueAmount: parseOptionalCell(details.dueAmount, parseDueAmount),
     openingBalance: parseOptionalCell(details.openingBalance, parseBalance),
   };
+}
+
+export function parseRows(rows: SourceRow[]): ParsedRow[] {
+  return rows.map(row => ({ row, parsed: parseCells(row.cells) }));
 }

@@ -1,14 +1,17 @@
 import type { Header } from '../tables/find-header.ts';
 import { getCell } from '../tables/table.ts';
 import { FLAT_FIELDS } from './fields.ts';
+import { listAdvanceColumns } from './opening-balance.ts';
 import type { ColumnChoices, ColumnQuestion, FlatField } from './schemas.ts';
 
 const SAMPLE_COUNT = 3;
 
 type Column = ColumnQuestion['options'][number];
 
+export type ColumnIndexes = ColumnChoices & { advance?: number };
+
 interface ColumnResolution {
-  columnIndexes: ColumnChoices;
+  columnIndexes: ColumnIndexes;
   questions: ColumnQuestion[];
 }
 
@@ -40,13 +43,20 @@ export function resolveColumns(
   }
 
   const chosenIndexes = Object.values(choices);
-  const availableColumns = filledColumns.filter(
+  const unchosenColumns = filledColumns.filter(
     column => !chosenIndexes.includes(column.columnIndex),
   );
+  const advanceIndexes = listAdvanceColumns(header.titles);
+  const advanceColumns = unchosenColumns.filter(column =>
+    advanceIndexes.includes(column.columnIndex),
+  );
+  const availableColumns = unchosenColumns.filter(column => !advanceColumns.includes(column));
   const listMatchingFields = ({ columnIndex }: Column): FlatField[] =>
     FLAT_FIELDS.filter(field => header.columns[field].includes(columnIndex));
 
-  const columnIndexes = { ...choices };
+  // Of several advance columns none is read, and the preview lists them as unused.
+  const advance = advanceColumns.length === 1 ? advanceColumns[0]?.columnIndex : undefined;
+  const columnIndexes: ColumnIndexes = { ...choices, advance };
   const questions: ColumnQuestion[] = [];
   for (const field of FLAT_FIELDS.filter(candidate => choices[candidate] === undefined)) {
     const matches = availableColumns.filter(column => listMatchingFields(column).includes(field));

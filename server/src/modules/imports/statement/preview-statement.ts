@@ -24,5 +24,5 @@ export async function previewStatement(
     startMonth: await getStartMonth(database, buildingId),
     today: getCalendarDate(clock.getNow()),
   });
-  return { ...summary, rows, flats };
+  return { ...summary, rows, flats: flats.filter(flat => !flat.archived) };
 }

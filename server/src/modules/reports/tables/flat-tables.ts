@@ -32,11 +32,12 @@ export function buildFlatStatusTable(flats: FlatPosition[]): Table {
   ]);
 }
 
-export function buildArrearsTable(flats: FlatPosition[]): Table {
+/** Includes the current month, unlike the Arrears column of `buildFlatStatusTable`. */
+export function buildOwedTable(flats: FlatPosition[]): Table {
   const owingFlats = flats.filter(flat => flat.outstandingAmount > 0);
-  return buildTable('Arrears', owingFlats, [
+  return buildTable('Owed by flats', owingFlats, [
     ...FLAT_COLUMNS,
-    defineColumn('Owed', 'amount', flat => flat.outstandingAmount),
+    defineColumn('Total owed', 'amount', flat => flat.outstandingAmount),
   ]);
 }
 

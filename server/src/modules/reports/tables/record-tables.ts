@@ -1,6 +1,15 @@
+import { countDaysBetween, type CalendarDate } from '../../../common/calendar.ts';
 import { formatMonth } from '../../../common/formatting.ts';
+import { getContractStatus } from '../../contracts/rules.ts';
 import type { ContractItem, LevyItem, WaterBillItem, WaterShareItem } from '../queries/records.ts';
 import { buildTable, defineColumn, type ColumnDefinition, type Table } from './table.ts';
+
+const CONTRACT_STATUS_LABELS = {
+  active: 'Active',
+  ending: 'Ends soon',
+  ended: 'Ended',
+  renewed: 'Renewed',
+};
 
 const METER_COLUMNS: ColumnDefinition<WaterShareItem>[] = [
   defineColumn('Previous reading', 'number', share => share.previousReading),
@@ -29,12 +38,19 @@ export function buildLevyTable(levies: LevyItem[]): Table {
   ]);
 }
 
-export function buildContractTable(contracts: ContractItem[]): Table {
+export function buildContractTable(contracts: ContractItem[], statusDate: CalendarDate): Table {
   return buildTable('Contracts', contracts, [
     defineColumn('Contract', 'text', contract => contract.title),
     defineColumn('Vendor', 'text', contract => contract.vendorName),
     defineColumn('Starts', 'date', contract => contract.startDate),
     defineColumn('Ends', 'date', contract => contract.endDate),
+    {
+      label: 'Status',
+      type: 'text',
+      getValue: ({ endDate, renewalId }) =>
+        CONTRACT_STATUS_LABELS[getContractStatus(countDaysBetween(statusDate, endDate), renewalId)],
+      tones: { Active: 'success', 'Ends soon': 'warning', Ended: 'destructive' },
+    },
     defineColumn('Value', 'balance', contract => contract.amount),
   ]);
 }

@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = '5f5728d66b141f32';
+export const API_SCHEMA_HASH = 'bffaa0167c670e06';

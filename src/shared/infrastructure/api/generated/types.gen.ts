@@ -907,6 +907,9 @@ export type HandoverSummaryInput = {
     incomeAmount: number;
     expenseAmount: number;
     closingBalance: number;
+    /**
+     * All that flats owe, the current month included
+     */
     arrearsAmount: number;
     advanceAmount: number;
     pendingClaimCount: number;
@@ -2419,6 +2422,9 @@ export type HandoverSummary = {
     incomeAmount: number;
     expenseAmount: number;
     closingBalance: number;
+    /**
+     * All that flats owe, the current month included
+     */
     arrearsAmount: number;
     advanceAmount: number;
     pendingClaimCount: number;
