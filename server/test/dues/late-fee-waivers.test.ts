@@ -3,7 +3,13 @@ import { readBody } from '../../dev/api-client.ts';
 import { findFlatIdsWithCancellableLateFee } from '../../src/modules/late-fees/queries.ts';
 import { listItems, type TestBuilding } from '../support/buildings.ts';
 import { runJobsOn, setUpTestContext, TODAY } from '../support/context.ts';
-import { changeDue, createLateFeeBuilding, LATE_FEE, listDuesOfKind } from '../support/dues.ts';
+import {
+  changeDue,
+  createLateFeeBuilding,
+  createLevy,
+  LATE_FEE,
+  listDuesOfKind,
+} from '../support/dues.ts';
 import { deletePayment, getBalance, recordPayment } from '../support/ledger.ts';
 
 const context = setUpTestContext();
@@ -77,6 +83,16 @@ describe('automatic waiver', () => {
     await recordPayment(building, { month: '2027-02', paidOn: '2027-01-09' });
 
     expect(await listLateFees()).toMatchObject([{ waived: false }, { waived: true }]);
+  });
+
+  it("counts the money that a later month's cancelled levy releases", async () => {
+    await runJobsOn(context, '2027-02-05');
+    const levy = await createLevy(building, { amount: 200_000, dueDate: '2027-02-28' });
+    await recordPayment(building, { month: '2027-02', amount: 400_000, paidOn: '2027-01-09' });
+
+    await readBody(building.admin.delete(`/levies/${levy.id}`));
+
+    expect(await listLateFees()).toMatchObject([{ month: '2027-01', waived: true }]);
   });
 
   it('covers two months when their exact dues were paid in advance', async () => {

@@ -37,7 +37,7 @@ const selectCollections = prepareRawQuery<Omit<FlatCollection, 'status'>>(
       last_payment.method as "lastPaymentMethod",
       last_payment.paid_on::text as "lastPaidOn"
     from totals
-    join flats on flats.id = totals.flat_id
+    join flats on flats.building_id = ${buildingId} and flats.id = totals.flat_id
     left join blocks on blocks.id = flats.block_id
     left join lateral (
       select method, paid_on from payments

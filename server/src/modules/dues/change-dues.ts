@@ -3,6 +3,7 @@ import { assertVersion } from '../../common/errors.ts';
 import type { UserWriteContext, WriteContext } from '../../database/building-transaction.ts';
 import { flats } from '../../database/schema/buildings.ts';
 import { dues } from '../../database/schema/ledger.ts';
+import { findEarliestAffectedDate } from '../late-fees/affected-date.ts';
 import { reassessLateFees } from '../late-fees/assess-late-fees.ts';
 import { reconcileLateFees } from '../late-fees/reconcile-late-fees.ts';
 import { buildFlatRate } from '../rates/queries.ts';
@@ -11,11 +12,12 @@ import type { Due, DueChanges } from './schemas.ts';
 import { storeDueChanges, type DueChange } from './store-due-changes.ts';
 
 export async function changeDues(context: WriteContext, changes: DueChange[]): Promise<void> {
+  const dueIds = changes.map(({ due }) => due.id);
+  const flatIds = changes.map(({ due }) => due.flatId);
+
+  const affectedDate = await findEarliestAffectedDate(context, dueIds);
   await storeDueChanges(context, changes);
-  await reconcileLateFees(
-    context,
-    changes.map(({ due }) => due.flatId),
-  );
+  await reconcileLateFees(context, flatIds, affectedDate);
 }
 
 async function markAmountOverride(

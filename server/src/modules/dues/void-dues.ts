@@ -4,6 +4,7 @@ import { allocations, dues } from '../../database/schema/ledger.ts';
 import { equalsAny } from '../../database/sql.ts';
 import { allocatePayments, releaseAllocations } from '../allocations/allocate-payments.ts';
 import { recordAuditEntries } from '../audit/record-audit-entries.ts';
+import { findEarliestAffectedDate } from '../late-fees/affected-date.ts';
 import { reconcileLateFees } from '../late-fees/reconcile-late-fees.ts';
 import { buildDueSnapshot } from './audit-snapshot.ts';
 
@@ -11,6 +12,7 @@ import { buildDueSnapshot } from './audit-snapshot.ts';
 export async function voidDues(context: WriteContext, dueIds: string[]): Promise<void> {
   const { transaction, building } = context;
 
+  const affectedDate = await findEarliestAffectedDate(context, dueIds);
   await releaseAllocations(
     context,
     sql`${eq(allocations.buildingId, building.id)} and ${equalsAny(allocations.dueId, dueIds)}`,
@@ -32,5 +34,5 @@ export async function voidDues(context: WriteContext, dueIds: string[]): Promise
 
   const flatIds = voidedDues.map(due => due.flatId);
   await allocatePayments(context, flatIds);
-  await reconcileLateFees(context, flatIds);
+  await reconcileLateFees(context, flatIds, affectedDate);
 }

@@ -1,13 +1,14 @@
 import type { CalendarDate } from '../../common/calendar.ts';
 import type { WriteContext } from '../../database/building-transaction.ts';
 import { storeDueChanges } from '../dues/store-due-changes.ts';
+import { findEarliestAffectedDate } from './affected-date.ts';
 import { notifyLateFees } from './notify-late-fees.ts';
 import { listOutdatedLateFees } from './queries.ts';
 
 /**
  * Waives each automatic late fee whose dues were paid on time, and restores each whose dues no
  * longer are. Repeats, because the money that a waiver releases can cover a later month.
- * `assessedAfter` excludes earlier fees, which a new payment of that date cannot affect.
+ * `assessedAfter` excludes earlier fees, which the caller's change cannot affect.
  */
 export async function reconcileLateFees(
   context: WriteContext,
@@ -19,6 +20,10 @@ export async function reconcileLateFees(
     return;
   }
 
+  const affectedDate = await findEarliestAffectedDate(
+    context,
+    outdatedFees.map(due => due.id),
+  );
   await storeDueChanges(
     { ...context, actorId: null },
     outdatedFees.map(due => ({ due, waived: !due.waived })),
@@ -28,5 +33,6 @@ export async function reconcileLateFees(
   await reconcileLateFees(
     context,
     outdatedFees.map(due => due.flatId),
+    affectedDate,
   );
 }
