@@ -10,17 +10,29 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+function buildProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    roots: ['<rootDir>/src', '<rootDir>/__tests__'],
+    testMatch,
+    transform: { '^.+\\.(js|mjs|ts|tsx)$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `node_modules/(?!(.*/node_modules/)?(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+    ],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpTestFile.ts'],
+  };
+}
+
+// Every test runs as iOS. A file named `*.platform.test.ts` also runs as Android.
 module.exports = {
-  preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
-  roots: ['<rootDir>/src', '<rootDir>/__tests__'],
-  testMatch: ['**/*.test.ts?(x)', '**/*.steps.ts'],
-  transform: { '^.+\\.(js|mjs|ts|tsx)$': 'babel-jest' },
-  transformIgnorePatterns: [
-    `node_modules/(?!(.*/node_modules/)?(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  projects: [
+    buildProject('ios', ['**/*.test.ts?(x)', '**/*.steps.ts']),
+    buildProject('android', ['**/*.platform.test.ts?(x)']),
   ],
   globalSetup: '<rootDir>/dev/testing/setUpJestRun.js',
-  setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpTestFile.ts'],
   testTimeout: 90_000,
   maxWorkers: 3,
 };

@@ -1,8 +1,12 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+import { NATIVE_CSS } from './nativeCss';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
 
 // The cache's garbage collection timers must not keep the test process alive.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
@@ -18,5 +22,5 @@ beforeEach(() => {
 
   // Screens render with their real native styles.
   setupAllComponents();
-  registerCSS(process.env.NATIVE_CSS!, { inlineRem: 16 });
+  registerCSS(NATIVE_CSS, { inlineRem: 16 });
 });

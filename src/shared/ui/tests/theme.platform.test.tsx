@@ -2,6 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { colorScheme } from 'nativewind';
 import { View } from 'react-native';
 import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
+import { NATIVE_CSS } from '../../../../dev/testing/nativeCss';
 
 describe('native styles', () => {
   it.each([
@@ -16,7 +17,7 @@ describe('native styles', () => {
   });
 
   it('uses no class that lacks a native style', () => {
-    const { rules = {} } = cssToReactNativeRuntime(process.env.NATIVE_CSS!, { inlineRem: 16 });
+    const { rules = {} } = cssToReactNativeRuntime(NATIVE_CSS, { inlineRem: 16 });
 
     const unsupportedClasses = Object.keys(rules).filter(
       className => rules[className]?.warnings?.length,
