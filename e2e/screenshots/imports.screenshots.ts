@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { writeFileSync } from 'node:fs';
 import { test } from '../support/fixtures';
 
@@ -28,8 +29,8 @@ test.beforeEach(async ({ app }) => {
   await app.openTab('More');
 });
 
-test('flat list import', async ({ app }) => {
-  const { common, flats, imports } = app.text;
+test("flat list import, and a new building's handover and report", async ({ app }) => {
+  const { common, flats, handover, imports, reports } = app.text;
   await app.pressControl(flats.title);
   await app.captureScreen('import-flats-entry', 'A-001');
   await app.pressControl(imports.flats.shortTitle);
@@ -50,6 +51,20 @@ test('flat list import', async ({ app }) => {
   await app.captureScreen('import-flats-question', imports.flats.noColumn);
   await app.pressControl('Amount');
   await app.captureScreen('import-flats-changes', imports.flats.reviewHint);
+
+  await app.goBack();
+  await app.pickFile(imports.chooseFile, `${FIXTURE_DIRECTORY}/flats-clean.csv`);
+  await app.captureScreen('import-flats-unchanged', imports.flats.upToDate);
+  await app.pressControl(common.done);
+  await app.goBack();
+
+  await app.pressControl(handover.title);
+  await app.pressControl(handover.start);
+  await app.captureScreen('handover-no-successors', handover.successor.emptyTitle);
+  await app.goBack();
+  await app.goBack();
+  await app.pressControl(reports.title);
+  await app.captureScreen('reports-no-activity', reports.noActivity);
 });
 
 test('bank statement', async ({ app }) => {
@@ -60,7 +75,12 @@ test('bank statement', async ({ app }) => {
   await app.pickFile(imports.chooseFile, writeInputFile('statement.pdf', '%PDF-1.7'));
   await app.captureScreen('bank-statement-pdf', errors.import_file_pdf);
 
+  const heldRoute = new Promise<Route>(resolve =>
+    app.page.route(/statements\/preview/, resolve, { times: 1 }),
+  );
   await app.pickFile(imports.chooseFile, `${FIXTURE_DIRECTORY}/statement-icici.xls`);
+  await app.captureScreen('bank-statement-loading', statement.title, { isLoading: true });
+  await (await heldRoute).fallback();
   await app.captureScreen('bank-statement-suggested', statement.reasons.owner_name);
   await app.pressControl(app.text.expenses.categories.salary);
   await app.captureScreen('bank-statement-debit', statement.addExpense);
@@ -69,11 +89,18 @@ test('bank statement', async ({ app }) => {
   await app.pressControl(statement.statuses.unmatched, 'radio');
   await app.pressControl(statement.moneyIn);
   await app.captureScreen('bank-statement-credit', statement.flatPaymentHint);
+  await app.pressControl(statement.otherIncome);
+  await app.captureScreen('bank-statement-income', app.text.income.categories.rent);
+  await app.pressControl(common.close);
+  await app.pressControl(statement.moneyIn);
   await app.pressControl(statement.flatPayment);
   await app.captureScreen('bank-statement-flats', 'A-103');
   await app.pressControl('A-103');
   await app.captureScreen('bank-statement-unmatched', statement.chosen);
 
+  await app.page.context().setOffline(true);
+  await app.captureScreen('bank-statement-offline', statement.offline);
+  await app.page.context().setOffline(false);
   await app.pressControl(statement.confirm_other);
   await app.getControl(common.done).waitFor();
   await app.pressControl(statement.statuses.recorded, 'radio');
@@ -83,4 +110,20 @@ test('bank statement', async ({ app }) => {
     'Date,Narration,Amount,Balance\n9/1/27,UPI/JOHN/flat 102,2500,2500\n10/1/27,NEFT BALAJI,-900,600\n11/1/27,CHQ RETURN 123456,-500,100';
   await app.pickFile(statement.changeFile, writeInputFile('edited.csv', editedStatement));
   await app.captureScreen('bank-statement-mismatch', statement.mismatchTitle);
+
+  await app.pressControl(statement.statuses.recorded, 'radio');
+  await app.captureScreen('bank-statement-none-recorded', statement.empty.recorded);
+
+  await app.page.route(/statements\/confirm/, route => {
+    const body = route.request().postDataJSON();
+    body.items[0].date = '2027-02-01';
+    return route.fallback({ postData: body });
+  });
+  await app.pressControl(statement.statuses.unmatched, 'radio');
+  await app.pressControl(statement.moneyIn);
+  await app.pressControl(statement.flatPayment);
+  await app.pressControl('A-102');
+  await app.pressControl(statement.confirm_one);
+  await app.getText(errors.date_in_future).scrollIntoViewIfNeeded();
+  await app.captureScreen('bank-statement-failed', errors.date_in_future);
 });

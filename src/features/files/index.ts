@@ -2,6 +2,7 @@ import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
 
 export { AttachmentField } from './components/AttachmentField';
 export { AttachmentRow } from './components/AttachmentRow';
-export { useFileSharing, type FileSharing, type SharedDownload } from './hooks/useFileSharing';
+export { buildFileRoute } from './domain/buildFileRoute';
+export { useFileSharing, type SharedDownload } from './hooks/useFileSharing';
 
 export const FILE_SCREENS = { PhotoViewer: PhotoViewerScreen };

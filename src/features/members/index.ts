@@ -9,6 +9,8 @@ import { MyTenantScreen } from './screens/MyTenantScreen';
 import { PrivacyScreen } from './screens/PrivacyScreen';
 import { ReplaceOwnerScreen } from './screens/ReplaceOwnerScreen';
 
+export { useMembersQuery } from './hooks/queries';
+
 export const MEMBER_ADMIN_SCREENS = {
   Members: MembersScreen,
   Member: MemberScreen,

@@ -1,4 +1,5 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { FormScreen } from '../../../shared/ui/forms/FormScreen';
 import { BulkResultsScreen } from '../../../shared/ui/layout/BulkResultsScreen';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
+import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { EmptyState } from '../../../shared/ui/states/EmptyState';
 import { RepeatItemRow } from '../components/RepeatItemRow';
 import { useRepeatCandidatesQuery } from '../hooks/queries';
@@ -46,11 +48,18 @@ function RepeatExpensesForm({
   if (form.items.length === 0) {
     return (
       <Screen header={<ScreenHeader title={title} />}>
-        <EmptyState
-          icon={Repeat}
-          title={t('repeat.emptyTitle')}
-          message={t('repeat.emptyMessage', { month: previousMonth })}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon={Repeat}
+            title={t('repeat.emptyTitle')}
+            message={t('repeat.emptyMessage', { month: previousMonth })}
+            action={{
+              label: t('add'),
+              icon: Plus,
+              onPress: () => navigation.dispatch(StackActions.replace('AddExpense', { month })),
+            }}
+          />
+        </ScrollContent>
       </Screen>
     );
   }

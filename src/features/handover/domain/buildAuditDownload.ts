@@ -1,15 +1,10 @@
 import { getCalendarDate } from '../../../shared/domain/calendar';
-import type { DownloadFileData } from '../../../shared/infrastructure/api/generated';
-import type { SharedDownload } from '../../files';
+import { buildFileRoute, type SharedDownload } from '../../files';
 
 export function buildAuditDownload(
   buildingId: string,
   { reportFileId, createdAt }: { reportFileId: string; createdAt: string },
 ): SharedDownload {
-  const route: DownloadFileData = {
-    url: '/files/{id}',
-    path: { id: reportFileId },
-    query: { buildingId },
-  };
+  const route = buildFileRoute(buildingId, reportFileId);
   return { route, baseName: `Handover ${getCalendarDate(createdAt)}`, extension: 'pdf' };
 }

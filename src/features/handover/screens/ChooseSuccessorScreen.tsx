@@ -2,19 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useSession } from '../../../shared/application/sessionContext';
 import { joinDetails } from '../../../shared/domain/text';
 import { Avatar } from '../../../shared/ui/components/Avatar';
 import { ListRow } from '../../../shared/ui/components/ListRow';
-import { SearchInput } from '../../../shared/ui/components/SearchInput';
-import { CardList } from '../../../shared/ui/layout/CardList';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
+import { SearchableList } from '../../../shared/ui/layout/SearchableList';
 import { EmptyState } from '../../../shared/ui/states/EmptyState';
-import { NoResultsState } from '../../../shared/ui/states/NoResultsState';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
-import type { Successor } from '../domain/successors';
-import { useSuccessorSearch } from '../hooks/useSuccessorSearch';
+import { useMembersQuery } from '../../members';
+import { listSuccessors, type Successor } from '../domain/successors';
 
 function SuccessorRow({ successor }: { successor: Successor }): ReactElement {
   const { t } = useTranslation('members');
@@ -47,33 +45,20 @@ function NoSuccessorsState(): ReactElement {
 
 export function ChooseSuccessorScreen(): ReactElement {
   const { t } = useTranslation(['handover', 'members']);
-  const { query, hasSuccessors, matches, searchText, setSearchText } = useSuccessorSearch();
+  const session = useSession();
 
   return (
     <Screen header={<ScreenHeader title={t('successor.title')} />}>
-      {hasSuccessors && (
-        <View className="px-5 pb-3">
-          <SearchInput
-            placeholder={t('members:searchPlaceholder')}
-            value={searchText}
-            onChange={setSearchText}
-          />
-        </View>
-      )}
-      <QueryBoundary query={query}>
-        {() => (
-          <CardList
+      <QueryBoundary query={useMembersQuery()}>
+        {({ items }) => (
+          <SearchableList
             canRefresh
-            items={matches}
+            items={listSuccessors(items, session?.userId)}
             getKey={successor => successor.userId}
+            searchPlaceholder={t('members:searchPlaceholder')}
+            getSearchValues={({ name, flatLabels }) => [name, ...flatLabels]}
             renderRow={successor => <SuccessorRow successor={successor} />}
-            emptyState={
-              hasSuccessors ? (
-                <NoResultsState onClearFilters={() => setSearchText('')} />
-              ) : (
-                <NoSuccessorsState />
-              )
-            }
+            emptyState={<NoSuccessorsState />}
           />
         )}
       </QueryBoundary>

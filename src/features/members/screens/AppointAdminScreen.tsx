@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { BuildingMember } from '../../../shared/infrastructure/api/generated';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
+import { SearchableList } from '../../../shared/ui/layout/SearchableList';
 import { EmptyState } from '../../../shared/ui/states/EmptyState';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
 import { MemberRow } from '../components/MemberRow';
-import { SearchableList } from '../components/SearchableList';
 import { useAdminRoleChange } from '../hooks/membershipChanges';
 import { useMembersQuery } from '../hooks/queries';
 
@@ -29,6 +29,7 @@ export function AppointAdminScreen(): ReactElement {
             canRefresh
             items={items.filter(({ role }) => role === 'resident')}
             getKey={member => member.userId}
+            searchPlaceholder={t('searchPlaceholder')}
             getSearchValues={({ name, flats }) => [name, ...flats.map(flat => flat.label)]}
             renderRow={member => <CandidateRow member={member} />}
             emptyState={

@@ -8,10 +8,10 @@ import { Text } from '../../../shared/ui/components/Text';
 import { TextButton } from '../../../shared/ui/components/TextButton';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
+import { SearchableList } from '../../../shared/ui/layout/SearchableList';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
 import { useProfileQuery } from '../../profile';
 import { ContactRow } from '../components/ContactRow';
-import { SearchableList } from '../components/SearchableList';
 import { useContactsQuery } from '../hooks/queries';
 
 function HiddenNumberNotice(): ReactElement {
@@ -47,6 +47,7 @@ export function ContactsScreen(): ReactElement {
             canRefresh
             items={contacts}
             getKey={contact => contact.userId}
+            searchPlaceholder={t('searchPlaceholder')}
             getSearchValues={({ name, flatLabels }) => [name, ...flatLabels]}
             renderRow={contact => <ContactRow contact={contact} />}
             header={isOwnNumberHidden ? <HiddenNumberNotice /> : null}

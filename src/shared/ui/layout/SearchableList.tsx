@@ -1,21 +1,21 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { matchesSearch } from '../../../shared/domain/search';
-import { SearchInput } from '../../../shared/ui/components/SearchInput';
-import { CardList, type CardListProps } from '../../../shared/ui/layout/CardList';
-import { NoResultsState } from '../../../shared/ui/states/NoResultsState';
+import { matchesSearch } from '../../domain/search';
+import { SearchInput } from '../components/SearchInput';
+import { CardList, type CardListProps } from './CardList';
+import { NoResultsState } from '../states/NoResultsState';
 
 interface SearchableListProps<Item> extends CardListProps<Item> {
+  searchPlaceholder: string;
   getSearchValues: (item: Item) => (string | null)[];
 }
 
-/** A list of people with a search by name or flat. */
+/** A `CardList` below a search input that filters its items. An empty list has no input. */
 export function SearchableList<Item>({
+  searchPlaceholder,
   getSearchValues,
   ...listProps
 }: SearchableListProps<Item>): ReactElement {
-  const { t } = useTranslation('members');
   const [searchText, setSearchText] = useState('');
   if (listProps.items.length === 0) {
     return <CardList {...listProps} />;
@@ -24,11 +24,7 @@ export function SearchableList<Item>({
   return (
     <>
       <View className="px-5 pb-3">
-        <SearchInput
-          placeholder={t('searchPlaceholder')}
-          value={searchText}
-          onChange={setSearchText}
-        />
+        <SearchInput placeholder={searchPlaceholder} value={searchText} onChange={setSearchText} />
       </View>
       <CardList
         {...listProps}
