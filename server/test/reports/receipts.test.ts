@@ -1,6 +1,8 @@
 import { Piscina } from 'piscina';
 import { describe, expect, it, vi } from 'vitest';
+import { readBody } from '../../dev/api-client.ts';
 import { formatAmountInWords } from '../../src/modules/receipts/amount-in-words.ts';
+import { confirmClaims, submitClaim } from '../claims/support.ts';
 import { addTestMember, createTestBuilding } from '../support/buildings.ts';
 import { CURRENT_MONTH, runJobsOn, setUpTestContext } from '../support/context.ts';
 import { deletePayment, recordPayment } from '../support/ledger.ts';
@@ -48,6 +50,30 @@ describe('GET /payments/:id/receipt', () => {
     await building.admin.get(`/payments/${id}/receipt`);
 
     expect(new Set(runTask.mock.contexts).size).toBe(2);
+  });
+
+  it("names the flat's owner and the tenant who claimed the payment", async () => {
+    const flats = [{ number: '101', ownerName: 'Meera Nair' }];
+    const building = await createTestBuilding(context, { flats });
+    const tenant = await addTestMember(building, 'tenant');
+    await readBody(tenant.patch('/me', { name: 'Kiran Das' }));
+    const claim = await submitClaim({ owner: tenant, flatId: building.flatId });
+    const [result] = await confirmClaims(building.admin, [claim]);
+
+    const text = await readPdfText(tenant, `/payments/${result!.paymentId}/receipt`);
+
+    expect(text).toContain('Owner Meera Nair Paid by Kiran Das');
+  });
+
+  it('does not name an owner who bought the flat after the payment', async () => {
+    const building = await createTestBuilding(context);
+    const { id } = await recordPayment(building);
+    const sale = { ownerName: 'Imran Ali', ownerPhone: '9123456780', ownerChange: 'new_owner' };
+    await readBody(building.admin.patch(`/flats/${building.flatId}`, sale));
+
+    const text = await readPdfText(building.admin, `/payments/${id}/receipt`);
+
+    expect(text).not.toContain('Imran Ali');
   });
 
   it('marks the receipt of a deleted payment void', async () => {

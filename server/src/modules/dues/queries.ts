@@ -12,17 +12,20 @@ import {
 } from '../../database/sql.ts';
 import { listUnallocatedPayments } from '../allocations/queries.ts';
 import { getFlat } from '../flats/queries.ts';
+import { buildVisiblePaymentFilter } from '../payments/visibility.ts';
 import { dueDescriptionFields } from './description.ts';
 import type { Due, DuesQuery, FlatBalance } from './schemas.ts';
+
+type StoredDue = Due & { createdAt: Instant };
 
 /** A literal, not a parameter, so that prepared statements can use `dues_unpaid_index`. */
 export const unpaidDueFilter = sql`${dues.remainingAmount} > 0`;
 
-/** Open dues, dues created from `historyStart` on, and dues that a payment since then went to. */
+/** Open dues, dues created from `historyStart` on, and dues that a visible payment went to. */
 export function buildVisibleDueFilter(historyStart: Instant): SQL {
   return sql`(${unpaidDueFilter} or ${dues.createdAt} >= ${historyStart} or exists (
     select from allocations join payments on payments.id = allocations.payment_id
-    where allocations.due_id = ${dues.id} and payments.created_at >= ${historyStart}
+    where allocations.due_id = ${dues.id} and ${buildVisiblePaymentFilter(historyStart)}
   ))`;
 }
 
@@ -30,7 +33,7 @@ function selectOldestDues(
   executor: QueryExecutor,
   buildingId: string | Placeholder,
   filter: SQL | undefined,
-): PreparableQuery<Due> {
+): PreparableQuery<StoredDue> {
   return executor
     .select({ ...getTableColumns(dues), ...dueDescriptionFields })
     .from(dues)
@@ -61,7 +64,7 @@ export function listUnpaidDues(
   executor: QueryExecutor,
   buildingId: string,
   flatIds: string[],
-): Promise<Due[]> {
+): Promise<StoredDue[]> {
   return getUnpaidDuesQuery(executor).execute({ buildingId, flatIds });
 }
 

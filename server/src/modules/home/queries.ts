@@ -10,6 +10,7 @@ import type { Claim } from '../claims/schemas.ts';
 import { listFlats } from '../flats/queries.ts';
 import type { Flat } from '../flats/schemas.ts';
 import { getFlatHistoryStart, type Member } from '../members/access.ts';
+import { buildVisiblePaymentFilter } from '../payments/visibility.ts';
 
 export type PaymentRow = typeof payments.$inferSelect;
 
@@ -35,7 +36,7 @@ const getRecentPaymentsQuery = memoizeQuery(executor => {
       as flat (id, history_start)
     cross join lateral (
       select id from ${payments}
-      where flat_id = flat.id and created_at >= flat.history_start
+      where flat_id = flat.id and ${buildVisiblePaymentFilter(sql`flat.history_start`)}
       order by sequence desc
       limit ${RECENT_PAYMENTS_PER_FLAT}
     ) as recent`;

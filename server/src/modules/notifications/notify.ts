@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Language } from '../../common/formatting.ts';
 import type { WriteContext } from '../../database/building-transaction.ts';
+import { buildVisiblePaymentFilter } from '../payments/visibility.ts';
 import type { Notification } from './schemas.ts';
 
 export interface Message {
@@ -55,12 +56,17 @@ async function insertNotifications(
   return rowCount ?? 0;
 }
 
+/** A message about a payment skips the residents who may not read that payment. */
 export function notifyFlatResidents(
   context: WriteContext,
   messages: (Message & { flatId: string; exceptUserId?: string })[],
 ): Promise<number> {
   const filter = sql`memberships.flat_id = messages."flatId"
-    and memberships.user_id is distinct from messages."exceptUserId"`;
+    and memberships.user_id is distinct from messages."exceptUserId"
+    and (messages.target <> 'payment' or memberships.history_starts_at is null or exists (
+      select from payments where payments.id = messages."targetId"
+        and ${buildVisiblePaymentFilter(sql`memberships.history_starts_at`)}
+    ))`;
   return insertNotifications(context, messages, filter);
 }
 

@@ -3,7 +3,6 @@ import {
   desc,
   eq,
   getTableColumns,
-  gte,
   lt,
   not,
   sql,
@@ -19,6 +18,7 @@ import { allocations, dues, payments } from '../../database/schema/ledger.ts';
 import { memoizeQuery, type PreparableQuery } from '../../database/sql.ts';
 import { dueDescriptionFields } from '../dues/description.ts';
 import { flatLabel } from '../flats/queries.ts';
+import { canReadFlat, getFlatHistoryStart, type Member } from '../members/access.ts';
 import type {
   CoveredDue,
   Payment,
@@ -26,6 +26,7 @@ import type {
   PaymentMethod,
   PaymentsQuery,
 } from './schemas.ts';
+import { buildVisiblePaymentFilter } from './visibility.ts';
 
 export type StoredPayment = Omit<PaymentDetail, 'coveredDues'> & {
   sequence: number;
@@ -63,7 +64,7 @@ export async function listPayments(
 ): Promise<Page<Payment>> {
   const filter = and(
     flatId ? eq(payments.flatId, flatId) : undefined,
-    historyStart ? gte(payments.createdAt, historyStart) : undefined,
+    historyStart ? buildVisiblePaymentFilter(historyStart) : undefined,
     cursor ? lt(payments.sequence, cursor) : undefined,
   );
   const rows = await selectNewestPayments(executor, { buildingId, filter, limit: limit + 1 });
@@ -95,6 +96,22 @@ export async function getPayment(
     throw new NotFoundError('Payment', paymentId);
   }
   return payment;
+}
+
+/** Throws `NotFoundError` for a payment that `member` may not read. */
+export async function getVisiblePayment(
+  executor: QueryExecutor,
+  member: Member,
+  paymentId: string,
+): Promise<StoredPayment> {
+  const payment = await getPayment(executor, member.buildingId, paymentId);
+  if (canReadFlat(member, payment.flatId)) {
+    const visibleFilter = buildVisiblePaymentFilter(getFlatHistoryStart(member, payment.flatId));
+    if (await executor.$count(payments, and(eq(payments.id, paymentId), visibleFilter))) {
+      return payment;
+    }
+  }
+  throw new NotFoundError('Payment', paymentId);
 }
 
 export async function findPaymentByRef(

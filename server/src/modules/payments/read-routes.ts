@@ -1,11 +1,11 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
-import { ForbiddenError, NotFoundError } from '../../common/errors.ts';
+import { ForbiddenError } from '../../common/errors.ts';
 import { createPageSchema } from '../../common/pagination.ts';
 import { buildingQuerySchema, idParamsSchema } from '../../common/schemas.ts';
 import { getFlat } from '../flats/queries.ts';
-import { canReadFlat, getFlatHistoryStart } from '../members/access.ts';
+import { getFlatHistoryStart } from '../members/access.ts';
 import { previewPayment } from './preview-payment.ts';
-import { getPayment, listCoveredDues, listPayments } from './queries.ts';
+import { getVisiblePayment, listCoveredDues, listPayments } from './queries.ts';
 import {
   paymentDetailSchema,
   paymentPreviewSchema,
@@ -17,7 +17,7 @@ import {
 const tags = ['payments'];
 
 export const paymentReadRoutes: FastifyPluginCallbackZod = app => {
-  const { database } = app.dependencies;
+  const { database, clock } = app.dependencies;
 
   app.get(
     '/payments',
@@ -51,7 +51,7 @@ export const paymentReadRoutes: FastifyPluginCallbackZod = app => {
         response: { 200: paymentPreviewSchema },
       },
     },
-    request => previewPayment(database, request.query),
+    request => previewPayment(database, request.query, clock.getNow()),
   );
 
   app.get(
@@ -67,11 +67,7 @@ export const paymentReadRoutes: FastifyPluginCallbackZod = app => {
       },
     },
     async ({ member, params }) => {
-      const payment = await getPayment(database, member.buildingId, params.id);
-      const { flatId, createdAt } = payment;
-      if (!canReadFlat(member, flatId) || createdAt < getFlatHistoryStart(member, flatId)) {
-        throw new NotFoundError('Payment', params.id);
-      }
+      const payment = await getVisiblePayment(database, member, params.id);
       return { ...payment, coveredDues: await listCoveredDues(database, payment.id) };
     },
   );

@@ -1,10 +1,9 @@
 import { formatInstant, type Instant } from '../../common/calendar.ts';
-import { NotFoundError } from '../../common/errors.ts';
 import { formatDate } from '../../common/formatting.ts';
 import type { Transaction } from '../../database/connection.ts';
 import { getBuilding } from '../buildings/queries.ts';
-import { canReadFlat, getFlatHistoryStart, type Member } from '../members/access.ts';
-import { getPayment, listCoveredDues, type StoredPayment } from '../payments/queries.ts';
+import type { Member } from '../members/access.ts';
+import { getVisiblePayment, listCoveredDues, type StoredPayment } from '../payments/queries.ts';
 import type { CoveredDue } from '../payments/schemas.ts';
 import {
   formatChargeName,
@@ -17,7 +16,7 @@ import { buildAmountFigure } from '../reports/pdf/summary-sections.ts';
 import { buildOptionalTableSection } from '../reports/pdf/table-section.ts';
 import { buildTable, defineColumn, type Table } from '../reports/tables/table.ts';
 import { formatAmountInWords } from './amount-in-words.ts';
-import { getPaymentAuthorName } from './queries.ts';
+import { getReceiptNames, type ReceiptNames } from './queries.ts';
 
 function buildAmountSections({ amount, deleted, deletionReason }: StoredPayment): Section[] {
   if (!deleted) {
@@ -38,12 +37,15 @@ function buildAmountSections({ amount, deleted, deletionReason }: StoredPayment)
   ];
 }
 
-function buildDetails(payment: StoredPayment, authorName: string | null): Section {
+function buildDetails(payment: StoredPayment, names: ReceiptNames): Section {
+  const { ownerName, payerName, authorName } = names;
   return {
     type: 'details',
     items: [
       { label: 'In words', value: formatAmountInWords(payment.amount) },
       { label: 'From flat', value: payment.flatLabel },
+      ...(ownerName ? [{ label: 'Owner', value: ownerName }] : []),
+      ...(payerName ? [{ label: 'Paid by', value: payerName }] : []),
       { label: 'Paid on', value: formatDate(payment.paidOn, 'en') },
       { label: 'Method', value: METHOD_LABELS[payment.method] },
       ...(payment.ref ? [{ label: 'Reference', value: payment.ref }] : []),
@@ -67,12 +69,7 @@ export async function buildReceiptDocument(
   snapshot: Transaction,
   { member, paymentId, now }: { member: Member; paymentId: string; now: Instant },
 ): Promise<PdfDocument> {
-  const payment = await getPayment(snapshot, member.buildingId, paymentId);
-  const { flatId, createdAt } = payment;
-  if (!canReadFlat(member, flatId) || createdAt < getFlatHistoryStart(member, flatId)) {
-    throw new NotFoundError('Payment', paymentId);
-  }
-
+  const payment = await getVisiblePayment(snapshot, member, paymentId);
   const building = await getBuilding(snapshot, member.buildingId);
   const coveredDues = await listCoveredDues(snapshot, paymentId);
 
@@ -83,7 +80,7 @@ export async function buildReceiptDocument(
     generatedAt: formatInstant(now),
     sections: [
       ...buildAmountSections(payment),
-      buildDetails(payment, await getPaymentAuthorName(snapshot, paymentId)),
+      buildDetails(payment, await getReceiptNames(snapshot, paymentId)),
       ...buildOptionalTableSection(buildCoveredDueTable(coveredDues, payment.advanceAmount)),
     ],
   };

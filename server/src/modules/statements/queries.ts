@@ -3,19 +3,20 @@ import { getCalendarDate, getCalendarMonth, type Instant } from '../../common/ca
 import { buildPage, type Page } from '../../common/pagination.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { dueDescriptionFields } from '../dues/description.ts';
+import { buildVisiblePaymentFilter } from '../payments/visibility.ts';
 import type { StatementEntry, StatementQuery } from './schemas.ts';
 
 type FlatStatementQuery = StatementQuery & { flatId: string; historyStart: Instant };
 
 /** `sortKey` orders entries by date, with dues before payments. */
-function selectEntries({ buildingId, flatId }: FlatStatementQuery): SQL {
+function selectEntries({ buildingId, flatId, historyStart }: FlatStatementQuery): SQL {
   return sql`
     select dues.id, kind, charged_on as date, month, dues.amount, waived as is_cancelled,
       case when waived then 0 else dues.amount end as change,
       ${dueDescriptionFields.levyName} as levy_name, ${dueDescriptionFields.waterUsage} as water_usage,
       null as method, null::integer as receipt_number,
       concat_ws('_', charged_on, 0, to_char(dues.created_at, 'YYYYMMDDHH24MISSMS'), dues.id) as sort_key,
-      dues.created_at
+      charged_on >= ${getCalendarDate(historyStart)} and dues.created_at >= ${historyStart} as is_visible
     from dues
     cross join lateral (
       select case
@@ -27,25 +28,24 @@ function selectEntries({ buildingId, flatId }: FlatStatementQuery): SQL {
     union all
     select id, kind, paid_on, month, amount, deleted, case when deleted then 0 else -amount end,
       null, null, method, receipt_number, concat_ws('_', paid_on, 1, lpad(sequence::text, 19, '0')),
-      created_at
+      ${buildVisiblePaymentFilter(historyStart)}
     from payments
     where building_id = ${buildingId} and flat_id = ${flatId}
   `;
 }
 
-/** Replaces the entries dated or entered before `historyStart` with one that holds their sum. */
+/** Replaces the entries from before `historyStart` with one that holds their sum. */
 function selectVisibleEntries(query: FlatStatementQuery): SQL {
   const { flatId, historyStart } = query;
   const startDate = getCalendarDate(historyStart);
-  const visibleFilter = sql`(date >= ${startDate} and created_at >= ${historyStart})`;
 
   return sql`
     with entries as (${selectEntries(query)})
-    select * from entries where ${visibleFilter}
+    select * from entries where is_visible
     union all
     select ${flatId}::uuid, 'brought_forward', ${startDate}::date, ${getCalendarMonth(historyStart)}::text,
       sum(change), false, sum(change), null, null, null, null, '0', null
-    from entries where not ${visibleFilter}
+    from entries where not is_visible
     having count(*) > 0
   `;
 }

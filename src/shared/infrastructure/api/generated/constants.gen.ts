@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = 'bffaa0167c670e06';
+export const API_SCHEMA_HASH = 'e1539f83fd9172ef';

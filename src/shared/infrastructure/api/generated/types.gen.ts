@@ -1220,10 +1220,6 @@ export type UnpaidFlatInput = {
      */
     unpaidAmount: number;
     /**
-     * Paid toward dues whose date is in a later month
-     */
-    prepaidAmount: number;
-    /**
      * The part of unpaidAmount that is past its due date
      */
     overdueAmount: number;
@@ -1234,7 +1230,7 @@ export type UnpaidFlatInput = {
      */
     hasResident: boolean;
     /**
-     * Pending claims cover unpaidAmount less prepaidAmount
+     * Pending claims cover unpaidAmount
      */
     isCoveredByClaims: boolean;
 };
@@ -2735,10 +2731,6 @@ export type UnpaidFlat = {
      */
     unpaidAmount: number;
     /**
-     * Paid toward dues whose date is in a later month
-     */
-    prepaidAmount: number;
-    /**
      * The part of unpaidAmount that is past its due date
      */
     overdueAmount: number;
@@ -2749,7 +2741,7 @@ export type UnpaidFlat = {
      */
     hasResident: boolean;
     /**
-     * Pending claims cover unpaidAmount less prepaidAmount
+     * Pending claims cover unpaidAmount
      */
     isCoveredByClaims: boolean;
 };
