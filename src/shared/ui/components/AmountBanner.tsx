@@ -4,6 +4,7 @@ import { formatAmount } from '../../domain/money';
 import { Icon, type IconSource } from './Icon';
 import { Overline } from './Overline';
 import { Text } from './Text';
+import { WrappingRow } from './WrappingRow';
 
 export interface BannerChip {
   label: string;
@@ -22,12 +23,12 @@ interface AmountBannerProps extends LabelledAmount {
 
 export function BannerLine({ label, amount }: LabelledAmount): ReactElement {
   return (
-    <View accessible className="flex-row gap-3">
-      <Text color="banner-foreground" className="flex-1">
-        {label}
-      </Text>
-      <Text color="banner-foreground">{formatAmount(amount)}</Text>
-    </View>
+    <WrappingRow
+      accessible
+      trailing={<Text color="banner-foreground">{formatAmount(amount)}</Text>}
+    >
+      <Text color="banner-foreground">{label}</Text>
+    </WrappingRow>
   );
 }
 
@@ -46,7 +47,7 @@ export function AmountBanner({ label, amount, chip, children }: AmountBannerProp
             </View>
           )}
         </View>
-        <Text size="display" weight="bold" color="banner-foreground" maxFontSizeMultiplier={1.2}>
+        <Text size="display" weight="bold" color="banner-foreground">
           {formatAmount(amount)}
         </Text>
       </View>

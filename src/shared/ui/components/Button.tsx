@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useThemeColors } from '../theme/useThemeColors';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
+import { TouchTarget } from './TouchTarget';
 
 const VARIANTS = {
   primary: { className: 'border-primary bg-primary', color: 'primary-foreground' },
@@ -36,19 +37,20 @@ export function Button({
   const { className, color } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
 
   return (
-    <Pressable
+    <TouchTarget
       role="button"
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
-      className={`min-h-[52px] flex-row items-center justify-center gap-2 rounded-xl border px-5 py-2 active:opacity-80 ${className}`}
+      onPress={onPress}
+      minHeight={52}
+      className={`flex-row items-center justify-center gap-2 rounded-xl border px-5 py-2 ${className}`}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon source={icon} color={color} />}
       <Text size="row" weight="bold" color={color} className="shrink text-center">
         {label}
       </Text>
-    </Pressable>
+    </TouchTarget>
   );
 }

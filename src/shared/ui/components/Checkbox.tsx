@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './Icon';
+import { TouchTarget } from './TouchTarget';
 
 interface CheckboxProps {
   label: string;
@@ -13,18 +14,18 @@ interface CheckboxProps {
 export function Checkbox({ label, isChecked, onToggle }: CheckboxProps): ReactElement {
   const colorClass = isChecked ? 'border-primary bg-primary' : 'border-muted-foreground bg-card';
   return (
-    <Pressable
+    <TouchTarget
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      onPress={() => onToggle()}
-      className="min-h-11 w-[52px] justify-center self-stretch pl-4 active:opacity-60"
+      onPress={onToggle}
+      className="w-[52px] justify-center self-stretch pl-4"
     >
       <View
         className={`h-6 w-6 items-center justify-center rounded-[7px] border-[1.5px] ${colorClass}`}
       >
         {isChecked && <Icon source={Check} size={16} strokeWidth={3} color="primary-foreground" />}
       </View>
-    </Pressable>
+    </TouchTarget>
   );
 }

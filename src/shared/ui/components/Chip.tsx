@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from './Text';
+import { TouchTarget } from './TouchTarget';
 
 /** A large or extra large chip shares the width of its row with its siblings. */
 const SIZES = {
   regular: { targetClass: '', pillClass: 'min-h-9 px-3.5', fontSize: 'body' },
-  large: { targetClass: 'flex-1', pillClass: 'min-h-12 px-2', fontSize: 'row' },
-  extraLarge: { targetClass: 'grow', pillClass: 'min-h-14 min-w-[88px] px-3', fontSize: 'large' },
+  large: { targetClass: 'grow', pillClass: 'min-h-12 grow px-2', fontSize: 'row' },
+  extraLarge: {
+    targetClass: 'grow',
+    pillClass: 'min-h-14 grow min-w-[88px] px-3',
+    fontSize: 'large',
+  },
 } as const;
 
 export type ChipSize = keyof typeof SIZES;
@@ -23,13 +28,13 @@ export function Chip({ label, isSelected, onPress, size = 'regular' }: ChipProps
   const { targetClass, pillClass, fontSize } = SIZES[size];
 
   return (
-    <Pressable
+    <TouchTarget
       role="radio"
       aria-checked={isSelected}
-      onPress={() => onPress()}
-      className={`min-h-11 justify-center active:opacity-70 ${targetClass}`}
+      onPress={onPress}
+      className={`max-w-full justify-center ${targetClass}`}
     >
-      <View className={`justify-center rounded-full border ${pillClass} ${colorClass}`}>
+      <View className={`justify-center rounded-[28px] border py-1 ${pillClass} ${colorClass}`}>
         <Text
           size={fontSize}
           weight="medium"
@@ -39,6 +44,6 @@ export function Chip({ label, isSelected, onPress, size = 'regular' }: ChipProps
           {label}
         </Text>
       </View>
-    </Pressable>
+    </TouchTarget>
   );
 }

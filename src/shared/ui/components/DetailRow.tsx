@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatAmount } from '../../domain/money';
 import { Text } from './Text';
+import { WrappingRow } from './WrappingRow';
 
 export function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <View accessible className="flex-row justify-between gap-4">
+    <View accessible className="flex-row flex-wrap justify-between gap-x-4">
       <Text color="muted-foreground">{label}</Text>
-      <Text weight="medium" className="flex-1 text-right">
-        {value}
-      </Text>
+      <Text weight="medium">{value}</Text>
     </View>
   );
 }
@@ -23,19 +22,21 @@ interface AmountRowProps {
 /** The label wraps and the amount does not. */
 export function AmountRow({ label, amount, isTotal }: AmountRowProps): ReactElement {
   const size = isTotal ? 'row' : 'body';
+  const amountText = (
+    <Text size={size} weight={isTotal ? 'bold' : 'medium'}>
+      {formatAmount(amount)}
+    </Text>
+  );
+
   return (
-    <View accessible className="flex-row items-center justify-between gap-4">
+    <WrappingRow accessible trailing={amountText}>
       <Text
         size={size}
         weight={isTotal ? 'bold' : 'regular'}
         color={isTotal ? 'foreground' : 'muted-foreground'}
-        className="flex-1"
       >
         {label}
       </Text>
-      <Text size={size} weight={isTotal ? 'bold' : 'medium'}>
-        {formatAmount(amount)}
-      </Text>
-    </View>
+    </WrappingRow>
   );
 }

@@ -1,11 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { useDisclosure } from '../hooks/useDisclosure';
 import { OptionSheet } from '../overlays/OptionSheet';
 import { Icon } from './Icon';
 import type { ChoiceProps } from './options';
 import { Text } from './Text';
+import { TouchTarget } from './TouchTarget';
 
 /** A compact filter that is displayed beside a search input. */
 export function Dropdown<Value>(props: ChoiceProps<Value>): ReactElement {
@@ -14,17 +14,17 @@ export function Dropdown<Value>(props: ChoiceProps<Value>): ReactElement {
 
   return (
     <>
-      <Pressable
+      <TouchTarget
         role="button"
         aria-label={`${props.label}: ${selectedLabel}`}
         onPress={sheet.open}
-        className="min-h-11 max-w-[45%] flex-row items-center gap-1 rounded-xl border border-border bg-card px-3.5 active:opacity-60"
+        className="max-w-[45%] flex-row items-center gap-1 rounded-xl border border-border bg-card px-3.5"
       >
         <Text weight="medium" numberOfLines={1} className="shrink">
           {selectedLabel}
         </Text>
         <Icon source={ChevronDown} size={16} />
-      </Pressable>
+      </TouchTarget>
       {sheet.isOpen && <OptionSheet {...props} onClose={sheet.close} />}
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { Icon, type IconSource } from './Icon';
+import { TouchTarget } from './TouchTarget';
 
 interface IconButtonProps {
   icon: IconSource;
@@ -19,18 +19,18 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const outlineClass = hasOutline ? 'border border-border bg-card' : '';
   return (
-    <Pressable
+    <TouchTarget
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
-      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${outlineClass}`}
+      onPress={onPress}
+      className={`items-center justify-center rounded-full ${outlineClass}`}
     >
       <Icon
         source={icon}
         size={hasOutline ? 20 : 24}
         color={isDisabled ? 'border' : 'foreground'}
       />
-    </Pressable>
+    </TouchTarget>
   );
 }

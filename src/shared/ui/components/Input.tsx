@@ -1,7 +1,10 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { FONT_SIZES } from '../theme/tokens';
+import { useDensity } from '../theme/density';
+import { FONT_SIZES, MAX_FONT_SCALES } from '../theme/tokens';
 import { useThemeColors } from '../theme/useThemeColors';
+
+const MULTILINE_MIN_HEIGHT = 92;
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -32,10 +35,11 @@ export function Input({
 }: InputProps): ReactElement {
   const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
-  const singleLineClass = isCompact ? '-my-0.5 min-h-11 py-1' : 'min-h-12 py-3';
-  const heightClass = inputProps.multiline ? 'max-h-48 min-h-24 py-3' : singleLineClass;
+  const { minFontSize, minTargetSize } = useDensity();
+  const size = isProminent ? 'title' : 'row';
   const textStyle = {
-    fontSize: isProminent ? FONT_SIZES.title : FONT_SIZES.row,
+    minHeight: inputProps.multiline ? MULTILINE_MIN_HEIGHT : minTargetSize,
+    fontSize: Math.max(FONT_SIZES[size], minFontSize),
     fontWeight: isProminent ? '700' : '400',
   } as const;
 
@@ -47,8 +51,9 @@ export function Input({
           placeholderTextColor={colors['muted-foreground']}
           cursorColor={colors.primary}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
           {...inputProps}
-          className={`min-w-0 flex-1 px-0 text-foreground ${heightClass} ${className}`}
+          className={`max-h-48 min-w-0 flex-1 px-0 text-foreground ${isCompact ? '-my-0.5 py-1' : 'my-0.5 py-2.5'} ${className}`}
           style={textStyle}
           onFocus={() => setIsFocused(true)}
           onBlur={event => {

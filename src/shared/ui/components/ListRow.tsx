@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { WrappingRow } from './WrappingRow';
 
 interface ListRowProps {
   title: string;
@@ -14,6 +15,8 @@ interface ListRowProps {
   hasChevron?: boolean;
 }
 
+const TITLE_LINE_COUNT = 2;
+const SUBTITLE_LINE_COUNT = 4;
 const ROW_CLASS = 'min-h-16 flex-row items-center gap-3 px-4 py-3';
 
 export function ListRow({
@@ -24,20 +27,24 @@ export function ListRow({
   onPress,
   hasChevron = Boolean(onPress) && !trailing,
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Text size="row" weight="medium" numberOfLines={2}>
+      <WrappingRow className="flex-1" trailing={trailing}>
+        <Text size="row" weight="medium" numberOfLines={Math.ceil(TITLE_LINE_COUNT * fontScale)}>
           {title}
         </Text>
         {subtitle ? (
-          <Text size="detail" color="muted-foreground" numberOfLines={3}>
+          <Text
+            size="detail"
+            color="muted-foreground"
+            numberOfLines={Math.ceil(SUBTITLE_LINE_COUNT * fontScale)}
+          >
             {subtitle}
           </Text>
         ) : null}
-      </View>
-      {trailing}
+      </WrappingRow>
       {hasChevron && <Icon source={ChevronRight} color="muted-foreground" />}
     </>
   );

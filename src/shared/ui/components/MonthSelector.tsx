@@ -8,6 +8,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useDisclosure } from '../hooks/useDisclosure';
 import { useCurrentMonth } from '../hooks/useToday';
 import { MonthSheet } from '../overlays/MonthSheet';
+import { MAX_HEADER_FONT_SCALE } from '../theme/tokens';
 import { PillButton } from './PillButton';
 
 interface MonthSelectorProps {
@@ -31,6 +32,7 @@ export function MonthSelector({ value, onChange }: MonthSelectorProps): ReactEle
         accessibilityLabel={`${t('month')}: ${label}`}
         icon={Calendar}
         trailingIcon={ChevronDown}
+        maxFontScale={MAX_HEADER_FONT_SCALE}
         onPress={sheet.open}
       />
       {sheet.isOpen && (

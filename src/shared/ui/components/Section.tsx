@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Overline } from './Overline';
+import { WrappingRow } from './WrappingRow';
 
 interface SectionHeaderProps {
   title: string;
@@ -9,9 +10,12 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {
   return (
-    <View className="min-h-11 flex-row items-center justify-between gap-3">
-      <Overline role="heading">{title}</Overline>
-      {action}
+    <View className="min-h-11 justify-center">
+      <WrappingRow trailing={action}>
+        <View className="py-2">
+          <Overline role="heading">{title}</Overline>
+        </View>
+      </WrappingRow>
     </View>
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Chip, type ChipSize } from './Chip';
 import type { ChoiceProps } from './options';
+
+const MIN_SEGMENT_WIDTH = 82;
 
 export function SegmentedControl<Value>({
   label,
@@ -10,16 +12,23 @@ export function SegmentedControl<Value>({
   onChange,
   size = 'large',
 }: ChoiceProps<Value> & { size?: ChipSize }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row gap-2">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map(option => (
-        <Chip
+        <View
           key={option.label}
-          size={size}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+          className="grow"
+          style={{ flexBasis: MIN_SEGMENT_WIDTH * fontScale }}
+        >
+          <Chip
+            size={size}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </View>
   );

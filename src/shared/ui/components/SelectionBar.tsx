@@ -24,9 +24,9 @@ export function SelectionBar({
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-      <View className="-ml-3 grow-[20] flex-row items-center">
+      <View className="-ml-3 shrink grow-[20] flex-row items-center">
         <IconButton icon={X} label={t('clearSelection')} onPress={onClear} />
-        <View accessible aria-live="polite">
+        <View accessible aria-live="polite" className="shrink">
           <Text size="caption" color="muted-foreground">
             {summary}
           </Text>
@@ -35,7 +35,7 @@ export function SelectionBar({
           </Text>
         </View>
       </View>
-      <View className="grow">{children}</View>
+      <View className="shrink grow">{children}</View>
     </View>
   );
 }

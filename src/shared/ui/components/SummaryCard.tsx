@@ -30,7 +30,7 @@ export function SummaryCard({
         <IconTile isLarge icon={icon} tone={tone} />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text size="title" weight="bold" className="shrink" maxFontSizeMultiplier={1.4}>
+            <Text size="title" weight="bold" className="shrink">
               {title}
             </Text>
             {status}

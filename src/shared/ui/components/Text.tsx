@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { FONT_SIZES, type ColorToken, type FontSize } from '../theme/tokens';
+import { useDensity } from '../theme/density';
+import { FONT_SIZES, MAX_FONT_SCALES, type ColorToken, type FontSize } from '../theme/tokens';
 import { useThemeColors } from '../theme/useThemeColors';
 
 const FONT_WEIGHTS = { regular: '400', medium: '500', bold: '700' } as const;
@@ -29,14 +30,21 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const colors = useThemeColors();
+  const fontSize = Math.max(FONT_SIZES[size], useDensity().minFontSize);
   const isIndic = containsIndicScript(textProps.children);
   const lineHeightRatio = isIndic ? INDIC_LINE_HEIGHT_RATIO : LATIN_LINE_HEIGHT_RATIO;
   const style = {
     color: colors[color],
-    fontSize: FONT_SIZES[size],
+    fontSize,
     fontWeight: FONT_WEIGHTS[weight],
-    lineHeight: Math.ceil(FONT_SIZES[size] * lineHeightRatio),
+    lineHeight: Math.ceil(fontSize * lineHeightRatio),
   };
 
-  return <NativeText {...textProps} style={[style, textProps.style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
+      {...textProps}
+      style={[style, textProps.style]}
+    />
+  );
 }

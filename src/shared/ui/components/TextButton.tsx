@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import type { ColorToken } from '../theme/tokens';
 import { Text } from './Text';
+import { TouchTarget } from './TouchTarget';
 
 interface TextButtonProps {
   label: string;
@@ -19,16 +19,16 @@ export function TextButton({
   isDisabled,
 }: TextButtonProps): ReactElement {
   return (
-    <Pressable
+    <TouchTarget
       role="button"
       aria-label={accessibilityLabel}
       disabled={isDisabled}
-      onPress={() => onPress()}
-      className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
+      onPress={onPress}
+      className="max-w-full items-center justify-center"
     >
-      <Text weight="medium" color={isDisabled ? 'muted-foreground' : color}>
+      <Text weight="medium" color={isDisabled ? 'muted-foreground' : color} className="text-center">
         {label}
       </Text>
-    </Pressable>
+    </TouchTarget>
   );
 }

@@ -1,9 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { TouchTarget } from '../components/TouchTarget';
 import { useDisclosure } from '../hooks/useDisclosure';
 import { OptionSheet } from '../overlays/OptionSheet';
 
@@ -33,18 +34,18 @@ export function CallingCodeSelector({ value, onChange }: CallingCodeSelectorProp
 
   return (
     <>
-      <Pressable
+      <TouchTarget
         role="button"
         aria-label={`${t('countryCode')}: ${value}`}
         onPress={sheet.open}
-        className="min-h-11 min-w-11 flex-row items-center gap-1 active:opacity-60"
+        className="flex-row items-center gap-1"
       >
         <Text size="row" weight="medium">
           {value}
         </Text>
         <Icon source={ChevronDown} size={16} />
         <View className="ml-1.5 h-6 w-px bg-border" />
-      </Pressable>
+      </TouchTarget>
       {sheet.isOpen && (
         <OptionSheet<string>
           label={t('countryCode')}

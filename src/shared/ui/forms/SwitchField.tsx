@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../components/Text';
+import { TouchTarget } from '../components/TouchTarget';
 import type { FormFieldProps } from './Field';
 
 /** The whole row is the touch target. */
@@ -15,13 +16,14 @@ export function SwitchField<Values extends FieldValues>({
   const trackClass = field.value ? 'items-end bg-primary' : 'items-start bg-muted-foreground';
 
   return (
-    <Pressable
+    <TouchTarget
       role="switch"
       aria-label={label}
       aria-checked={field.value}
       accessibilityHint={hint}
       onPress={() => field.onChange(!field.value)}
-      className="mt-1 min-h-[52px] flex-row items-center gap-3 rounded-xl border border-border bg-card px-4 py-3 active:opacity-70"
+      minHeight={52}
+      className="mt-1 flex-row items-center gap-3 rounded-xl border border-border bg-card px-4 py-3"
     >
       <View className="flex-1">
         <Text size="row" weight="medium">
@@ -32,6 +34,6 @@ export function SwitchField<Values extends FieldValues>({
       <View className={`w-12 rounded-full p-[3px] ${trackClass}`}>
         <View className="h-[22px] w-[22px] rounded-full bg-card" />
       </View>
-    </Pressable>
+    </TouchTarget>
   );
 }

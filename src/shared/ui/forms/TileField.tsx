@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import type { Option } from '../components/options';
 import { Text } from '../components/Text';
@@ -11,6 +11,8 @@ interface TileFieldProps<Values extends FieldValues> extends FormFieldProps<Valu
 }
 
 const MAX_SINGLE_ROW_OPTIONS = 4;
+const NARROW_TILE_WIDTH = 62;
+const WIDE_TILE_WIDTH = 86;
 
 /** A single choice among a few options, each shown as an icon with a label. */
 export function TileField<Values extends FieldValues>({
@@ -20,7 +22,9 @@ export function TileField<Values extends FieldValues>({
   ...labels
 }: TileFieldProps<Values>): ReactElement {
   const { field } = useController({ control, name });
-  const widthClass = options.length > MAX_SINGLE_ROW_OPTIONS ? 'basis-[30%]' : 'basis-[20%]';
+  const { fontScale } = useWindowDimensions();
+  const minTileWidth =
+    options.length > MAX_SINGLE_ROW_OPTIONS ? WIDE_TILE_WIDTH : NARROW_TILE_WIDTH;
 
   return (
     <Field {...labels}>
@@ -35,7 +39,8 @@ export function TileField<Values extends FieldValues>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => field.onChange(option.value)}
-              className={`min-h-[66px] grow items-center justify-center gap-1 rounded-xl border px-1 py-2 active:opacity-70 ${widthClass} ${colorClass}`}
+              className={`min-h-[66px] shrink grow items-center justify-center gap-1 rounded-xl border px-1 py-2 active:opacity-70 ${colorClass}`}
+              style={{ flexBasis: minTileWidth * fontScale }}
             >
               {option.icon && <Icon source={option.icon} size={22} color={color} />}
               <Text weight="medium" color={color} className="text-center">

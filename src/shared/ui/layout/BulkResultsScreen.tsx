@@ -62,18 +62,20 @@ export function BulkResultsScreen({
       header={<ScreenHeader title={title} />}
       footer={<Button label={t('done')} onPress={onDone} />}
     >
-      <View className="px-5 pb-3">
-        <Notice
-          tone="warning"
-          icon={TriangleAlert}
-          title={t('bulk.summary', { savedCount: savedRows.length, totalCount: rows.length })}
-          message={advice}
-        />
-      </View>
       <CardList
         items={[...failedRows, ...savedRows]}
         getKey={row => row.id}
         renderRow={renderRow}
+        header={
+          <View className="pb-3">
+            <Notice
+              tone="warning"
+              icon={TriangleAlert}
+              title={t('bulk.summary', { savedCount: savedRows.length, totalCount: rows.length })}
+              message={advice}
+            />
+          </View>
+        }
       />
     </Screen>
   );

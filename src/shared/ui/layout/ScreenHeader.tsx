@@ -5,6 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
+import { WrappingRow } from '../components/WrappingRow';
+import { MAX_HEADER_FONT_SCALE } from '../theme/tokens';
+
+const MIN_TITLE_WIDTH = 88;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -26,23 +30,26 @@ export function ScreenHeader({ title, subtitle, action }: ScreenHeaderProps): Re
       className={`min-h-[72px] flex-row items-center gap-1.5 py-2.5 pr-5 ${isPushed ? 'pl-2' : 'pl-5'}`}
     >
       {isPushed && <IconButton icon={ChevronLeft} label={t('back')} onPress={navigation.goBack} />}
-      <View className="flex-1">
+      <WrappingRow className="flex-1" minTextWidth={MIN_TITLE_WIDTH} trailing={action}>
         <Text
           role="heading"
           size={isPushed ? 'heading' : 'title'}
           weight="bold"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text color="muted-foreground" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text
+            color="muted-foreground"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}
-      </View>
-      {action}
+      </WrappingRow>
     </View>
   );
 }

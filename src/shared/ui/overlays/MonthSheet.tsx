@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import {
   formatFinancialYear,
   getFinancialYear,
@@ -12,6 +12,7 @@ import {
 import { useFormatters } from '../../i18n/useFormatters';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
+import { TouchTarget } from '../components/TouchTarget';
 import { Sheet } from './Sheet';
 
 interface MonthSheetProps {
@@ -39,7 +40,7 @@ export function MonthSheet({
     const isSelected = month === value;
     const isDisabled = month < minMonth || month > maxMonth;
     return (
-      <Pressable
+      <TouchTarget
         key={month}
         role="radio"
         aria-label={formatDate(month, 'monthYear')}
@@ -49,12 +50,13 @@ export function MonthSheet({
           onClose();
           onChange(month);
         }}
-        className={`min-h-12 grow basis-[30%] items-center justify-center rounded-xl active:opacity-60 ${isSelected ? 'bg-primary' : 'bg-muted'} ${isDisabled ? 'opacity-30' : 'opacity-100'}`}
+        minHeight={48}
+        className={`grow basis-[30%] items-center justify-center rounded-xl ${isSelected ? 'bg-primary' : 'bg-muted'} ${isDisabled ? 'opacity-30' : 'opacity-100'}`}
       >
         <Text size="row" weight="medium" color={isSelected ? 'primary-foreground' : 'foreground'}>
           {formatDate(month, 'shortMonth')}
         </Text>
-      </Pressable>
+      </TouchTarget>
     );
   }
 

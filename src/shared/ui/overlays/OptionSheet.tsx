@@ -1,9 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import type { ChoiceProps } from '../components/options';
 import { Text } from '../components/Text';
+import { TouchTarget } from '../components/TouchTarget';
+import { WrappingRow } from '../components/WrappingRow';
 import { Sheet } from './Sheet';
 
 interface OptionSheetProps<Value> extends ChoiceProps<Value> {
@@ -25,7 +27,7 @@ export function OptionSheet<Value>({
         {options.map(option => {
           const isSelected = option.value === value;
           return (
-            <Pressable
+            <TouchTarget
               key={String(option.value)}
               role="radio"
               aria-checked={isSelected}
@@ -33,15 +35,22 @@ export function OptionSheet<Value>({
                 onClose();
                 onChange(option.value);
               }}
-              className={`min-h-[52px] flex-row items-center gap-3 rounded-xl px-3.5 py-2 active:opacity-60 ${isSelected ? 'bg-selection' : 'bg-card'}`}
+              minHeight={52}
+              className={`flex-row items-center gap-3 rounded-xl px-3.5 py-2 ${isSelected ? 'bg-selection' : 'bg-card'}`}
             >
               {option.icon && <Icon source={option.icon} color="muted-foreground" />}
-              <Text size="row" weight={isSelected ? 'medium' : 'regular'} className="flex-1">
-                {option.label}
-              </Text>
-              <Text color="muted-foreground">{option.description}</Text>
+              <WrappingRow
+                className="flex-1"
+                trailing={
+                  option.description && <Text color="muted-foreground">{option.description}</Text>
+                }
+              >
+                <Text size="row" weight={isSelected ? 'medium' : 'regular'}>
+                  {option.label}
+                </Text>
+              </WrappingRow>
               <View className="w-5">{isSelected && <Icon source={Check} color="primary" />}</View>
-            </Pressable>
+            </TouchTarget>
           );
         })}
       </View>

@@ -13,11 +13,11 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   return (
-    <View className="grow items-center justify-center gap-5 px-5 py-8">
+    <View className="grow items-center justify-center gap-5 py-8">
       <View className="h-24 w-24 items-center justify-center rounded-full bg-accent">
         <Icon source={icon} size={44} strokeWidth={1.6} color="primary" />
       </View>
-      <View className="max-w-80 gap-2">
+      <View className="w-full max-w-80 gap-2">
         <Text role="heading" size="heading" weight="bold" className="text-center">
           {title}
         </Text>
@@ -25,7 +25,11 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
           {message}
         </Text>
       </View>
-      {action && <Button {...action} />}
+      {action && (
+        <View className="max-w-full">
+          <Button {...action} />
+        </View>
+      )}
     </View>
   );
 }

@@ -90,6 +90,19 @@ export const FONT_SIZES = {
 
 export type FontSize = keyof typeof FONT_SIZES;
 
+/** Headlines grow less than body text with the phone's text size, as they do in both systems. */
+export const MAX_FONT_SCALES: Partial<Record<FontSize, number>> = {
+  reading: 1.1,
+  display: 1.25,
+  hero: 1.3,
+  title: 1.5,
+  tile: 1.6,
+  heading: 1.7,
+};
+
+/** A header stays on screen while its content scrolls, so its growth is limited. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 /** A surface colour with a content colour that has a contrast of at least 4.5 on it. */
 export const TONES = {
   neutral: { surface: 'muted', content: 'foreground' },
