@@ -6,7 +6,7 @@ test('vendors and contracts', async ({ app }) => {
   await app.openTab('More');
   await app.pressControl(navigation.menu.Vendors);
   await app.captureScreen('vendors', 'Balaji Plumbing');
-  await app.fillField(common.search, 'Painter');
+  await app.getControl(common.search, 'searchbox').fill('Painter');
   await app.captureScreen('vendors-no-results', common.noResults.title);
   await app.goBack();
 

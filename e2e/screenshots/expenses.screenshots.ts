@@ -64,7 +64,7 @@ test('finding, changing and deleting an expense', async ({ app, server }) => {
   const { common, expenses, payments } = app.text;
   await app.openDemoBuilding('admin');
   await app.openTab('Expenses');
-  await app.fillField(common.search, 'Diwali');
+  await app.getControl(common.search, 'searchbox').fill('Diwali');
   await app.captureScreen('expenses-no-results', common.noResults.title);
   await app.pressControl(expenses.allMonths, 'radio');
   await app.captureScreen('expenses-search', 'Diwali lights');

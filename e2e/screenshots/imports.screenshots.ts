@@ -1,4 +1,3 @@
-import type { Route } from '@playwright/test';
 import { writeFileSync } from 'node:fs';
 import { test } from '../support/fixtures';
 
@@ -75,12 +74,12 @@ test('bank statement', async ({ app }) => {
   await app.pickFile(imports.chooseFile, writeInputFile('statement.pdf', '%PDF-1.7'));
   await app.captureScreen('bank-statement-pdf', errors.import_file_pdf);
 
-  const heldRoute = new Promise<Route>(resolve =>
-    app.page.route(/statements\/preview/, resolve, { times: 1 }),
-  );
+  let resumeUpload = () => {};
+  const uploadGate = new Promise<void>(resolve => (resumeUpload = resolve));
+  await app.page.route(/statements\/preview/, route => uploadGate.then(() => route.fallback()));
   await app.pickFile(imports.chooseFile, `${FIXTURE_DIRECTORY}/statement-icici.xls`);
   await app.captureScreen('bank-statement-loading', statement.title, { isLoading: true });
-  await (await heldRoute).fallback();
+  resumeUpload();
   await app.captureScreen('bank-statement-suggested', statement.reasons.owner_name);
   await app.pressControl(app.text.expenses.categories.salary);
   await app.captureScreen('bank-statement-debit', statement.addExpense);
