@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import type { Due } from '../../src/modules/dues/schemas.ts';
 import {
+  addTestMember,
   buildNewBuilding,
   createTestBuilding,
   createTestUser,
   listItems,
+  type TestBuilding,
 } from '../support/buildings.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { getFinances } from '../support/ledger.ts';
@@ -81,5 +83,44 @@ describe('POST /buildings', () => {
 
     expect(response.json().code).toBe(expectedCode);
     expect(await listItems(user, '/buildings')).toEqual([]);
+  });
+});
+
+describe('setup progress on the admin home', () => {
+  async function getSetup({ admin }: TestBuilding) {
+    return (await admin.get('/home/admin')).json().setup;
+  }
+
+  it("does not count the creator's own flat as a joined owner", async () => {
+    const flats = [{ number: '101', isOwnFlat: true }];
+
+    const building = await createTestBuilding(context, { flats });
+
+    expect(await getSetup(building)).toEqual({
+      hasUpiId: false,
+      hasJoinedOwner: false,
+      hasJoinedCaretaker: false,
+    });
+  });
+
+  it('is null once every step is complete', async () => {
+    const building = await createTestBuilding(context);
+
+    await building.admin.patch('/settings', { upiId: 'test@examplebank' });
+    await addTestMember(building, 'owner');
+    await addTestMember(building, 'caretaker');
+
+    expect(await getSetup(building)).toBeNull();
+  });
+
+  it.each([
+    ['2027-02-10', expect.objectContaining({ hasUpiId: false })],
+    ['2027-02-11', null],
+  ])('lasts 30 days from 12 January: on %s', async (date, expectedSetup) => {
+    const building = await createTestBuilding(context);
+
+    context.clock.setNow(`${date}T10:00:00+05:30`);
+
+    expect(await getSetup(building)).toEqual(expectedSetup);
   });
 });

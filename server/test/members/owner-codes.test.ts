@@ -7,6 +7,7 @@ import {
   listItems,
 } from '../support/buildings.ts';
 import { setUpTestContext } from '../support/context.ts';
+import { getHousehold } from '../support/members.ts';
 
 const context = setUpTestContext();
 const REFUSAL = { code: 'join_code_invalid', message: 'Code not valid' };
@@ -111,5 +112,42 @@ describe('POST /join with an owner code', () => {
     await Promise.all(Array.from({ length: 10 }, () => owner.post('/join', { code: 'WRONG' })));
 
     expect((await owner.post('/join', { code })).statusCode).toBe(429);
+  });
+});
+
+describe('POST /flats/:id/join', () => {
+  it('makes the admin the listed owner of a flat without a number', async () => {
+    const building = await createTestBuilding(context);
+
+    await building.admin.post(`/flats/${building.flatId}/join`);
+
+    expect(await getHousehold(building)).toMatchObject({
+      ownerName: 'Test Admin',
+      ownerPhone: building.admin.identity.phone,
+      residents: [{ role: 'owner', isCoOwner: false }],
+      ownerInvites: [],
+    });
+  });
+
+  it('makes the admin a co-owner of a flat listed under another number', async () => {
+    const ownerPhone = generatePhone();
+    const building = await createTestBuilding(context, { flats: [{ number: '101', ownerPhone }] });
+
+    await building.admin.post(`/flats/${building.flatId}/join`);
+
+    expect(await getHousehold(building)).toMatchObject({
+      ownerPhone,
+      residents: [{ role: 'owner', isCoOwner: true }],
+      ownerInvites: [{ phone: ownerPhone }],
+    });
+  });
+
+  it('adds one membership when it is repeated', async () => {
+    const building = await createTestBuilding(context);
+    await building.admin.post(`/flats/${building.flatId}/join`);
+
+    await building.admin.post(`/flats/${building.flatId}/join`);
+
+    expect((await getHousehold(building)).residents).toHaveLength(1);
   });
 });

@@ -9,6 +9,7 @@ export { FlatDraftPreview } from './components/FlatDraftPreview';
 export { FlatLayoutFields } from './components/FlatLayoutFields';
 export { FlatSearchBar } from './components/FlatSearchBar';
 export { NoFlatsState } from './components/NoFlatsState';
+export { OwnFlatButton } from './components/OwnFlatButton';
 export { useFlatDraft, type FlatDraft } from './hooks/useFlatDraft';
 export { useFlatSearch, type FlatSearch } from './hooks/useFlatSearch';
 

@@ -4,8 +4,8 @@ import type { QueryExecutor } from '../../database/connection.ts';
 import { blocks, buildings, flats, type BuildingRow } from '../../database/schema/buildings.ts';
 import { memberships, type MembershipRole } from '../../database/schema/members.ts';
 import { getOnlyRow, memoizeQuery } from '../../database/sql.ts';
-import { flatLabel, flatOrder } from '../flats/queries.ts';
 import { getBuildingRole } from '../members/access.ts';
+import { memberFlats } from '../members/queries.ts';
 import type { Building } from './schemas.ts';
 
 export async function listUserBuildings(
@@ -18,13 +18,7 @@ export async function listUserBuildings(
       name: buildings.name,
       startMonth: buildings.startMonth,
       roles: sql<MembershipRole[]>`array_agg(${memberships.role})`,
-      flats: sql<Building['flats']>`coalesce(
-        json_agg(
-          json_build_object('id', ${flats.id}, 'label', ${flatLabel}, 'role', ${memberships.role})
-          order by ${flatOrder}
-        ) filter (where ${flats.id} is not null),
-        '[]'
-      )`,
+      flats: memberFlats,
     })
     .from(memberships)
     .innerJoin(buildings, eq(buildings.id, memberships.buildingId))

@@ -43,5 +43,14 @@ export const buildingSchema = z
   })
   .meta({ id: 'Building' });
 
+export const setupProgressSchema = z
+  .object({
+    hasUpiId: z.boolean(),
+    hasJoinedOwner: z.boolean().describe('A second user is an owner or an admin'),
+    hasJoinedCaretaker: z.boolean(),
+  })
+  .meta({ id: 'SetupProgress' });
+
+export type SetupProgress = z.infer<typeof setupProgressSchema>;
 export type NewBuilding = z.infer<typeof newBuildingSchema>;
 export type Building = z.infer<typeof buildingSchema>;

@@ -1,36 +1,21 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { sumBy } from '../../common/arrays.ts';
 import type { WriteContext } from '../../database/building-transaction.ts';
 import { flats } from '../../database/schema/buildings.ts';
 import { dues } from '../../database/schema/ledger.ts';
-import { joinCodes } from '../../database/schema/members.ts';
 import { equalsAny } from '../../database/sql.ts';
 import { recordAuditEntries } from '../audit/record-audit-entries.ts';
+import { revokeFlatJoinCodes } from '../join-codes/revoke-join-codes.ts';
 import { describeArchiveChange, describeFlatDeletion } from './audited-changes.ts';
 import { findFlatIdsWithHistory } from './flat-history.ts';
 import { getFlat } from './queries.ts';
 import type { Flat, RemovalResult } from './schemas.ts';
 
-async function deleteUnusedJoinCodes(
-  { transaction, building }: WriteContext,
-  flatIds: string[],
-): Promise<void> {
-  await transaction
-    .delete(joinCodes)
-    .where(
-      and(
-        eq(joinCodes.buildingId, building.id),
-        equalsAny(joinCodes.flatId, flatIds),
-        isNull(joinCodes.usedAt),
-      ),
-    );
-}
-
 export async function archiveFlats(context: WriteContext, targets: Flat[]): Promise<void> {
   const activeFlats = targets.filter(flat => !flat.archived);
   const flatIds = activeFlats.map(flat => flat.id);
 
-  await deleteUnusedJoinCodes(context, flatIds);
+  await revokeFlatJoinCodes(context, flatIds);
   await context.transaction
     .update(flats)
     .set({ archived: true })
@@ -44,7 +29,7 @@ export async function archiveFlats(context: WriteContext, targets: Flat[]): Prom
 async function deleteFlat(context: WriteContext, flat: Flat): Promise<void> {
   const { transaction } = context;
 
-  await deleteUnusedJoinCodes(context, [flat.id]);
+  await revokeFlatJoinCodes(context, [flat.id]);
   const deletedDues = await transaction.delete(dues).where(eq(dues.flatId, flat.id)).returning();
   await transaction.delete(flats).where(eq(flats.id, flat.id));
 

@@ -1,5 +1,6 @@
 import { getMonthOfDate, type CalendarDate } from '../../common/calendar.ts';
 import type { Database } from '../../database/connection.ts';
+import { getSetupProgress } from '../buildings/get-setup-progress.ts';
 import { getBuilding } from '../buildings/queries.ts';
 import { getPendingClaimSummary } from '../claims/queries.ts';
 import { getCollectionSummary, getOverdueSummary } from '../collections/summaries.ts';
@@ -34,5 +35,6 @@ export async function getAdminHome(
     pendingClaims,
     endingContracts,
     hasUpiId: building.upiId !== null,
+    setup: await getSetupProgress(database, building, today),
   };
 }

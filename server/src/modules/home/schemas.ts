@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, monthSchema, paiseSchema } from '../../common/schemas.ts';
+import { setupProgressSchema } from '../buildings/schemas.ts';
 import { claimSchema, pendingClaimSummarySchema } from '../claims/schemas.ts';
 import { collectionSummarySchema, overdueSummarySchema } from '../collections/schemas.ts';
 import { endingContractSchema } from '../contracts/schemas.ts';
@@ -17,6 +18,7 @@ export const adminHomeSchema = z
     pendingClaims: pendingClaimSummarySchema,
     endingContracts: z.array(endingContractSchema),
     hasUpiId: z.boolean(),
+    setup: setupProgressSchema.nullable().describe('Null unless a new building has steps left'),
   })
   .meta({ id: 'AdminHome' });
 

@@ -4,7 +4,8 @@ import { getFlat } from '../flats/queries.ts';
 import { assertFlatIsActive, updateFlat } from '../flats/update-flat.ts';
 import { getActingMember } from '../members/current-member.ts';
 import { assertCanInvite } from './access.ts';
-import { issueJoinCodes, revokeJoinCodes } from './issue-join-codes.ts';
+import { issueJoinCodes } from './issue-join-codes.ts';
+import { revokeInviteeJoinCodes } from './revoke-join-codes.ts';
 import { assertCodeIsRedeemable } from './role-conflict.ts';
 import type { JoinCode, NewJoinCode } from './schemas.ts';
 
@@ -27,6 +28,6 @@ export async function createJoinCode(
     }
   }
 
-  await revokeJoinCodes(context, invitee);
+  await revokeInviteeJoinCodes(context, invitee);
   return getOnlyRow(await issueJoinCodes(context, [invitee]));
 }

@@ -1,6 +1,5 @@
-import { and, eq, isNull } from 'drizzle-orm';
 import { addSeconds, SECONDS_PER_DAY } from '../../common/calendar.ts';
-import type { UserWriteContext, WriteContext } from '../../database/building-transaction.ts';
+import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { joinCodes } from '../../database/schema/members.ts';
 import { insertRows } from '../../database/sql.ts';
 import { generateJoinCode } from './code-format.ts';
@@ -25,22 +24,4 @@ export async function issueJoinCodes(
 
   await insertRows(transaction, joinCodes, rows);
   return rows.map(({ code }) => ({ code, expiresAt }));
-}
-
-/** Deletes the invitee's unused codes. */
-export async function revokeJoinCodes(
-  { transaction, building }: WriteContext,
-  { role, flatId, phone }: Invitee,
-): Promise<void> {
-  await transaction
-    .delete(joinCodes)
-    .where(
-      and(
-        eq(joinCodes.buildingId, building.id),
-        eq(joinCodes.role, role),
-        flatId ? eq(joinCodes.flatId, flatId) : isNull(joinCodes.flatId),
-        phone ? eq(joinCodes.phone, phone) : isNull(joinCodes.phone),
-        isNull(joinCodes.usedAt),
-      ),
-    );
 }

@@ -11,6 +11,7 @@ import { runIdempotentWrite } from '../../plugins/idempotency.ts';
 import { getUserBuilding } from '../buildings/queries.ts';
 import { buildingSchema } from '../buildings/schemas.ts';
 import { createJoinCode } from './create-join-code.ts';
+import { joinOwnFlat } from './join-own-flat.ts';
 import { lookUpJoinCode, redeemJoinCode } from './redeem-join-code.ts';
 import { revokeJoinCodeById } from './revoke-join-codes.ts';
 import { joinBodySchema, joinCodeSchema, newJoinCodeSchema } from './schemas.ts';
@@ -38,6 +39,24 @@ export const joinCodeRoutes: FastifyPluginCallbackZod = app => {
         runIdempotentWrite(request, context.transaction, () => redeemJoinCode(context, id)),
       );
       return getUserBuilding(app.dependencies.database, actorId, buildingId);
+    },
+  );
+
+  app.post(
+    '/flats/:id/join',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        operationId: 'joinOwnFlat',
+        tags,
+        params: idParamsSchema,
+        querystring: buildingQuerySchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await runBuildingWrite(request, context => joinOwnFlat(context, request.params.id));
+      return reply.code(204).send();
     },
   );
 

@@ -1,10 +1,8 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { groupBy } from '../../common/arrays.ts';
 import type { Instant } from '../../common/calendar.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { flats } from '../../database/schema/buildings.ts';
-import { memberships } from '../../database/schema/members.ts';
-import { users } from '../../database/schema/users.ts';
 import { getFlat, listFlats } from '../flats/queries.ts';
 import type { Household } from '../flats/schemas.ts';
 import { listInvites } from '../join-codes/queries.ts';
@@ -15,20 +13,18 @@ async function findFlatIdsLeftByListedOwner(
   buildingId: string,
   flatId?: string,
 ): Promise<Set<string>> {
-  const rows = await executor
-    .select({ id: flats.id })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .innerJoin(flats, and(eq(flats.id, memberships.flatId), eq(flats.ownerPhone, users.phone)))
-    .where(
-      and(
-        eq(memberships.buildingId, buildingId),
-        eq(memberships.role, 'owner'),
-        flatId ? eq(memberships.flatId, flatId) : undefined,
-      ),
-    )
-    .groupBy(flats.id)
-    .having(sql`not bool_or(${memberships.active})`);
+  const { rows } = await executor.execute<{ id: string }>(sql`
+    select flats.id
+    from memberships as ended
+    join users on users.id = ended.user_id
+    join flats on flats.id = ended.flat_id and flats.owner_phone = users.phone
+    where ended.building_id = ${buildingId} and ended.role = 'owner' and not ended.active
+      and ${flatId ? sql`ended.flat_id = ${flatId}` : sql`true`}
+      and not exists (
+        select from memberships
+        where flat_id = ended.flat_id and user_id = ended.user_id and role = 'owner' and active
+      )
+  `);
   return new Set(rows.map(row => row.id));
 }
 

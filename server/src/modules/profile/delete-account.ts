@@ -9,7 +9,7 @@ import { joinCodes, memberships } from '../../database/schema/members.ts';
 import { notifications, pushDevices } from '../../database/schema/notifications.ts';
 import { idempotencyKeys } from '../../database/schema/request-guards.ts';
 import { sessions, smsChallenges, users } from '../../database/schema/users.ts';
-import { revokeAllJoinCodes } from '../join-codes/revoke-join-codes.ts';
+import { revokeJoinCodes } from '../join-codes/revoke-join-codes.ts';
 import { findMember, listOtherMemberRoles } from '../members/current-member.ts';
 import { endBuildingAccess } from '../members/remove-member.ts';
 import { resetRateLimits } from '../rate-limits/rate-limit.ts';
@@ -54,7 +54,7 @@ async function endActorAccess(context: UserWriteContext): Promise<void> {
 
   const otherRoles = await listOtherMemberRoles(context, actorId);
   if (otherRoles.length === 0) {
-    await revokeAllJoinCodes(context);
+    await revokeJoinCodes(context);
   } else if (!otherRoles.includes('admin')) {
     throw new ConflictError(
       'handover_required',

@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../shared/ui/components/Card';
@@ -14,6 +15,7 @@ import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
 import { FlatAccessSection } from '../components/FlatAccessSection';
 import { FlatRemovalButton } from '../components/FlatRemovalButton';
 import { FlatSummaryCard } from '../components/FlatSummaryCard';
+import { OwnFlatButton } from '../components/OwnFlatButton';
 import { useFlatQuery } from '../hooks/queries';
 
 export function FlatScreen({ route }: StaticScreenProps<{ flatId: string }>): ReactElement {
@@ -38,12 +40,18 @@ export function FlatScreen({ route }: StaticScreenProps<{ flatId: string }>): Re
             <FlatSummaryCard flat={flat} />
             <RowGroup>
               <ListRow
+                title={t('statement')}
+                leading={<IconTile icon={ScrollText} />}
+                onPress={() => navigation.navigate('FlatStatement', { flatId: flat.id })}
+              />
+              <ListRow
                 title={t('payments')}
                 leading={<IconTile icon={ReceiptIndianRupee} />}
                 onPress={() => navigation.navigate('PaymentHistory', { flat })}
               />
             </RowGroup>
             <FlatAccessSection flat={flat} />
+            <OwnFlatButton flat={flat} />
             <FlatRemovalButton flat={flat} />
           </ScrollContent>
         )}

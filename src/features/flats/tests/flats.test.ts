@@ -36,6 +36,20 @@ describe('Flats', () => {
     expect(await screen.findByText(/Flat A-102 already exists/)).toBeOnTheScreen();
   });
 
+  it('makes an admin without a flat its owner after a confirmation', async () => {
+    const admin = await createAdmin(server);
+    await openFlats(admin);
+    await pressControl('B-101');
+
+    await pressControl('This is my flat');
+    await pressControl('Yes, it is mine');
+    await screen.findByText('B-101 is now your flat');
+
+    expect((await admin.api.listBuildings()).data.items).toMatchObject([
+      { role: 'admin', flats: [{ label: 'B-101', role: 'owner' }] },
+    ]);
+  });
+
   it('deletes a flat without history after a confirmation', async () => {
     await openFlats(await createAdmin(server));
     await pressControl('A-101');

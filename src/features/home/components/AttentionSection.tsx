@@ -35,7 +35,7 @@ export function AttentionSection({ home }: { home: AdminHome }): ReactElement {
         {home.endingContracts.map(contract => (
           <EndingContractRow key={contract.id} contract={contract} />
         ))}
-        {!home.hasUpiId && (
+        {!home.hasUpiId && !home.setup && (
           <ListRow
             title={t('claims:upiId.add')}
             subtitle={t('claims:upiId.addHint')}

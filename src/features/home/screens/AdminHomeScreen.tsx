@@ -13,6 +13,7 @@ import { FinancesSection } from '../components/FinancesSection';
 import { HomeHeader } from '../components/HomeHeader';
 import { LatestPaymentsSection } from '../components/LatestPaymentsSection';
 import { QuickActions } from '../components/QuickActions';
+import { SetupChecklist } from '../components/SetupChecklist';
 import { useAdminHomeQuery } from '../hooks/useAdminHomeQuery';
 
 export function AdminHomeScreen(): ReactElement {
@@ -37,6 +38,7 @@ export function AdminHomeScreen(): ReactElement {
             <>
               <ScrollContent hasFloatingButton canRefresh>
                 <CollectionBanner {...home.collection} />
+                {home.setup && <SetupChecklist progress={home.setup} />}
                 <AttentionSection home={home} />
                 <FinancesSection finances={home.finances} />
                 <LatestPaymentsSection payments={home.recentPayments} />

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openTab, pressControl, renderApp, restartApp } from '../../../../dev/testing/appDriver';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
-import { createAdmin, recordPayment } from '../../../../dev/testing/testUsers';
+import { createAdmin, createMember, recordPayment } from '../../../../dev/testing/testUsers';
 
 const server = setUpTestServer();
 
@@ -25,6 +25,24 @@ describe('Admin home', () => {
 
     expect(await screen.findByText('1 of 3 flats paid')).toBeOnTheScreen();
     expect(screen.getByText('₹4,000.00 pending')).toBeOnTheScreen();
+  });
+
+  it('leads a new building from its checklist to the caretaker invite', async () => {
+    await renderApp((await createAdmin(server)).device);
+
+    await pressControl('Add your caretaker');
+
+    expect(await screen.findByRole('button', { name: 'Invite a caretaker' })).toBeOnTheScreen();
+  });
+
+  it('drops a completed step from the checklist', async () => {
+    const admin = await createAdmin(server);
+    await createMember(server, admin);
+
+    await renderApp(admin.device);
+
+    expect(await screen.findByText('2 of 4 steps done')).toBeOnTheScreen();
+    expect(screen.queryByText('Invite the owners')).toBeNull();
   });
 
   it('opens the overdue flats', async () => {

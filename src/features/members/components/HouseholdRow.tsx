@@ -5,6 +5,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatPhone } from '../../../shared/domain/phone';
 import { joinDetails } from '../../../shared/domain/text';
 import type { Household } from '../../../shared/infrastructure/api/generated';
 import { ListRow } from '../../../shared/ui/components/ListRow';
@@ -93,6 +94,7 @@ export function HouseholdRow({ household }: { household: Household }): ReactElem
   }
 
   const invitee = findListedInvitee(household);
+  const ownerText = household.ownerName ?? (invitee && formatPhone(invitee.phone));
   const action = invitee ? (
     <ListedOwnerButton flatLabel={label} invitee={invitee} />
   ) : (
@@ -104,7 +106,7 @@ export function HouseholdRow({ household }: { household: Household }): ReactElem
   return (
     <ActionRow
       {...rowProps}
-      subtitle={joinDetails(household.ownerName, t('filters.notJoined'))}
+      subtitle={joinDetails(ownerText, t('filters.notJoined'))}
       action={action}
     />
   );

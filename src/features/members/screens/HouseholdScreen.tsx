@@ -7,6 +7,7 @@ import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
+import { OwnFlatButton } from '../../flats';
 import { HouseholdDetails } from '../components/HouseholdDetails';
 import { OwnerActions } from '../components/OwnerActions';
 import { useHouseholdQuery } from '../hooks/queries';
@@ -36,6 +37,7 @@ export function HouseholdScreen({ route }: StaticScreenProps<{ flatId: string }>
         {household => (
           <ScrollContent canRefresh>
             <HouseholdDetails household={household} />
+            <OwnFlatButton flat={household} />
           </ScrollContent>
         )}
       </QueryBoundary>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +15,12 @@ const SECTIONS = ['flats', 'committee', 'caretakers'] as const;
 
 type MembersSection = (typeof SECTIONS)[number];
 
-export function MembersScreen(): ReactElement {
+export function MembersScreen({
+  route,
+}: StaticScreenProps<{ section: MembersSection } | undefined>): ReactElement {
   const { t } = useTranslation('members');
   const navigation = useNavigation();
-  const [section, setSection] = useState<MembersSection>('flats');
+  const [section, setSection] = useState(route.params?.section ?? 'flats');
   const households = useHouseholdsQuery().data ?? [];
   const joinedCount = households.filter(({ residents }) => residents.length > 0).length;
   const subtitle =

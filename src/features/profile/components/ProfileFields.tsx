@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../shared/infrastructure/api/generated/constants.gen';
 import { SwitchField } from '../../../shared/ui/forms/SwitchField';
 import { TextField } from '../../../shared/ui/forms/TextField';
+import { useBuildingsQuery } from '../../buildings';
 import type { ProfileValues } from '../hooks/useProfileForm';
 
 const EMAIL_PATTERN = new RegExp(LIMITS.emailPattern);
 
 export function ProfileFields({ control }: { control: Control<ProfileValues> }): ReactElement {
   const { t } = useTranslation('profile');
+  // Contacts never lists a caretaker.
+  const isOnlyCaretaker = useBuildingsQuery().data?.every(({ role }) => role === 'caretaker');
 
   return (
     <>
@@ -31,12 +34,14 @@ export function ProfileFields({ control }: { control: Control<ProfileValues> }):
         maxLength={LIMITS.maxEmailLength}
         validate={email => (EMAIL_PATTERN.test(email) ? undefined : t('emailInvalid'))}
       />
-      <SwitchField
-        control={control}
-        name="showPhone"
-        label={t('showPhone')}
-        hint={t('showPhoneHint')}
-      />
+      {!isOnlyCaretaker && (
+        <SwitchField
+          control={control}
+          name="showPhone"
+          label={t('showPhone')}
+          hint={t('showPhoneHint')}
+        />
+      )}
     </>
   );
 }

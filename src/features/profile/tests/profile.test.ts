@@ -7,7 +7,7 @@ import {
   setOnline,
 } from '../../../../dev/testing/appDriver';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
-import { createAdmin } from '../../../../dev/testing/testUsers';
+import { createAdmin, createMember } from '../../../../dev/testing/testUsers';
 
 const server = setUpTestServer();
 
@@ -61,5 +61,17 @@ describe('Profile', () => {
     await pressControl('हिन्दी', 'radio');
 
     await waitFor(async () => expect((await api.getProfile()).data.language).toBe('hi'));
+  });
+});
+
+describe('Welcome', () => {
+  it('does not offer a caretaker to show their number', async () => {
+    const admin = await createAdmin(server);
+    const caretaker = await createMember(server, admin, { role: 'caretaker', name: '' });
+
+    await renderApp(caretaker.device);
+
+    expect(await screen.findByText('Welcome to Nilayam')).toBeOnTheScreen();
+    expect(screen.queryByRole('switch')).toBeNull();
   });
 });

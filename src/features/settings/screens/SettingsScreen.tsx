@@ -3,6 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Building from 'lucide-react-native/icons/building';
 import Landmark from 'lucide-react-native/icons/landmark';
+import ShieldUser from 'lucide-react-native/icons/shield-user';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
@@ -64,6 +65,13 @@ function BuildingSection({ settings }: { settings: Settings }): ReactElement {
           title={t('name')}
           subtitle={settings.name}
           onPress={() => navigation.navigate('BuildingName', { settings })}
+        />
+        <SettingRow
+          icon={ShieldUser}
+          tone="neutral"
+          title={t('caretakerCode')}
+          subtitle={t('summaries.caretakerCode')}
+          onPress={() => navigation.navigate('Members', { section: 'caretakers' })}
         />
         {links.map(({ route, icon }) => (
           <SettingRow

@@ -5,6 +5,7 @@ import { formatAmount } from '../../../shared/domain/money';
 import type { SplitDetail, SplitParticipant } from '../../../shared/infrastructure/api/generated';
 import { FormLoader } from '../../../shared/ui/forms/FormLoader';
 import { FormScreen } from '../../../shared/ui/forms/FormScreen';
+import { NoNeighboursView } from '../components/NoNeighboursView';
 import { ParticipantsStep } from '../components/ParticipantsStep';
 import { SplitFields } from '../components/SplitFields';
 import { useParticipantsQuery } from '../hooks/queries';
@@ -48,7 +49,13 @@ export function SplitFormScreen({
 
   return (
     <FormLoader title={title} query={query}>
-      {members => <SplitForm title={title} members={members} split={split} />}
+      {members =>
+        split || members.length > 1 ? (
+          <SplitForm title={title} members={members} split={split} />
+        ) : (
+          <NoNeighboursView />
+        )
+      }
     </FormLoader>
   );
 }

@@ -170,3 +170,14 @@ describe('Split', () => {
     expect(await screen.findByText('No splits yet')).toBeOnTheScreen();
   });
 });
+
+it('offers invites instead of the form while no neighbour has joined', async () => {
+  await renderApp((await createAdmin(server)).device);
+  await openTab('More');
+  await pressControl('Splits');
+
+  await pressControl('New split');
+
+  expect(await screen.findByText('Nobody to split with yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Invite the owners' })).toBeOnTheScreen();
+});

@@ -20,7 +20,7 @@ export const buildings = {
   picker: {
     title: 'Your buildings',
     subtitle: 'Pick one to open',
-    current: 'Open',
+    current: 'Current',
     addHeading: 'Add a building',
     joinWithCode: 'Join with a code',
   },
@@ -41,5 +41,15 @@ export const buildings = {
     skipFlats: 'Add flats later',
     created: '{{name}} is ready',
     enterFlats: 'Enter flats by floor instead',
+  },
+  setup: {
+    title: 'Finish setting up',
+    progress: '{{completedCount}} of {{stepCount}} steps done',
+    owners: 'Invite the owners',
+    ownersHint: 'Send each one their code. This step is done when the first one joins.',
+    caretaker: 'Add your caretaker',
+    caretakerHint: 'If you have one. They log jobs, visitors and meters.',
+    rules: 'Check how dues work',
+    rulesHint: 'Due day, late fee, and what flats owed before',
   },
 };

@@ -17,6 +17,7 @@ export const flats = {
   joined: 'Joined',
   active: 'In use',
   archived: 'Archived',
+  statement: 'Dues and balance',
   payments: 'Payments',
   edit: 'Edit flat',
   restore: 'Restore flat',
@@ -62,6 +63,13 @@ export const flats = {
     remove: 'Remove from the list',
     emptyTitle: 'No flats for now',
     emptyMessage: 'Go back to list them, or add them later from Flats.',
+  },
+  ownFlat: {
+    title: 'Is {{label}} your flat?',
+    message:
+      'You join it as an owner and stay an admin. You can then pay its dues, raise requests and invite a tenant.',
+    confirm: 'Yes, it is mine',
+    done: '{{label}} is now your flat',
   },
   archive: {
     action: 'Archive flat',

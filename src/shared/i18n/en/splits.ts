@@ -41,6 +41,10 @@ export const splits = {
       message: 'You owe nothing, and nobody owes you.',
     },
   },
+  noNeighbours: {
+    title: 'Nobody to split with yet',
+    message: 'You can make a split once a neighbour has joined the building.',
+  },
   own: {
     pending: 'You owe {{name}} {{amount}}',
     hint: 'Pay them directly, and they will mark it settled.',

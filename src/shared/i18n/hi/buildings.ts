@@ -20,7 +20,7 @@ export const buildings = {
   picker: {
     title: 'आपकी बिल्डिंग',
     subtitle: 'खोलने के लिए चुनें',
-    current: 'खुली',
+    current: 'अभी यही',
     addHeading: 'बिल्डिंग जोड़ें',
     joinWithCode: 'कोड से जुड़ें',
   },
@@ -41,5 +41,15 @@ export const buildings = {
     skipFlats: 'फ़्लैट बाद में जोड़ें',
     created: '{{name}} तैयार है',
     enterFlats: 'मंज़िलों से फ़्लैट बनाएँ',
+  },
+  setup: {
+    title: 'सेटअप पूरा करें',
+    progress: '{{stepCount}} में से {{completedCount}} काम पूरे',
+    owners: 'मालिकों को बुलाएँ',
+    ownersHint: 'हर एक को उनका कोड भेजें। पहले मालिक के जुड़ते ही यह काम पूरा होगा।',
+    caretaker: 'केयरटेकर को जोड़ें',
+    caretakerHint: 'अगर हों। वे काम, आने वाले लोग और मीटर दर्ज करते हैं।',
+    rules: 'मेंटेनेंस के नियम देखें',
+    rulesHint: 'आख़िरी तारीख, लेट फ़ीस और फ़्लैटों का पुराना बकाया',
   },
 };

@@ -72,7 +72,7 @@ export const STALE_RESOURCES_BY_EVENT = {
   expensesChanged: [...LEDGER_RESOURCES, 'expenses', 'requests', 'vendors', 'water'],
   flatsChanged: [...LEDGER_RESOURCES, ...MEMBER_RESOURCES, 'blocks', 'rates', 'water'],
   incomeChanged: [...LEDGER_RESOURCES, 'income'],
-  membershipChanged: [...MEMBER_RESOURCES],
+  membershipChanged: [...MEMBER_RESOURCES, 'adminHome'],
   notificationsRead: ['notifications', 'unreadCount'],
   paymentsChanged: [...LEDGER_RESOURCES],
   profileChanged: [...MEMBER_RESOURCES, 'collections', 'profile'],

@@ -27,4 +27,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = 'e1539f83fd9172ef';
+export const API_SCHEMA_HASH = '54b7c6bfec652e2c';

@@ -235,6 +235,15 @@ export type BuildingInput = {
     flats: Array<MemberFlatInput>;
 };
 
+export type SetupProgressInput = {
+    hasUpiId: boolean;
+    /**
+     * A second user is an owner or an admin
+     */
+    hasJoinedOwner: boolean;
+    hasJoinedCaretaker: boolean;
+};
+
 export type CaretakerJobInput = 'sweeping' | 'water_tank' | 'dustbins' | 'plants' | 'tank_cleaning';
 
 export type JobTickInput = {
@@ -933,6 +942,10 @@ export type AdminHomeInput = {
     pendingClaims: PendingClaimSummaryInput;
     endingContracts: Array<EndingContractInput>;
     hasUpiId: boolean;
+    /**
+     * Null unless a new building has steps left
+     */
+    setup: SetupProgressInput | null;
 };
 
 export type ResidentClaimInput = {
@@ -1746,6 +1759,15 @@ export type Building = {
     flats: Array<MemberFlat>;
 };
 
+export type SetupProgress = {
+    hasUpiId: boolean;
+    /**
+     * A second user is an owner or an admin
+     */
+    hasJoinedOwner: boolean;
+    hasJoinedCaretaker: boolean;
+};
+
 export type CaretakerJob = 'sweeping' | 'water_tank' | 'dustbins' | 'plants' | 'tank_cleaning';
 
 export type JobTick = {
@@ -2444,6 +2466,10 @@ export type AdminHome = {
     pendingClaims: PendingClaimSummary;
     endingContracts: Array<EndingContract>;
     hasUpiId: boolean;
+    /**
+     * Null unless a new building has steps left
+     */
+    setup: SetupProgress | null;
 };
 
 export type ResidentClaim = {
@@ -5943,6 +5969,35 @@ export type JoinBuildingResponses = {
 };
 
 export type JoinBuildingResponse = JoinBuildingResponses[keyof JoinBuildingResponses];
+
+export type JoinOwnFlatData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query: {
+        buildingId: string;
+    };
+    url: '/flats/{id}/join';
+};
+
+export type JoinOwnFlatErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type JoinOwnFlatError = JoinOwnFlatErrors[keyof JoinOwnFlatErrors];
+
+export type JoinOwnFlatResponses = {
+    /**
+     * Default Response
+     */
+    204: void;
+};
+
+export type JoinOwnFlatResponse = JoinOwnFlatResponses[keyof JoinOwnFlatResponses];
 
 export type CreateJoinCodeData = {
     body: {
