@@ -1,5 +1,6 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { NATIVE_CSS } from './nativeCss';
 
@@ -19,6 +20,9 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
 beforeEach(() => {
   // Responses come from a real server at any time, so updates outside `act` are expected.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
+  // Without animation, a sheet has closed when `pressControl` resolves.
+  jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(true);
 
   // Screens render with their real native styles.
   setupAllComponents();

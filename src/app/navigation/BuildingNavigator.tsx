@@ -4,6 +4,7 @@ import { useResumeUpiLaunch } from '../../features/claims';
 import { usePermissionPrompt } from '../../features/notifications';
 import { BuildingProvider } from '../../shared/application/buildingContext';
 import type { Building } from '../../shared/infrastructure/api/generated';
+import { CARETAKER_DENSITY, DensityContext, REGULAR_DENSITY } from '../../shared/ui/theme/density';
 import { ROLE_NAVIGATIONS } from './navigationRoots';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useOpenTappedNotification } from './useOpenTappedNotification';
@@ -20,7 +21,9 @@ export function BuildingNavigator({ building }: { building: Building }): ReactEl
   const RoleNavigation = ROLE_NAVIGATIONS[building.role];
   return (
     <BuildingProvider value={building}>
-      <RoleNavigation ref={navigationRef} theme={theme} onReady={() => setIsReady(true)} />
+      <DensityContext value={building.role === 'caretaker' ? CARETAKER_DENSITY : REGULAR_DENSITY}>
+        <RoleNavigation ref={navigationRef} theme={theme} onReady={() => setIsReady(true)} />
+      </DensityContext>
     </BuildingProvider>
   );
 }

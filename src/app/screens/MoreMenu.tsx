@@ -2,7 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useSignOut } from '../../features/auth';
 import { useMembershipText } from '../../features/buildings';
 import { useProfileQuery } from '../../features/profile';
@@ -16,8 +16,10 @@ import { Text } from '../../shared/ui/components/Text';
 import { Screen } from '../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../shared/ui/layout/ScreenHeader';
 import { ScrollContent } from '../../shared/ui/layout/ScrollContent';
+import type { Tone } from '../../shared/ui/theme/tokens';
 import { MENU_ICONS, type MenuRoute } from './menuRoutes';
 
+const MAX_GRID_FONT_SCALE = 1.15;
 const ACCOUNT_ROUTES: MenuRoute[] = ['BuildingPicker', 'Privacy', 'LeaveBuilding'];
 
 interface MenuSection {
@@ -25,9 +27,34 @@ interface MenuSection {
   routes: MenuRoute[];
 }
 
+function MenuRow({ route, tone }: { route: MenuRoute; tone?: Tone }): ReactElement {
+  const { t } = useTranslation('navigation');
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      title={t(`menu.${route}`)}
+      leading={<IconTile icon={MENU_ICONS[route]} tone={tone} />}
+      onPress={() => navigation.dispatch(CommonActions.navigate(route))}
+    />
+  );
+}
+
+/** Becomes a list when the text is too large for three columns. */
 function MenuGrid({ routes }: Pick<MenuSection, 'routes'>): ReactElement {
   const { t } = useTranslation('navigation');
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+
+  if (fontScale > MAX_GRID_FONT_SCALE) {
+    return (
+      <RowGroup>
+        {routes.map(route => (
+          <MenuRow key={route} route={route} tone="accent" />
+        ))}
+      </RowGroup>
+    );
+  }
 
   return (
     <View className="flex-row flex-wrap rounded-2xl border border-border bg-card p-1.5">
@@ -39,7 +66,7 @@ function MenuGrid({ routes }: Pick<MenuSection, 'routes'>): ReactElement {
           className="w-1/3 items-center gap-1.5 px-1 py-2.5 active:opacity-60"
         >
           <IconTile isLarge icon={MENU_ICONS[route]} tone="accent" />
-          <Text size="detail" weight="medium" className="text-center" maxFontSizeMultiplier={1.4}>
+          <Text size="detail" weight="medium" className="text-center">
             {t(`menu.${route}`)}
           </Text>
         </Pressable>
@@ -77,12 +104,7 @@ export function MoreMenu({ sections }: { sections: MenuSection[] }): ReactElemen
         <Section title={t('sections.account')}>
           <RowGroup>
             {ACCOUNT_ROUTES.map(route => (
-              <ListRow
-                key={route}
-                title={t(`menu.${route}`)}
-                leading={<IconTile icon={MENU_ICONS[route]} />}
-                onPress={() => navigation.dispatch(CommonActions.navigate(route))}
-              />
+              <MenuRow key={route} route={route} />
             ))}
             <ListRow
               title={t('auth:signOut.action')}

@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBuilding } from '../../../shared/application/buildingContext';
@@ -41,6 +42,7 @@ function PayForm({ flat, upiId, launch }: PayFormProps): ReactElement {
       subtitle={joinDetails(flat.flatLabel, building.name)}
       form={form}
       submitLabel={t('pay.submit')}
+      submitIcon={Check}
       submitVariant={payment && upiOptions.apps?.length !== 0 ? 'secondary' : 'primary'}
       offlineMessage={t('pay.offline')}
     >

@@ -3,6 +3,7 @@ import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../components/Text';
+import { useIosAnnouncement } from '../hooks/announcements';
 
 interface FieldLabels {
   label: string;
@@ -29,6 +30,7 @@ export function Field({
   children,
 }: FieldProps): ReactElement {
   const { t } = useTranslation();
+  useIosAnnouncement(errorMessage);
 
   return (
     <View className="gap-1.5 pt-1">

@@ -17,6 +17,7 @@ import { useLeaveGuard } from './useLeaveGuard';
 interface FormScreenProps extends ScreenHeaderProps {
   form: FormSubmission;
   submitLabel: string;
+  submitIcon?: ButtonProps['icon'];
   submitVariant?: ButtonProps['variant'];
   /** Says which action needs a connection. */
   offlineMessage?: string;
@@ -29,6 +30,7 @@ interface FormScreenProps extends ScreenHeaderProps {
 export function FormScreen({
   form,
   submitLabel,
+  submitIcon,
   submitVariant,
   offlineMessage,
   step,
@@ -57,6 +59,7 @@ export function FormScreen({
           ) : (
             <Button
               label={submitLabel}
+              icon={submitIcon}
               variant={submitVariant}
               isDisabled={isBlocked}
               isLoading={form.mutation.isPending}

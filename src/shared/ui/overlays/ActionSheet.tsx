@@ -21,23 +21,27 @@ interface ActionSheetProps {
 }
 
 export function ActionSheet({ title, actions, onClose }: ActionSheetProps): ReactElement {
+  function runAction(action: SheetAction): void {
+    onClose();
+    action.onPress();
+  }
+
   return (
     <Sheet title={title} onClose={onClose}>
-      <RowGroup>
-        {actions.map(action => (
-          <ListRow
-            key={action.label}
-            title={action.label}
-            subtitle={action.description}
-            leading={<IconTile icon={action.icon} tone={action.tone ?? 'accent'} />}
-            hasChevron={false}
-            onPress={() => {
-              onClose();
-              action.onPress();
-            }}
-          />
-        ))}
-      </RowGroup>
+      {slideOut => (
+        <RowGroup>
+          {actions.map(action => (
+            <ListRow
+              key={action.label}
+              title={action.label}
+              subtitle={action.description}
+              leading={<IconTile icon={action.icon} tone={action.tone ?? 'accent'} />}
+              hasChevron={false}
+              onPress={() => slideOut(() => runAction(action))}
+            />
+          ))}
+        </RowGroup>
+      )}
     </Sheet>
   );
 }

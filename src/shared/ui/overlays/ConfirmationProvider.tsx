@@ -1,61 +1,41 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { createRequiredContext } from '../../application/createRequiredContext';
-import { Button } from '../components/Button';
-import { Text } from '../components/Text';
-import { Sheet } from './Sheet';
+import { DensityContext, useDensity, type Density } from '../theme/density';
+import { ConfirmationSheet, type Confirmation } from './ConfirmationSheet';
 
-interface Confirmation {
-  title: string;
-  /** Names the consequence. */
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-  onConfirm: () => void;
+interface ConfirmationRequest {
+  confirmation: Confirmation;
+  density: Density;
 }
 
-const [Provider, useConfirmation] =
-  createRequiredContext<(confirmation: Confirmation) => void>('ConfirmationProvider');
+const [Provider, useOpenSheet] =
+  createRequiredContext<(request: ConfirmationRequest) => void>('ConfirmationProvider');
 
-export { useConfirmation };
+/** The sheet has the density of the calling screen. */
+export function useConfirmation(): (confirmation: Confirmation) => void {
+  const openSheet = useOpenSheet();
+  const density = useDensity();
+
+  return useCallback(
+    confirmation => {
+      Keyboard.dismiss();
+      openSheet({ confirmation, density });
+    },
+    [openSheet, density],
+  );
+}
 
 export function ConfirmationProvider({ children }: { children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
-  const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
-
-  const requestConfirmation = useCallback((nextConfirmation: Confirmation) => {
-    Keyboard.dismiss();
-    setConfirmation(nextConfirmation);
-  }, []);
-
-  function closeSheet(): void {
-    setConfirmation(null);
-  }
+  const [request, setRequest] = useState<ConfirmationRequest | null>(null);
 
   return (
-    <Provider value={requestConfirmation}>
+    <Provider value={setRequest}>
       {children}
-      {confirmation && (
-        <Sheet title={confirmation.title} onClose={closeSheet}>
-          <Text size="row" color="muted-foreground" className="mb-2">
-            {confirmation.message}
-          </Text>
-          <Button
-            label={confirmation.confirmLabel}
-            variant={confirmation.isDestructive ? 'destructive' : 'primary'}
-            onPress={() => {
-              closeSheet();
-              confirmation.onConfirm();
-            }}
-          />
-          <Button
-            label={confirmation.cancelLabel ?? t('cancel')}
-            variant="secondary"
-            onPress={closeSheet}
-          />
-        </Sheet>
+      {request && (
+        <DensityContext value={request.density}>
+          <ConfirmationSheet {...request.confirmation} onClose={() => setRequest(null)} />
+        </DensityContext>
       )}
     </Provider>
   );

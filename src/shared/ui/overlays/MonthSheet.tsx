@@ -13,7 +13,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { TouchTarget } from '../components/TouchTarget';
-import { Sheet } from './Sheet';
+import { Sheet, type SlideOut } from './Sheet';
 
 interface MonthSheetProps {
   title: string;
@@ -36,7 +36,12 @@ export function MonthSheet({
   const { formatDate } = useFormatters();
   const [year, setYear] = useState(getFinancialYear(value));
 
-  function renderMonth(month: Month): ReactElement {
+  function selectMonth(month: Month): void {
+    onClose();
+    onChange(month);
+  }
+
+  function renderMonth(month: Month, slideOut: SlideOut): ReactElement {
     const isSelected = month === value;
     const isDisabled = month < minMonth || month > maxMonth;
     return (
@@ -46,10 +51,7 @@ export function MonthSheet({
         aria-label={formatDate(month, 'monthYear')}
         aria-checked={isSelected}
         disabled={isDisabled}
-        onPress={() => {
-          onClose();
-          onChange(month);
-        }}
+        onPress={() => slideOut(() => selectMonth(month))}
         minHeight={48}
         className={`grow basis-[30%] items-center justify-center rounded-xl ${isSelected ? 'bg-primary' : 'bg-muted'} ${isDisabled ? 'opacity-30' : 'opacity-100'}`}
       >
@@ -62,28 +64,32 @@ export function MonthSheet({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <View className="flex-row items-center justify-between">
-        <IconButton
-          hasOutline
-          icon={ChevronLeft}
-          label={t('previousYear')}
-          isDisabled={year <= getFinancialYear(minMonth)}
-          onPress={() => setYear(year - 1)}
-        />
-        <Text size="large" weight="bold">
-          {formatFinancialYear(year)}
-        </Text>
-        <IconButton
-          hasOutline
-          icon={ChevronRight}
-          label={t('nextYear')}
-          isDisabled={year >= getFinancialYear(maxMonth)}
-          onPress={() => setYear(year + 1)}
-        />
-      </View>
-      <View role="radiogroup" aria-label={title} className="flex-row flex-wrap gap-2">
-        {listFinancialYearMonths(year).map(renderMonth)}
-      </View>
+      {slideOut => (
+        <>
+          <View className="flex-row items-center justify-between">
+            <IconButton
+              hasOutline
+              icon={ChevronLeft}
+              label={t('previousYear')}
+              isDisabled={year <= getFinancialYear(minMonth)}
+              onPress={() => setYear(year - 1)}
+            />
+            <Text size="large" weight="bold">
+              {formatFinancialYear(year)}
+            </Text>
+            <IconButton
+              hasOutline
+              icon={ChevronRight}
+              label={t('nextYear')}
+              isDisabled={year >= getFinancialYear(maxMonth)}
+              onPress={() => setYear(year + 1)}
+            />
+          </View>
+          <View role="radiogroup" aria-label={title} className="flex-row flex-wrap gap-2">
+            {listFinancialYearMonths(year).map(month => renderMonth(month, slideOut))}
+          </View>
+        </>
+      )}
     </Sheet>
   );
 }

@@ -1,60 +1,44 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { createRequiredContext } from '../../application/createRequiredContext';
-import { Icon } from '../components/Icon';
-import { Text } from '../components/Text';
-import { SlideIn } from './SlideIn';
+import { announceMessage } from '../hooks/announcements';
+import { DensityContext, useDensity, type Density } from '../theme/density';
+import { Toast, type ToastKind } from './Toast';
 
-const TOAST_ICONS = { success: CircleCheck, error: CircleAlert };
-const TOAST_DURATION_MS = 4_000;
+interface ToastRequest {
+  message: string;
+  kind: ToastKind;
+  density: Density;
+}
 
-type ToastKind = keyof typeof TOAST_ICONS;
+const [Provider, useOpenToast] =
+  createRequiredContext<(request: ToastRequest) => void>('ToastProvider');
 
-const [Provider, useToast] =
-  createRequiredContext<(message: string, kind?: ToastKind) => void>('ToastProvider');
-
-export { useToast };
+/** The toast has the density of the calling screen. */
+export function useToast(): (message: string, kind?: ToastKind) => void {
+  const openToast = useOpenToast();
+  const density = useDensity();
+  return useCallback(
+    (message, kind = 'success') => openToast({ message, kind, density }),
+    [openToast, density],
+  );
+}
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<{ message: string; kind: ToastKind } | null>(null);
+  const [toast, setToast] = useState<(ToastRequest & { id: number }) | null>(null);
+  const nextId = useRef(0);
 
-  const showToast = useCallback((message: string, kind: ToastKind = 'success') => {
-    AccessibilityInfo.announceForAccessibility(message);
-    setToast({ message, kind });
+  const openToast = useCallback((request: ToastRequest) => {
+    announceMessage(request.message);
+    setToast({ ...request, id: nextId.current++ });
   }, []);
 
-  useEffect(() => {
-    if (!toast) {
-      return undefined;
-    }
-    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [toast]);
-
   return (
-    <Provider value={showToast}>
+    <Provider value={openToast}>
       {children}
       {toast && (
-        <View
-          className="pointer-events-none absolute top-2.5 left-3 right-3"
-          style={{ marginTop: insets.top }}
-        >
-          <SlideIn key={toast.message}>
-            <View
-              role="status"
-              className="min-h-14 flex-row items-center gap-3 rounded-xl bg-foreground px-4 py-2"
-            >
-              <Icon source={TOAST_ICONS[toast.kind]} color="background" />
-              <Text weight="medium" color="background" className="flex-1">
-                {toast.message}
-              </Text>
-            </View>
-          </SlideIn>
-        </View>
+        <DensityContext key={toast.id} value={toast.density}>
+          <Toast message={toast.message} kind={toast.kind} onHidden={() => setToast(null)} />
+        </DensityContext>
       )}
     </Provider>
   );
