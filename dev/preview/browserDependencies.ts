@@ -6,7 +6,7 @@ import type { Notification } from '../../src/shared/infrastructure/api/generated
 import { createFakeSecretStorage } from '../fakes/createFakeSecretStorage';
 import { createFetchFileStore } from '../fakes/createFetchFileStore';
 import { BrowserDatePicker } from './BrowserDatePicker';
-import { pickBrowserFile, saveBrowserFile } from './browserFiles';
+import { pickBrowserFile, pickBrowserPhoto, saveBrowserFile } from './browserFiles';
 
 function createBrowserStorage(prefix: string): KeyValueStorage {
   return {
@@ -61,7 +61,7 @@ export const browserDependencies: AppDependencies = {
     tappedNotification: new ObservableValue<Notification | null>(null),
   },
   fileStore: createFetchFileStore(),
-  photoPicker: { pickPhoto: () => pickBrowserFile('image/*') },
+  photoPicker: { pickPhoto: pickBrowserPhoto },
   documentPicker: { pickDocument: kind => pickBrowserFile(kind === 'pdf' ? '.pdf' : '') },
   DatePicker: BrowserDatePicker,
 };

@@ -1,5 +1,5 @@
 import type { LocalFile } from '../../src/shared/application/ports/FileStore';
-import type { PickResult } from '../../src/shared/application/ports/PhotoPicker';
+import type { PhotoSource, PickResult } from '../../src/shared/application/ports/PhotoPicker';
 
 export function pickBrowserFile(accept: string): Promise<PickResult> {
   const input = Object.assign(document.createElement('input'), { type: 'file', accept });
@@ -18,6 +18,14 @@ export function pickBrowserFile(accept: string): Promise<PickResult> {
     });
     input.click();
   });
+}
+
+/** The camera is denied if the browser's camera permission is. Otherwise a file stands in for it. */
+export async function pickBrowserPhoto(source: PhotoSource): Promise<PickResult> {
+  const isDenied =
+    source === 'camera' &&
+    (await navigator.permissions.query({ name: 'camera' })).state === 'denied';
+  return isDenied ? { status: 'denied' } : pickBrowserFile('image/*');
 }
 
 export async function saveBrowserFile({ uri, name }: LocalFile): Promise<void> {

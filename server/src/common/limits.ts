@@ -17,6 +17,8 @@ export const LIMITS = {
   maxBulkItems: 5_000,
   maxSyncItems: 500,
   maxMeterReading: 999_999_999,
+  /** Through this day of a month, a caretaker's reading defaults to the previous month. */
+  maxDayForPreviousReading: 5,
   maxImportRows: 20_000,
   maxImportUncompressedBytes: 100 * 1024 * 1024,
   maxStartMonthsBack: 24,

@@ -14,11 +14,16 @@ export async function createStaffedBuilding(context: TestContext, overrides: obj
 }
 
 /** Gives each item a new `clientId` and the current time, unless it has its own. */
-export async function syncItems({ caretaker, context }: StaffedBuilding, fields: object[]) {
+export async function syncItems(
+  { caretaker, context }: StaffedBuilding,
+  fields: object[],
+  sentAt?: string,
+) {
   const capturedAt = context.clock.getNow();
   const items = fields.map(item => ({ clientId: randomUUID(), capturedAt, ...item }));
-  return (await readBody<{ results: SyncResult[] }>(caretaker.post('/caretaker/sync', { items })))
-    .results;
+  return (
+    await readBody<{ results: SyncResult[] }>(caretaker.post('/caretaker/sync', { items, sentAt }))
+  ).results;
 }
 
 export function buildVisitor({ flatId }: StaffedBuilding, overrides: object = {}) {

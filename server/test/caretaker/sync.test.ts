@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { describe, expect, it, vi } from 'vitest';
+import { readBody } from '../../dev/api-client.ts';
 import { addTestMember, createTestBuilding, listItems } from '../support/buildings.ts';
-import { CURRENT_MONTH, setUpTestContext } from '../support/context.ts';
+import { CURRENT_MONTH, setUpTestContext, TODAY } from '../support/context.ts';
 import { uploadPhoto } from '../support/files.ts';
 import { listInbox } from '../support/notifications.ts';
+import { createMeteredBuilding, postBill, sendCorrection } from '../water/support.ts';
 import {
   buildVisitor,
   createStaffedBuilding,
   getSnapshot,
+  listTicks,
   syncItems,
   type StaffedBuilding,
 } from './support.ts';
@@ -50,7 +53,7 @@ describe('POST /caretaker/sync', () => {
     [{ name: 'a\0b' }, 'validation_failed'],
     [{ capturedAt: 'yesterday' }, 'validation_failed'],
     [{ type: 'reading', month: CURRENT_MONTH, reading: 1.2345 }, 'validation_failed'],
-    [{ type: 'reading', month: '2027-02', reading: 1 }, 'reading_month_invalid'],
+    [{ type: 'reading', month: '2026-11', reading: 1 }, 'reading_month_invalid'],
     [{ type: 'problem', note: 'Leak', fileId: randomUUID() }, 'caretaker_photo_missing'],
   ])('rejects %j with %s and applies the next item', async (overrides, errorCode) => {
     const building = await createStaffedBuilding(context);
@@ -121,6 +124,89 @@ describe('POST /caretaker/sync', () => {
       readings: { '2026-11': 100, '2026-12': 112, '2027-01': 130.5 },
       usualConsumption: 12,
     });
+  });
+});
+
+describe('a wrong device clock', () => {
+  const FUTURE_TIME = '2031-05-20T10:00:00Z';
+
+  it.each([
+    ['2027-01-05T10:00:00Z', '2026-12'],
+    ['2027-01-06T10:00:00Z', '2027-01'],
+    [FUTURE_TIME, '2027-01'],
+  ])(
+    'stores a reading for a future month, captured at %s, in %s',
+    async (capturedAt, expectedMonth) => {
+      const building = await createStaffedBuilding(context, { startMonth: '2026-10' });
+
+      await syncItems(building, [{ ...buildReading(building, 428, '2031-05'), capturedAt }]);
+
+      expect((await getSnapshot(building)).flats[0]?.readings).toEqual({ [expectedMonth]: 428 });
+    },
+  );
+
+  it('does not move a reading into a billed month', async () => {
+    const meteredBuilding = await createMeteredBuilding(context);
+    const caretaker = await addTestMember(meteredBuilding, 'caretaker');
+    const building = { ...meteredBuilding, caretaker };
+    await postBill(building);
+
+    await syncItems(building, [
+      { ...buildReading(building, 428, '2031-05'), capturedAt: '2027-01-03T10:00:00Z' },
+    ]);
+
+    expect((await getSnapshot(building)).flats[0]?.readings).toMatchObject({ '2027-01': 428 });
+  });
+
+  it("keeps each day's tick on its own day", async () => {
+    const building = await createStaffedBuilding(context);
+    const tick = { type: 'tick', job: 'plants' };
+
+    await syncItems(
+      building,
+      [
+        { ...tick, capturedAt: '2031-05-19T10:00:00Z' },
+        { ...tick, capturedAt: FUTURE_TIME },
+      ],
+      FUTURE_TIME,
+    );
+
+    expect(await listTicks(building, '2027-01-11')).toHaveLength(1);
+    expect(await listTicks(building, '2027-01-12')).toHaveLength(1);
+  });
+
+  it.each([
+    ['/visitors', { type: 'visitor' }, 'at'],
+    ['/requests', { type: 'problem', note: 'Leak' }, 'createdAt'],
+  ])("dates no item of %s before the device's last snapshot", async (path, fields, timeKey) => {
+    const building = await createStaffedBuilding(context);
+    const times = { capturedAt: '2026-03-01T10:00:00Z', capturedAfter: '2027-01-11T10:00:00Z' };
+
+    await syncItems(building, [buildVisitor(building, { ...fields, ...times })]);
+
+    expect(await listItems(building.admin, path)).toMatchObject([
+      { [timeKey]: expect.stringContaining(TODAY) },
+    ]);
+  });
+
+  it('keeps a correction that is dated before the reading it replaces', async () => {
+    const building = await createStaffedBuilding(context);
+    await syncItems(building, [buildReading(building, 4_280)]);
+
+    await syncItems(building, [
+      { ...buildReading(building, 428), capturedAt: '2027-01-10T10:00:00Z' },
+    ]);
+
+    expect((await getSnapshot(building)).flats[0]?.readings).toEqual({ '2027-01': 428 });
+  });
+
+  it('lets an admin correct a reading whose capturedAt is in the future', async () => {
+    const building = await createStaffedBuilding(context);
+    await syncItems(building, [{ ...buildReading(building, 100), capturedAt: FUTURE_TIME }]);
+
+    await readBody(sendCorrection(building, { month: CURRENT_MONTH, reading: 120 }));
+
+    expect((await getSnapshot(building)).flats[0]?.readings).toEqual({ '2027-01': 120 });
   });
 });
 

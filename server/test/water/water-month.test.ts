@@ -91,6 +91,41 @@ describe('PATCH /readings', () => {
     });
   });
 
+  it.each(['reading', 'previousReading'])('removes a %s that is set to null', async fieldName => {
+    const building = await createMeteredBuilding(context);
+
+    await readBody(sendCorrection(building, { [fieldName]: null }));
+
+    expect((await getWaterMonth(building)).flats).toMatchObject([
+      { previousReading: 100, reading: 110, [fieldName]: null },
+      { consumption: 30 },
+      { consumption: 0 },
+    ]);
+  });
+
+  it('audits a removal once when it is sent twice', async () => {
+    const building = await createMeteredBuilding(context);
+
+    await readBody(sendCorrection(building, { reading: null }));
+    await readBody(sendCorrection(building, { reading: null }));
+
+    expect(
+      await listItems(building.admin, '/audit', { entity: 'reading', limit: 2 }),
+    ).toMatchObject([
+      { action: 'delete', before: { flatLabel: '101', month: WATER_MONTH, reading: 110 } },
+      { action: 'create' },
+    ]);
+  });
+
+  it.each(['reading', 'previousReading'])('refuses to remove a billed %s', async fieldName => {
+    const building = await createMeteredBuilding(context);
+    await postBill(building);
+
+    const response = await sendCorrection(building, { [fieldName]: null });
+
+    expect(response.json().code).toBe('reading_frozen');
+  });
+
   it('returns 400 for a replacement without a reading', async () => {
     const building = await createMeteredBuilding(context, [null, 130, 100]);
 

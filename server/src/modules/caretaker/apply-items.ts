@@ -1,3 +1,4 @@
+import { addMonths } from '../../common/calendar.ts';
 import type { ErrorCode } from '../../common/error-codes.ts';
 import { NotFoundError } from '../../common/errors.ts';
 import type { UserWriteContext } from '../../database/building-transaction.ts';
@@ -5,10 +6,12 @@ import { flats } from '../../database/schema/buildings.ts';
 import { equalsAny } from '../../database/sql.ts';
 import { listFlats } from '../flats/queries.ts';
 import { applyTickChanges } from '../job-ticks/apply-tick-changes.ts';
+import { findLastPostedMonth } from '../readings/queries.ts';
 import { saveReadings } from '../readings/save-readings.ts';
 import { createRequest } from '../requests/create-request.ts';
 import { logVisitors } from '../visitors/log-visitors.ts';
-import { splitProblemNote } from './rules.ts';
+import { resolveReadingMonth } from './device-clock.ts';
+import { splitProblemNote } from './split-problem-note.ts';
 import type { SyncItem } from './sync-schemas.ts';
 
 type Rejection = [clientId: string, errorCode: ErrorCode];
@@ -40,7 +43,17 @@ async function applyVisitors(context: UserWriteContext, items: SyncItem[]): Prom
 
 async function applyReadings(context: UserWriteContext, items: SyncItem[]): Promise<Rejection[]> {
   const readingItems = items.filter(item => item.type === 'reading');
-  const results = await saveReadings(context, readingItems);
+  if (readingItems.length === 0) {
+    return [];
+  }
+
+  const { transaction, building } = context;
+  const lastPostedMonth = await findLastPostedMonth(transaction, building.id);
+  const firstOpenMonth = lastPostedMonth ? addMonths(lastPostedMonth, 1) : building.startMonth;
+  const results = await saveReadings(
+    context,
+    readingItems.map(item => ({ ...item, month: resolveReadingMonth(item, firstOpenMonth) })),
+  );
 
   return readingItems.flatMap(({ clientId }, index): Rejection[] => {
     const errorCode = results[index]?.errorCode;

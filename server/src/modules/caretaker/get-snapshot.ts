@@ -4,7 +4,6 @@ import {
   getCalendarDate,
   getCalendarMonth,
   getInstantOnDate,
-  listMonths,
   type Instant,
   type Month,
 } from '../../common/calendar.ts';
@@ -14,15 +13,13 @@ import { visitors } from '../../database/schema/caretaker.ts';
 import { listFlats } from '../flats/queries.ts';
 import { listJobTicks } from '../job-ticks/queries.ts';
 import type { Member } from '../members/access.ts';
-import { calculateUsualConsumption } from '../readings/consumption.ts';
-import { buildReadingKey, getReadingsByKey, listPostedMonths } from '../readings/queries.ts';
+import { calculateUsualConsumption, listHistoryMonths } from '../readings/consumption.ts';
+import { getMeterHistories, listPostedMonths } from '../readings/queries.ts';
 import { listVisitors } from '../visitors/queries.ts';
 import { getWaterSettings } from '../water/water-settings.ts';
 import { listOwnProblems, listRecentVisitors } from './queries.ts';
 import type { CaretakerFlat, CaretakerSnapshot } from './snapshot-schemas.ts';
 
-/** Four readings give three months of consumption. */
-const HISTORY_MONTH_COUNT = 4;
 /** This month, the previous month, and the previous month's baseline. */
 const SENT_MONTH_COUNT = 3;
 const MAX_VISITOR_COUNT = 2_000;
@@ -32,21 +29,24 @@ async function listCaretakerFlats(
   buildingId: string,
   currentMonth: Month,
 ): Promise<CaretakerFlat[]> {
-  const months = listMonths(addMonths(currentMonth, -HISTORY_MONTH_COUNT), currentMonth);
-  const activeFlats = await listFlats(executor, buildingId, not(flats.archived));
-  const readingsByKey = await getReadingsByKey(executor, { buildingId, months });
+  const months = listHistoryMonths(currentMonth);
+  const sentMonths = months.slice(-SENT_MONTH_COUNT);
+  const [activeFlats, histories] = await Promise.all([
+    listFlats(executor, buildingId, not(flats.archived)),
+    getMeterHistories(executor, buildingId, months),
+  ]);
 
   return activeFlats.map(({ id, label, blockName, startMonth }) => {
-    const history = months.map(month => readingsByKey.get(buildReadingKey(id, month)));
-    const sentRows = history.slice(-SENT_MONTH_COUNT).filter(row => row !== undefined);
-    return {
-      id,
-      label,
-      blockName,
-      startMonth,
-      readings: Object.fromEntries(sentRows.map(row => [row.month, row.reading])),
-      usualConsumption: calculateUsualConsumption(history.slice(0, -1)),
-    };
+    const history = histories.get(id) ?? [];
+    const readings: CaretakerFlat['readings'] = {};
+    for (const month of sentMonths) {
+      const values = history[months.indexOf(month)];
+      if (values) {
+        readings[month] = values.reading;
+      }
+    }
+    const usualConsumption = calculateUsualConsumption(history.slice(0, -1));
+    return { id, label, blockName, startMonth, readings, usualConsumption };
   });
 }
 
@@ -59,21 +59,29 @@ export async function getCaretakerSnapshot(
   const { buildingId, userId } = caretaker;
   const today = getCalendarDate(now);
   const month = getCalendarMonth(now);
-  const ticks = await listJobTicks(executor, buildingId, today);
-  const visitorPage = await listVisitors(
-    executor,
-    { buildingId, limit: MAX_VISITOR_COUNT },
-    gte(visitors.at, getInstantOnDate(today)),
-  );
+  const [ticks, visitorPage, recentVisitors, caretakerFlats, settings, postedMonths, problems] =
+    await Promise.all([
+      listJobTicks(executor, buildingId, today),
+      listVisitors(
+        executor,
+        { buildingId, limit: MAX_VISITOR_COUNT },
+        gte(visitors.at, getInstantOnDate(today)),
+      ),
+      listRecentVisitors(executor, buildingId),
+      listCaretakerFlats(executor, buildingId, month),
+      getWaterSettings(executor, buildingId),
+      listPostedMonths(executor, buildingId, [addMonths(month, -1), month]),
+      listOwnProblems(executor, caretaker),
+    ]);
 
   return {
     generatedAt: now,
     doneJobs: ticks.filter(tick => tick.byUser === userId).map(tick => tick.job),
     visitors: visitorPage.items,
-    recentVisitors: await listRecentVisitors(executor, buildingId),
-    flats: await listCaretakerFlats(executor, buildingId, month),
-    hasMeters: (await getWaterSettings(executor, buildingId)).hasMeters,
-    postedMonths: await listPostedMonths(executor, buildingId, [addMonths(month, -1), month]),
-    problems: await listOwnProblems(executor, caretaker),
+    recentVisitors,
+    flats: caretakerFlats,
+    hasMeters: settings.hasMeters,
+    postedMonths,
+    problems,
   };
 }

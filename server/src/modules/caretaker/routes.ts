@@ -38,7 +38,7 @@ export const caretakerRoutes: FastifyPluginCallbackZod = app => {
       },
     },
     async request => ({
-      results: await runBuildingWrite(request, context => syncItems(context, request.body.items)),
+      results: await runBuildingWrite(request, context => syncItems(context, request.body)),
     }),
   );
 };

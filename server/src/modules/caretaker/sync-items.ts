@@ -2,9 +2,9 @@ import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { appliedSyncItems } from '../../database/schema/caretaker.ts';
 import { insertRows } from '../../database/sql.ts';
 import { applyItems } from './apply-items.ts';
+import { resolveCaptureTime } from './device-clock.ts';
 import { listAppliedClientIds } from './queries.ts';
-import { resolveCaptureTime } from './rules.ts';
-import type { ReceivedItem, SyncResult } from './sync-schemas.ts';
+import type { SyncRequest, SyncResult } from './sync-schemas.ts';
 
 /**
  * Returns one result per item, in order. The building lock serializes concurrent repeats. A
@@ -12,7 +12,7 @@ import type { ReceivedItem, SyncResult } from './sync-schemas.ts';
  */
 export async function syncItems(
   context: UserWriteContext,
-  items: ReceivedItem[],
+  { items, sentAt }: SyncRequest,
 ): Promise<SyncResult[]> {
   const { transaction, now } = context;
   const caretaker = { buildingId: context.building.id, userId: context.actorId };
@@ -24,7 +24,7 @@ export async function syncItems(
 
   const validItems = newItems
     .filter(item => 'type' in item)
-    .map(item => ({ ...item, capturedAt: resolveCaptureTime(item.capturedAt, now) }));
+    .map(item => ({ ...item, capturedAt: resolveCaptureTime(item, { sentAt, now }) }));
   const errorCodes = await applyItems(context, validItems);
   for (const { clientId } of newItems.filter(item => !('type' in item))) {
     errorCodes.set(clientId, 'validation_failed');

@@ -11,9 +11,14 @@ import { caretakerJobSchema } from '../job-ticks/schemas.ts';
 import { readingValueSchema } from '../readings/schemas.ts';
 import { visitorPurposeSchema } from '../visitors/schemas.ts';
 
+const deviceTimeSchema = z.iso.datetime({ offset: true });
+
 const baseItemSchema = z.object({
   clientId: nameSchema,
-  capturedAt: z.iso.datetime({ offset: true }),
+  capturedAt: deviceTimeSchema,
+  capturedAfter: deviceTimeSchema
+    .optional()
+    .describe("The generatedAt of the device's snapshot at capture"),
 });
 
 const syncItemSchema = z
@@ -46,6 +51,7 @@ const invalidItemSchema = baseItemSchema
 
 export const syncRequestSchema = z.object({
   items: z.array(z.union([syncItemSchema, invalidItemSchema])).max(LIMITS.maxSyncItems),
+  sentAt: deviceTimeSchema.optional().describe('By the same clock as capturedAt'),
 });
 
 export const syncResultSchema = z
@@ -59,5 +65,5 @@ export const syncResultSchema = z
 export const syncResponseSchema = z.object({ results: z.array(syncResultSchema) });
 
 export type SyncItem = z.infer<typeof syncItemSchema>;
-export type ReceivedItem = z.infer<typeof syncRequestSchema>['items'][number];
+export type SyncRequest = z.infer<typeof syncRequestSchema>;
 export type SyncResult = z.infer<typeof syncResultSchema>;

@@ -1,4 +1,5 @@
 import { sumBy } from '../../common/arrays.ts';
+import { addMonths, listMonths, type Month } from '../../common/calendar.ts';
 import type { MeterReadingRow } from '../../database/schema/water.ts';
 
 export const BLOCK_REASONS = [
@@ -9,8 +10,13 @@ export const BLOCK_REASONS = [
 
 const THOUSANDTHS_PER_UNIT = 1_000;
 const LEAK_FACTOR = 2;
+/** Four readings give three months of consumption. */
+const HISTORY_MONTH_COUNT = 4;
 
 export type MeterValues = Pick<MeterReadingRow, 'reading' | 'oldMeterFinal' | 'newMeterFirst'>;
+
+/** Consecutive months, oldest first. A month without a reading is undefined. */
+export type MeterHistory = (MeterValues | undefined)[];
 
 export type ConsumptionResult =
   | { consumption: number; blockReason: null }
@@ -52,11 +58,16 @@ export function calculateConsumption(
   return { consumption: sumUnits(differences), blockReason: null };
 }
 
-/** The mean over consecutive months, oldest first. A month without a valid consumption is skipped. */
-export function calculateUsualConsumption(history: (MeterValues | undefined)[]): number | null {
-  const consumptions = history.flatMap(
-    (current, index) => calculateConsumption(history[index - 1], current).consumption ?? [],
-  );
+/** The months that determine the usual consumption in `month`, followed by `month`. */
+export function listHistoryMonths(month: Month): Month[] {
+  return listMonths(addMonths(month, -HISTORY_MONTH_COUNT), month);
+}
+
+/** The mean. A month without a valid consumption is skipped. */
+export function calculateUsualConsumption(history: MeterHistory): number | null {
+  const consumptions = history
+    .map((current, index) => calculateConsumption(history[index - 1], current).consumption)
+    .filter(consumption => consumption !== null);
   return consumptions.length > 0 ? roundUnits(sumUnits(consumptions) / consumptions.length) : null;
 }
 

@@ -3,6 +3,7 @@ import { BadRequestError, ConflictError } from '../../common/errors.ts';
 import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { getFlat } from '../flats/queries.ts';
 import { buildReadingKey, getReadingsByKey } from './queries.ts';
+import { removeReading } from './remove-reading.ts';
 import { saveReadings, type NewReading } from './save-readings.ts';
 import type { ReadingCorrection } from './schemas.ts';
 
@@ -25,7 +26,7 @@ async function listCorrectedReadings(
   }
 
   const items: NewReading[] = [];
-  if (previousReading !== undefined) {
+  if (typeof previousReading === 'number') {
     items.push({ flatId, month: addMonths(month, -1), reading: previousReading });
   }
   if (reading !== undefined) {
@@ -40,7 +41,13 @@ export async function correctReading(
   correction: ReadingCorrection,
 ): Promise<void> {
   const { flatId, month } = correction;
-  await getFlat(context.transaction, context.building.id, flatId);
+  const flat = await getFlat(context.transaction, context.building.id, flatId);
+  if (correction.previousReading === null) {
+    await removeReading(context, flat, addMonths(month, -1));
+  }
+  if (correction.reading === null) {
+    await removeReading(context, flat, month);
+  }
 
   const results = await saveReadings(context, await listCorrectedReadings(context, correction));
   const errorCode = results.find(result => result.errorCode)?.errorCode;

@@ -1,5 +1,5 @@
 import { lte } from 'drizzle-orm';
-import { addMonths, listMonths, type Month } from '../../common/calendar.ts';
+import { addMonths, type Month } from '../../common/calendar.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { flats } from '../../database/schema/buildings.ts';
 import { listFlats } from '../flats/queries.ts';
@@ -7,36 +7,11 @@ import {
   calculateConsumption,
   calculateUsualConsumption,
   isPossibleLeak,
-  type MeterValues,
+  listHistoryMonths,
 } from './consumption.ts';
-import { buildReadingKey, getBilledReadingKeys, getReadingsByKey } from './queries.ts';
-import type { FlatReading, MeterUsage } from './schemas.ts';
-
-const USUAL_CONSUMPTION_MONTH_COUNT = 3;
-
-type UsageSummary = MeterUsage &
-  Pick<FlatReading, 'usualConsumption' | 'isPossibleLeak' | 'blockReason'>;
-
-/** `history` holds the consecutive months before `current`, oldest first. */
-function summarizeUsage(
-  history: (MeterValues | undefined)[],
-  current: MeterValues | undefined,
-): UsageSummary {
-  const previous = history.at(-1);
-  const { consumption, blockReason } = calculateConsumption(previous, current);
-  const usualConsumption = calculateUsualConsumption(history);
-
-  return {
-    previousReading: previous?.reading ?? null,
-    reading: current?.reading ?? null,
-    oldMeterFinal: current?.oldMeterFinal ?? null,
-    newMeterFirst: current?.newMeterFirst ?? null,
-    consumption,
-    blockReason,
-    usualConsumption,
-    isPossibleLeak: isPossibleLeak(consumption, usualConsumption),
-  };
-}
+import { getBilledFlatIds, getMeterHistories } from './queries.ts';
+import { isBilled } from './rules.ts';
+import type { FlatReading } from './schemas.ts';
 
 /**
  * The flats that had started by `month`, in sort order, without amounts or phone numbers. An
@@ -49,38 +24,38 @@ export async function listFlatReadings(
 ): Promise<FlatReading[]> {
   const previousMonth = addMonths(month, -1);
   const nextMonth = addMonths(month, 1);
-  const historyMonths = listMonths(
-    addMonths(previousMonth, -USUAL_CONSUMPTION_MONTH_COUNT),
-    previousMonth,
-  );
-
   const startedFlats = await listFlats(executor, buildingId, lte(flats.startMonth, month));
-  const readings = await getReadingsByKey(executor, {
-    buildingId,
-    months: [...historyMonths, month],
-  });
-  const billedKeys = await getBilledReadingKeys(executor, {
+  const histories = await getMeterHistories(executor, buildingId, listHistoryMonths(month));
+  const billedFlatIds = await getBilledFlatIds(executor, {
     buildingId,
     months: [previousMonth, month, nextMonth],
   });
 
   return startedFlats
-    .filter(flat => !flat.archived || readings.has(buildReadingKey(flat.id, month)))
-    .map(({ id: flatId, label: flatLabel, blockId, blockName, number, archived }) => {
-      const history = historyMonths.map(historyMonth =>
-        readings.get(buildReadingKey(flatId, historyMonth)),
-      );
-      const isBilled = billedKeys.has(buildReadingKey(flatId, month));
+    .filter(flat => !flat.archived || histories.get(flat.id)?.at(-1))
+    .map(flat => {
+      const history = histories.get(flat.id) ?? [];
+      const [previous, current] = history.slice(-2);
+      const { consumption, blockReason } = calculateConsumption(previous, current);
+      const usualConsumption = calculateUsualConsumption(history.slice(0, -1));
+
       return {
-        flatId,
-        flatLabel,
-        blockId,
-        blockName,
-        number,
-        archived,
-        ...summarizeUsage(history, readings.get(buildReadingKey(flatId, month))),
-        isFrozen: isBilled || billedKeys.has(buildReadingKey(flatId, nextMonth)),
-        isPreviousFrozen: isBilled || billedKeys.has(buildReadingKey(flatId, previousMonth)),
+        flatId: flat.id,
+        flatLabel: flat.label,
+        blockId: flat.blockId,
+        blockName: flat.blockName,
+        number: flat.number,
+        archived: flat.archived,
+        previousReading: previous?.reading ?? null,
+        reading: current?.reading ?? null,
+        oldMeterFinal: current?.oldMeterFinal ?? null,
+        newMeterFirst: current?.newMeterFirst ?? null,
+        consumption,
+        blockReason,
+        usualConsumption,
+        isPossibleLeak: isPossibleLeak(consumption, usualConsumption),
+        isFrozen: isBilled(billedFlatIds, flat.id, [month, nextMonth]),
+        isPreviousFrozen: isBilled(billedFlatIds, flat.id, [previousMonth, month]),
       };
     });
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, not } from 'drizzle-orm';
+import { and, eq, isNotNull, max, not, sql } from 'drizzle-orm';
 import type { Month } from '../../common/calendar.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import {
@@ -7,7 +7,8 @@ import {
   waterShares,
   type MeterReadingRow,
 } from '../../database/schema/water.ts';
-import { equalsAny } from '../../database/sql.ts';
+import { equalsAny, getOnlyRow } from '../../database/sql.ts';
+import type { MeterHistory, MeterValues } from './consumption.ts';
 
 interface ReadingFilter {
   buildingId: string;
@@ -16,6 +17,8 @@ interface ReadingFilter {
   flatIds?: string[];
 }
 
+export type BilledFlatIds = Map<Month, Set<string>>;
+
 export function buildReadingKey(flatId: string, month: Month): string {
   return `${flatId}/${month}`;
 }
@@ -23,7 +26,7 @@ export function buildReadingKey(flatId: string, month: Month): string {
 /** Keyed by `buildReadingKey`. */
 export async function getReadingsByKey(
   executor: QueryExecutor,
-  { buildingId, months, flatIds }: ReadingFilter,
+  { buildingId, months, flatIds }: Required<ReadingFilter>,
 ): Promise<Map<string, MeterReadingRow>> {
   const rows = await executor
     .select()
@@ -32,22 +35,47 @@ export async function getReadingsByKey(
       and(
         eq(meterReadings.buildingId, buildingId),
         equalsAny(meterReadings.month, months),
-        flatIds && equalsAny(meterReadings.flatId, flatIds),
+        equalsAny(meterReadings.flatId, flatIds),
       ),
     );
   return new Map(rows.map(row => [buildReadingKey(row.flatId, row.month), row]));
 }
 
 /**
- * The `buildReadingKey` of each flat and month that a posted bill charged by meter. A flat added
- * after posting has no key, so its baseline can still be entered for the posted month.
+ * Each flat's readings at the indexes of `months`, by flat id. The statement is raw because
+ * Drizzle takes longer to map a large building's rows than PostgreSQL takes to read them.
  */
-export async function getBilledReadingKeys(
+export async function getMeterHistories(
+  executor: QueryExecutor,
+  buildingId: string,
+  months: Month[],
+): Promise<Map<string, MeterHistory>> {
+  const { rows } = await executor.execute<MeterValues & { flatId: string; month: Month }>(sql`
+    select flat_id as "flatId", month, reading::float8,
+      old_meter_final::float8 as "oldMeterFinal", new_meter_first::float8 as "newMeterFirst"
+    from meter_readings
+    where building_id = ${buildingId} and ${equalsAny(meterReadings.month, months)}
+  `);
+
+  const histories = new Map<string, MeterHistory>();
+  for (const row of rows) {
+    const history = histories.get(row.flatId) ?? months.map(() => undefined);
+    history[months.indexOf(row.month)] = row;
+    histories.set(row.flatId, history);
+  }
+  return histories;
+}
+
+/**
+ * By month, the flats that a posted bill charged by meter. A flat added after posting is not
+ * included, so its baseline can still be entered for the posted month.
+ */
+export async function getBilledFlatIds(
   executor: QueryExecutor,
   { buildingId, months, flatIds }: ReadingFilter,
-): Promise<Set<string>> {
-  const rows = await executor
-    .select({ flatId: waterShares.flatId, month: waterBills.month })
+): Promise<BilledFlatIds> {
+  const bills = await executor
+    .select({ month: waterBills.month, flatIds: sql<string[]>`json_agg(${waterShares.flatId})` })
     .from(waterBills)
     .innerJoin(waterShares, eq(waterShares.billId, waterBills.id))
     .where(
@@ -58,8 +86,9 @@ export async function getBilledReadingKeys(
         isNotNull(waterShares.reading),
         flatIds && equalsAny(waterShares.flatId, flatIds),
       ),
-    );
-  return new Set(rows.map(row => buildReadingKey(row.flatId, row.month)));
+    )
+    .groupBy(waterBills.month);
+  return new Map(bills.map(bill => [bill.month, new Set(bill.flatIds)]));
 }
 
 /** Those of `months` that have a posted bill, oldest first. */
@@ -80,4 +109,15 @@ export async function listPostedMonths(
     )
     .orderBy(waterBills.month);
   return rows.map(row => row.month);
+}
+
+export async function findLastPostedMonth(
+  executor: QueryExecutor,
+  buildingId: string,
+): Promise<Month | null> {
+  const rows = await executor
+    .select({ month: max(waterBills.month) })
+    .from(waterBills)
+    .where(and(eq(waterBills.buildingId, buildingId), not(waterBills.reversed)));
+  return getOnlyRow(rows).month;
 }

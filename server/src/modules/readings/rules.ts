@@ -2,7 +2,7 @@ import { addMonths, type Month } from '../../common/calendar.ts';
 import type { MeterReadingRow } from '../../database/schema/water.ts';
 import type { Flat } from '../flats/schemas.ts';
 import type { MeterValues } from './consumption.ts';
-import { buildReadingKey } from './queries.ts';
+import type { BilledFlatIds } from './queries.ts';
 
 export interface ReadingChange {
   flat: Flat;
@@ -18,14 +18,29 @@ export function hasSameValues(before: MeterValues | undefined, after: MeterValue
   );
 }
 
+/** Whether a posted bill of any of `months` used the flat's readings. */
+export function isBilled(billedFlatIds: BilledFlatIds, flatId: string, months: Month[]): boolean {
+  return months.some(month => billedFlatIds.get(month)?.has(flatId));
+}
+
+/** A user's own readings arrive in queue order, which holds even if the device clock changed. */
+function isSuperseded({ before, after }: ReadingChange): boolean {
+  return (
+    before !== undefined &&
+    before.enteredBy !== after.enteredBy &&
+    before.capturedAt > after.capturedAt
+  );
+}
+
 /**
  * A flat's earliest reading is its baseline, in the month before its start month. A posted bill
  * also freezes its baseline: changing it would bill some units twice or never.
  */
 export function findReadingError(
-  { flat, before, after }: ReadingChange,
-  { currentMonth, billedKeys }: { currentMonth: Month; billedKeys: Set<string> },
+  change: ReadingChange,
+  { currentMonth, billedFlatIds }: { currentMonth: Month; billedFlatIds: BilledFlatIds },
 ): 'reading_month_invalid' | 'reading_frozen' | 'reading_superseded' | null {
+  const { flat, before, after } = change;
   const nextMonth = addMonths(after.month, 1);
   if (after.month > currentMonth || nextMonth < flat.startMonth) {
     return 'reading_month_invalid';
@@ -34,10 +49,10 @@ export function findReadingError(
     return null;
   }
 
-  const isBilled = billedKeys.has(buildReadingKey(flat.id, after.month));
-  const isBilledBaseline = billedKeys.has(buildReadingKey(flat.id, nextMonth));
-  if (isBilled || (isBilledBaseline && before?.reading !== after.reading)) {
+  const freezingMonths =
+    before?.reading === after.reading ? [after.month] : [after.month, nextMonth];
+  if (isBilled(billedFlatIds, flat.id, freezingMonths)) {
     return 'reading_frozen';
   }
-  return before && before.capturedAt > after.capturedAt ? 'reading_superseded' : null;
+  return isSuperseded(change) ? 'reading_superseded' : null;
 }

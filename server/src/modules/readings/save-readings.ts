@@ -6,7 +6,12 @@ import type { MeterReadingRow } from '../../database/schema/water.ts';
 import { equalsAny } from '../../database/sql.ts';
 import { listFlats } from '../flats/queries.ts';
 import type { Flat } from '../flats/schemas.ts';
-import { buildReadingKey, getBilledReadingKeys, getReadingsByKey } from './queries.ts';
+import {
+  buildReadingKey,
+  getBilledFlatIds,
+  getReadingsByKey,
+  type BilledFlatIds,
+} from './queries.ts';
 import { findReadingError, type ReadingChange } from './rules.ts';
 import type { MeterReplacement, ReadingResult } from './schemas.ts';
 import { storeReadingChanges } from './store-reading-changes.ts';
@@ -16,7 +21,7 @@ export interface NewReading {
   month: Month;
   /** Validated by `readingValueSchema`. */
   reading: number;
-  /** Set on a reading that was queued on a device. Omitted for one that is entered now. */
+  /** The `resolveCaptureTime` of a queued reading. Omitted for one that is entered now. */
   capturedAt?: Instant;
   /** Null removes the stored replacement, and omitting it keeps it. */
   replacement?: MeterReplacement | null;
@@ -25,7 +30,7 @@ export interface NewReading {
 interface StoredState {
   flatsById: Map<string, Flat>;
   readings: Map<string, MeterReadingRow>;
-  billedKeys: Set<string>;
+  billedFlatIds: BilledFlatIds;
 }
 
 async function loadStoredState(
@@ -41,13 +46,8 @@ async function loadStoredState(
   return {
     flatsById: new Map(matchingFlats.map(flat => [flat.id, flat])),
     readings: await getReadingsByKey(transaction, { ...filter, months }),
-    billedKeys: await getBilledReadingKeys(transaction, { ...filter, months: billMonths }),
+    billedFlatIds: await getBilledFlatIds(transaction, { ...filter, months: billMonths }),
   };
-}
-
-/** Limited to `now`, so that a device clock that runs ahead cannot supersede later corrections. */
-function normalizeCaptureTime(capturedAt: Instant, now: Instant): Instant {
-  return new Date(Math.min(Date.parse(capturedAt), Date.parse(now))).toISOString();
 }
 
 function buildReadingRow(
@@ -64,7 +64,7 @@ function buildReadingRow(
     reading: item.reading,
     oldMeterFinal: replacement?.oldMeterFinal ?? null,
     newMeterFirst: replacement?.newMeterFirst ?? null,
-    capturedAt: normalizeCaptureTime(item.capturedAt ?? now, now),
+    capturedAt: item.capturedAt ?? now,
     enteredBy: actorId,
   };
 }
@@ -80,7 +80,7 @@ export async function saveReadings(
   if (items.length === 0) {
     return [];
   }
-  const { flatsById, readings, billedKeys } = await loadStoredState(context, items);
+  const { flatsById, readings, billedFlatIds } = await loadStoredState(context, items);
   const currentMonth = getCalendarMonth(context.now);
 
   const changes: ReadingChange[] = [];
@@ -94,7 +94,7 @@ export async function saveReadings(
     const key = buildReadingKey(flatId, item.month);
     const before = readings.get(key);
     const change = { flat, before, after: buildReadingRow(context, item, before) };
-    const errorCode = findReadingError(change, { currentMonth, billedKeys });
+    const errorCode = findReadingError(change, { currentMonth, billedFlatIds });
     if (errorCode) {
       return { flatId, status: 'failed', errorCode };
     }

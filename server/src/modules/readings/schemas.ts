@@ -40,12 +40,12 @@ const meterReplacementSchema = z.object({
   newMeterFirst: readingValueSchema,
 });
 
-/** An omitted field keeps its stored value. */
+/** An omitted field keeps its stored value, and null removes it. */
 export const readingCorrectionSchema = z.object({
   flatId: idSchema,
   month: monthSchema,
-  reading: readingValueSchema.optional(),
-  previousReading: readingValueSchema.optional(),
+  reading: readingValueSchema.nullable().optional(),
+  previousReading: readingValueSchema.nullable().optional(),
   replacement: meterReplacementSchema.nullable().optional(),
 });
 

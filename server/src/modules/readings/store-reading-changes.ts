@@ -1,14 +1,8 @@
 import { sql } from 'drizzle-orm';
 import type { WriteContext } from '../../database/building-transaction.ts';
-import type { AuditSnapshot } from '../../database/schema/audit.ts';
-import type { MeterReadingRow } from '../../database/schema/water.ts';
 import { recordAuditEntries } from '../audit/record-audit-entries.ts';
+import { buildReadingSnapshot } from './audit-snapshot.ts';
 import { hasSameValues, type ReadingChange } from './rules.ts';
-
-function buildReadingSnapshot(row: MeterReadingRow, flatLabel: string): AuditSnapshot {
-  const { flatId, month, reading, oldMeterFinal, newMeterFirst } = row;
-  return { flatId, flatLabel, month, reading, oldMeterFinal, newMeterFirst };
-}
 
 /** Audits every change of a value. Of several changes to one row, the last is stored. */
 export async function storeReadingChanges(

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { openTab, pressControl, renderApp } from '../../../../dev/testing/appDriver';
 import { createStaffedBuilding } from '../../../../dev/testing/testCaretakers';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
-import { createMember } from '../../../../dev/testing/testUsers';
+import { createAdmin, createMember } from '../../../../dev/testing/testUsers';
 
 const server = setUpTestServer();
 
@@ -44,6 +44,16 @@ describe('caretaker activity', () => {
 
     expect(await screen.findByText('Ramesh · 7:15 am')).toBeOnTheScreen();
     expect(screen.getAllByText('Not marked')).toHaveLength(4);
+  });
+
+  it('offers an invitation while the building has no caretaker', async () => {
+    await renderApp((await createAdmin(server)).device);
+    await openTab('More');
+    await pressControl('Caretaker');
+
+    await pressControl(/caretaker$/);
+
+    expect(await screen.findByLabelText(/^Caretaker's/)).toBeOnTheScreen();
   });
 
   it('lists the visitor log', async () => {

@@ -4,7 +4,7 @@ import type { LocalFile } from '../../../shared/application/ports/FileStore';
 import { VersionedStorage } from '../../../shared/application/VersionedStorage';
 import { convertToApiError } from '../../../shared/infrastructure/api/ApiError';
 import type { CaretakerSnapshot } from '../../../shared/infrastructure/api/generated';
-import { determineCaptureTime, type NewItem, type QueueEntry } from '../domain/queueEntry';
+import type { NewItem, QueueEntry } from '../domain/queueEntry';
 import { createMutex } from './createMutex';
 import { QueueSender } from './QueueSender';
 import { buildSnapshotKey, type QueueOwner } from './storageKeys';
@@ -40,7 +40,11 @@ export class CaretakerStore {
   ) {
     this.snapshotStorage = new VersionedStorage(dependencies.storage, SNAPSHOT_FORMAT_VERSION);
     this.queue = new SyncQueue(dependencies, owner);
-    this.sender = new QueueSender(dependencies, owner, this.queue);
+    this.sender = new QueueSender(
+      { ...dependencies, clock: { getNow: () => this.getNow() } },
+      owner,
+      this.queue,
+    );
   }
 
   /** Reads storage once, or again after a failed read. */
@@ -63,8 +67,13 @@ export class CaretakerStore {
   /** Resolves once the item is on disk, and then starts sending it. */
   async addItem(newItem: NewItem, photo?: LocalFile): Promise<void> {
     await this.loadStoredData();
-    const capturedAt = determineCaptureTime(newItem, this.queue.getEntries(), this.getNow());
-    await this.queue.appendItem({ ...newItem, clientId: generateUuid(), capturedAt }, photo);
+    const item = {
+      ...newItem,
+      clientId: generateUuid(),
+      capturedAt: new Date(this.getNow()).toISOString(),
+      capturedAfter: this.snapshot.getValue()?.generatedAt,
+    };
+    await this.queue.appendItem(item, photo);
     this.sendQueue();
   }
 

@@ -34,6 +34,7 @@ function applyResult(entry: QueueEntry, result: SyncResult | undefined): QueueEn
     : { ...entry, status: 'sent' };
 }
 
+/** `dependencies.clock` must be the clock that dates the items of `queue`. */
 export class QueueSender {
   constructor(
     private readonly dependencies: SyncDependencies,
@@ -59,10 +60,13 @@ export class QueueSender {
       return;
     }
 
-    const body = { items: batch.map(entry => entry.item) };
-    const { data } = await this.dependencies.api.syncCaretakerItems({
+    const { api, clock } = this.dependencies;
+    const { data } = await api.syncCaretakerItems({
       query: this.buildQuery(),
-      body,
+      body: {
+        items: batch.map(entry => entry.item),
+        sentAt: new Date(clock.getNow()).toISOString(),
+      },
     });
     await this.queue.replaceEntries(
       batch.map((entry, index) => applyResult(entry, data.results[index])),

@@ -1,8 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { Icon } from '../../../shared/ui/components/Icon';
+import { Pressable } from 'react-native';
 import { Text } from '../../../shared/ui/components/Text';
+import { CheckBadge } from './CheckBadge';
 import type { Illustration } from './illustrations';
 
 interface CheckTileProps {
@@ -41,11 +40,7 @@ export function CheckTile({
       >
         {label}
       </Text>
-      {isChecked && (
-        <View className="absolute right-2.5 top-2.5 h-9 w-9 items-center justify-center rounded-full bg-success">
-          <Icon source={Check} size={22} strokeWidth={3} color="primary-foreground" />
-        </View>
-      )}
+      <CheckBadge isChecked={isChecked} />
     </Pressable>
   );
 }

@@ -1,11 +1,11 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../../shared/i18n/useErrorMessage';
 import { BuildingIllustration } from '../../../shared/ui/illustrations/BuildingIllustration';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { Skeleton } from '../../../shared/ui/states/Skeleton';
-import { useCaretakerStore } from '../hooks/useCaretakerStore';
+import { useSnapshot } from '../hooks/useSnapshot';
 import { useSnapshotRefresh } from '../hooks/useSnapshotRefresh';
 import { LargeButton } from './LargeButton';
 import { PictureMessage } from './PictureMessage';
@@ -14,8 +14,7 @@ import { PictureMessage } from './PictureMessage';
 export function FlatsBoundary({ children }: { children: ReactElement }): ReactElement {
   const { t } = useTranslation(['caretaker', 'common']);
   const getErrorMessage = useErrorMessage();
-  const store = useCaretakerStore();
-  const snapshot = useSyncExternalStore(store.snapshot.subscribe, store.snapshot.getValue);
+  const snapshot = useSnapshot();
   const { error, refetch } = useSnapshotRefresh();
 
   if (snapshot?.flats.length) {

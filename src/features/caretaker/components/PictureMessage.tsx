@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../../shared/ui/components/Text';
 import type { Illustration } from './illustrations';
 
-interface PictureMessageProps {
+export interface PictureMessageProps {
   illustration: Illustration;
   title: string;
   message: string;

@@ -17,7 +17,6 @@ interface MeterCalendar {
 
 export const BACKSPACE_KEY = 'backspace';
 
-const LAST_DAY_FOR_PREVIOUS_MONTH = 5;
 const UNUSUAL_CONSUMPTION_FACTOR = 2;
 const READING_PATTERN = /^\d+(\.\d{0,3})?$/;
 
@@ -39,7 +38,7 @@ export function getDefaultReadingMonth(calendar: MeterCalendar): Month {
   const currentMonth = getMonthOfDate(calendar.today);
   const [earliestMonth = currentMonth] = listReadingMonths(calendar);
   const dayOfMonth = Number(calendar.today.slice(-2));
-  return dayOfMonth <= LAST_DAY_FOR_PREVIOUS_MONTH ? earliestMonth : currentMonth;
+  return dayOfMonth <= LIMITS.maxDayForPreviousReading ? earliestMonth : currentMonth;
 }
 
 export function hasReading(flat: CaretakerFlat, month: Month): boolean {

@@ -1,7 +1,9 @@
 import type { ApiErrorCode } from '../../../shared/infrastructure/api/ApiError';
 import type { SyncItem } from '../../../shared/infrastructure/api/generated';
 
-type WithoutCapture<Item> = Item extends SyncItem ? Omit<Item, 'clientId' | 'capturedAt'> : never;
+type WithoutCapture<Item> = Item extends SyncItem
+  ? Omit<Item, 'clientId' | 'capturedAt' | 'capturedAfter'>
+  : never;
 
 export type NewItem = WithoutCapture<SyncItem>;
 
@@ -21,24 +23,4 @@ export function isPending(entry: QueueEntry): boolean {
 
 export function isUnsent(entry: QueueEntry): boolean {
   return entry.status !== 'sent';
-}
-
-function isSameMeterMonth(first: NewItem, second: NewItem): boolean {
-  return (
-    first.type === 'reading' &&
-    second.type === 'reading' &&
-    first.flatId === second.flatId &&
-    first.month === second.month
-  );
-}
-
-/**
- * The server keeps a flat's latest reading by capture time. A correction is therefore never dated
- * before the queued reading that it replaces, even if the device clock was set back in between.
- */
-export function determineCaptureTime(newItem: NewItem, entries: QueueEntry[], now: number): string {
-  const replacedTimes = entries
-    .filter(({ item }) => isSameMeterMonth(item, newItem))
-    .map(({ item }) => Date.parse(item.capturedAt));
-  return new Date(Math.max(now, ...replacedTimes)).toISOString();
 }

@@ -132,6 +132,24 @@ describe('caretaker mode without a connection', () => {
     expect(screen.getByText('Next: A-101')).toBeOnTheScreen();
   });
 
+  it('sends a reading that was taken with the device clock in a future month', async () => {
+    const { admin, device } = await openOfflineHome();
+    device.clock.getNow.mockReturnValue(Date.parse('2027-03-20T04:00:00Z'));
+    await restartApp(device);
+    for (const label of [/Meter/, 'A-101', '7', 'Save']) {
+      await pressControl(label);
+    }
+    await screen.findByRole('heading', { name: 'A-102' });
+
+    await setOnline(device, true);
+
+    await waitFor(async () =>
+      expect((await admin.api.getWaterMonth({ query: admin.query })).data.flats[0]?.reading).toBe(
+        7,
+      ),
+    );
+  });
+
   it('erases the building from the device after removal', async () => {
     const { admin, caretaker, device } = await openOfflineHome();
     await tickSweeping();

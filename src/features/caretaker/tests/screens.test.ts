@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Animated } from 'react-native';
 import { fillField, pressControl } from '../../../../dev/testing/appDriver';
 import {
   createStaffedBuilding,
@@ -37,6 +38,31 @@ function waitForRequests({ api, query }: TestAdmin, expectedRequests: object[]) 
 }
 
 describe('Jobs', () => {
+  it('marks a job done in two taps from Home', async () => {
+    const { admin } = await openTile(/Jobs/);
+    await pressControl('Plants', 'checkbox');
+
+    await waitFor(async () => expect(await listTickedJobs(admin)).toEqual(['plants']));
+  });
+
+  it.each([
+    { isMotionReduced: false, duration: 260 },
+    { isMotionReduced: true, duration: 0 },
+  ])(
+    'animates the tick for $duration ms when reduced motion is $isMotionReduced',
+    async ({ isMotionReduced, duration }) => {
+      jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(isMotionReduced);
+      await openTile(/Jobs/);
+      const timingSpy = jest.spyOn(Animated, 'timing').mockClear();
+
+      await pressControl('Plants', 'checkbox');
+
+      await waitFor(() =>
+        expect(timingSpy.mock.calls).toMatchObject([[{}, { toValue: 1, duration }]]),
+      );
+    },
+  );
+
   it('removes a tick after a confirmation', async () => {
     const { admin } = await openTile(/Jobs/);
     await pressControl('Plants', 'checkbox');

@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Droplets from 'lucide-react-native/icons/droplets';
 import type { ReactElement } from 'react';
@@ -7,20 +8,26 @@ import { useTranslation } from 'react-i18next';
 import { formatAmount } from '../../../shared/domain/money';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { FlatWaterShare } from '../../../shared/infrastructure/api/generated';
+import { Button } from '../../../shared/ui/components/Button';
 import { StatusChip } from '../../../shared/ui/components/StatusChip';
 import { SummaryCard } from '../../../shared/ui/components/SummaryCard';
 import { Text } from '../../../shared/ui/components/Text';
+import { useToday } from '../../../shared/ui/hooks/useToday';
 import { ShareCalculation } from './ShareCalculation';
 
 function ShareStatus({ share: { bill, due } }: { share: FlatWaterShare }): ReactElement | null {
   const { t } = useTranslation('water');
   const { formatDate } = useFormatters();
+  const today = useToday();
 
   if (bill.reversed) {
     return <StatusChip tone="neutral" icon={Ban} label={t('mine.cancelled')} />;
   }
   if (!due) {
     return null;
+  }
+  if (due.remainingAmount > 0 && bill.dueDate < today) {
+    return <StatusChip tone="destructive" icon={CircleAlert} label={t('mine.overdue')} />;
   }
   if (due.remainingAmount > 0) {
     return (
@@ -40,7 +47,12 @@ function ShareStatus({ share: { bill, due } }: { share: FlatWaterShare }): React
   );
 }
 
-export function FlatShareCard({ share }: { share: FlatWaterShare }): ReactElement {
+interface FlatShareCardProps {
+  share: FlatWaterShare;
+  onPay: () => void;
+}
+
+export function FlatShareCard({ share, onPay }: FlatShareCardProps): ReactElement {
   const { t } = useTranslation('water');
   const { formatDate } = useFormatters();
   const { bill, due, amount } = share;
@@ -57,6 +69,12 @@ export function FlatShareCard({ share }: { share: FlatWaterShare }): ReactElemen
       {due && due.amount !== amount && (
         <Text weight="medium">{t('mine.changed', { amount: formatAmount(due.amount) })}</Text>
       )}
+      {due && due.remainingAmount > 0 && due.remainingAmount < due.amount && (
+        <Text weight="medium">
+          {t('mine.remaining', { amount: formatAmount(due.remainingAmount) })}
+        </Text>
+      )}
+      {due && due.remainingAmount > 0 && <Button label={t('mine.pay')} onPress={onPay} />}
     </SummaryCard>
   );
 }

@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatUnits } from '../../../shared/domain/units';
 import { Icon } from '../../../shared/ui/components/Icon';
 import { TextField } from '../../../shared/ui/forms/TextField';
 import { findMinimumReading, type ReadingFieldName } from '../domain/readingValues';
-import { formatUnits } from '../../../shared/domain/units';
 import { parseReading } from '../domain/units';
 import type { ReadingForm } from '../hooks/useReadingForm';
 

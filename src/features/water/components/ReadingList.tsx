@@ -12,6 +12,7 @@ import { EmptyState } from '../../../shared/ui/states/EmptyState';
 import { NoResultsState } from '../../../shared/ui/states/NoResultsState';
 import type { WaterBillingForm } from '../hooks/useWaterBillingForm';
 import { BlockedFlatsNotice } from './BlockedFlatsNotice';
+import { FirstBillNotice } from './FirstBillNotice';
 import { ReadingRow } from './ReadingRow';
 import { WaterToolbar } from './WaterToolbar';
 
@@ -24,8 +25,9 @@ interface ReadingListProps {
 
 function ReadingListHeader({ waterMonth, form }: ReadingListProps): ReactElement {
   const { t } = useTranslation('water');
-  const { flats, hasMeters, expenseCount, expenseAmount } = waterMonth;
+  const { month, flats, hasMeters, expenseCount, expenseAmount } = waterMonth;
   const readingCount = flats.filter(flat => flat.reading !== null).length;
+  const hasBaseline = flats.some(flat => flat.previousReading !== null);
 
   return (
     <View>
@@ -42,7 +44,12 @@ function ReadingListHeader({ waterMonth, form }: ReadingListProps): ReactElement
               : t('cost.noExpenses')
           }
         />
-        {form.blockedFlats.length > 0 && <BlockedFlatsNotice flats={form.blockedFlats} />}
+        {form.blockedFlats.length > 0 &&
+          (hasBaseline ? (
+            <BlockedFlatsNotice flats={form.blockedFlats} />
+          ) : (
+            <FirstBillNotice month={month} />
+          ))}
       </View>
       {hasMeters && (
         <SectionHeader title={t('readings.title', { readingCount, flatCount: flats.length })} />

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatAmount } from '../../../shared/domain/money';
+import { formatUnits } from '../../../shared/domain/units';
 import type { FlatWaterShare } from '../../../shared/infrastructure/api/generated';
 import { DetailRow } from '../../../shared/ui/components/DetailRow';
 import { Text } from '../../../shared/ui/components/Text';
-import { formatUnits } from '../../../shared/domain/units';
 import { useUnitFormatters } from '../hooks/useUnitFormatters';
 
 function formatFormula({ bill, consumption, amount }: FlatWaterShare): string {

@@ -6,7 +6,7 @@ export type ReadingFieldName = 'previousReading' | 'reading' | 'oldMeterFinal' |
 export type MeterValues = Pick<FlatReading, ReadingFieldName>;
 export type ReadingValues = Record<ReadingFieldName, string> & { isReplaced: boolean };
 
-type ReadingChanges = Omit<CorrectReadingData['body'], 'flatId' | 'month'>;
+export type ReadingChanges = Omit<CorrectReadingData['body'], 'flatId' | 'month'>;
 
 export function buildReadingValues(stored: MeterValues): ReadingValues {
   return {

@@ -15,6 +15,7 @@ import { findNextUnreadFlat } from '../domain/flatReadings';
 import {
   buildReadingChanges,
   buildReadingValues,
+  type ReadingChanges,
   type ReadingFieldName,
   type ReadingValues,
 } from '../domain/readingValues';
@@ -24,17 +25,18 @@ export type ReadingParams = { month: Month; flat: FlatReading };
 
 export interface ReadingForm extends FormModel<ReadingValues> {
   isReplaced: boolean;
-  /** The baseline and the reading can be saved separately, but a stored value cannot be removed. */
+  /** The baseline and the reading can be saved separately, but only `removeReading` clears one. */
   isFieldOptional: (fieldName: ReadingFieldName) => boolean;
   /** Opened after saving, while the admin is entering missing readings. */
   nextFlat: FlatReading | undefined;
   getValues: () => ReadingValues;
+  removeReading: (fieldName: 'previousReading' | 'reading') => void;
 }
 
 function useReadingMutation(
   { month, flat }: ReadingParams,
   nextFlat: FlatReading | undefined,
-): ApiMutation<ReadingValues> {
+): ApiMutation<ReadingChanges> {
   const { t } = useTranslation('water');
   const api = useApi();
   const query = { buildingId: useBuilding().id };
@@ -43,18 +45,16 @@ function useReadingMutation(
 
   return useApiMutation({
     event: 'waterChanged',
-    sendRequest: values =>
-      api.correctReading({
-        query,
-        body: { flatId: flat.flatId, month, ...buildReadingChanges(flat, values) },
-      }),
-    onSuccess: () => {
-      if (nextFlat) {
+    sendRequest: changes =>
+      api.correctReading({ query, body: { flatId: flat.flatId, month, ...changes } }),
+    onSuccess: (_result, changes) => {
+      const isRemoval = changes.reading === null || changes.previousReading === null;
+      if (nextFlat && !isRemoval) {
         navigation.dispatch(StackActions.replace('EditReading', { month, flat: nextFlat }));
       } else {
         navigation.goBack();
       }
-      showToast(t('edit.saved', { flatLabel: flat.flatLabel }));
+      showToast(t(isRemoval ? 'remove.done' : 'edit.saved', { flatLabel: flat.flatLabel }));
     },
   });
 }
@@ -77,7 +77,7 @@ export function useReadingForm({ month, flat }: ReadingParams): ReadingForm {
     if (values.previousReading.trim() === '' && values.reading.trim() === '') {
       form.setError('reading', { message: t('validation.required') }, { shouldFocus: true });
     } else {
-      mutation.submitInput(values);
+      mutation.submitInput(buildReadingChanges(flat, values));
     }
   }
 
@@ -87,5 +87,6 @@ export function useReadingForm({ month, flat }: ReadingParams): ReadingForm {
     isFieldOptional,
     nextFlat,
     getValues: form.getValues,
+    removeReading: fieldName => mutation.submitInput({ [fieldName]: null }),
   };
 }

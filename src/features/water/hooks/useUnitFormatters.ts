@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { MeterValues } from '../domain/readingValues';
 import { formatUnits } from '../../../shared/domain/units';
+import type { MeterValues } from '../domain/readingValues';
 
 interface UnitFormatters {
   /** `16 units`. */

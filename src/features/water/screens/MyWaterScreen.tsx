@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Droplets from 'lucide-react-native/icons/droplets';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +23,7 @@ function NoSharesState(): ReactElement {
 
 function FlatShares({ flatId }: { flatId: string }): ReactElement {
   const { t } = useTranslation('water');
+  const navigation = useNavigation();
   const query = useFlatWaterSharesQuery(flatId);
 
   return (
@@ -30,7 +31,11 @@ function FlatShares({ flatId }: { flatId: string }): ReactElement {
       {shares => (
         <ScrollContent canRefresh>
           {shares.map(share => (
-            <FlatShareCard key={share.bill.id} share={share} />
+            <FlatShareCard
+              key={share.bill.id}
+              share={share}
+              onPay={() => navigation.navigate('Pay', { flatId })}
+            />
           ))}
           <LoadMoreButton query={query} />
           {shares.length > 0 ? (

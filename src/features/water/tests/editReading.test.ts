@@ -94,6 +94,19 @@ describe('Edit reading', () => {
     expect(await screen.findByText('90 → 112')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['December', 'Last month 100'],
+    ['November', 'This month 110'],
+  ])('removes the %s reading after a confirmation', async (monthName, expectedText) => {
+    await openWaterBilling(await createWaterAdmin(server));
+    await pressControl(/A-101/);
+
+    await pressControl(`Remove ${monthName} reading`);
+    await pressControl('Remove reading');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('does not let a billed baseline be edited', async () => {
     const admin = await createWaterAdmin(server);
     await postWaterBill(admin);
@@ -102,6 +115,7 @@ describe('Edit reading', () => {
     await pressControl('Add reading: B-101');
 
     expect(await screen.findByLabelText('December reading')).toHaveProp('readOnly', true);
+    expect(screen.queryByText('Remove December reading')).not.toBeOnTheScreen();
   });
 
   it('marks a possible leak', async () => {

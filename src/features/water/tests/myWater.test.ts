@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openTab, pressControl, renderApp } from '../../../../dev/testing/appDriver';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
-import { createMember, type TestAdmin } from '../../../../dev/testing/testUsers';
+import { createMember, recordPayment, type TestAdmin } from '../../../../dev/testing/testUsers';
 import { createWaterAdmin, postWaterBill } from '../../../../dev/testing/testWater';
 
 const server = setUpTestServer();
@@ -31,6 +31,31 @@ describe('My water', () => {
     await openMyWater(admin);
 
     expect(await screen.findByText('₹4,000.00 ÷ 2 = ₹2,000.00')).toBeOnTheScreen();
+  });
+
+  it('shows what remains of a share and opens Pay', async () => {
+    const admin = await createWaterAdmin(server);
+    await postWaterBill(admin);
+    await recordPayment(admin, { amount: 240_000 });
+    await openMyWater(admin);
+    expect(await screen.findByText('₹600.00 is still to pay.')).toBeOnTheScreen();
+
+    await pressControl('Pay dues');
+
+    expect(await screen.findByRole('button', { name: "I've paid" })).toBeOnTheScreen();
+  });
+
+  it('marks an unpaid share as overdue after its due date', async () => {
+    const admin = await createWaterAdmin(server);
+    await postWaterBill(admin);
+    const { device } = await createMember(server, admin);
+    device.clock.getNow.mockReturnValue(Date.parse('2027-02-11T04:00:00Z'));
+
+    await renderApp(device);
+    await openTab('More');
+    await pressControl('My water');
+
+    expect(await screen.findByText('Overdue')).toBeOnTheScreen();
   });
 
   it('marks a reversed bill as cancelled', async () => {

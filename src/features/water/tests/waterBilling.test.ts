@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressControl, setOnline } from '../../../../dev/testing/appDriver';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
-import type { TestAdmin } from '../../../../dev/testing/testUsers';
+import { createAdmin, type TestAdmin } from '../../../../dev/testing/testUsers';
 import {
   createWaterAdmin,
   openWaterBilling,
@@ -96,6 +96,12 @@ describe('Water billing', () => {
     await openPreview();
 
     expect(screen.getAllByText('₹2,000.00')).toHaveLength(2);
+  });
+
+  it('explains the two readings of a first bill', async () => {
+    await openWaterBilling(await createAdmin(server));
+
+    expect(await screen.findByText(/of each flat: December and January/)).toBeOnTheScreen();
   });
 
   it('names blocked flats together by reason', async () => {

@@ -4,8 +4,7 @@ export const activity = {
   daySummary: '{{date}}: {{jobCount}} of {{totalCount}} jobs done',
   done: 'Done',
   notMarked: 'Not marked',
-  noJobs:
-    'No jobs were marked in this month. If your caretaker has not joined yet, give them a code from Members.',
+  noJobs: 'No jobs were marked in this month.',
   myVisitors: 'My visitors',
   retention: 'Kept for one year',
   noVisitors: {

@@ -32,6 +32,11 @@ export const water = {
     equalTitle: 'No readings needed',
     equalMessage: 'Every flat pays the same share of the tanker cost.',
   },
+  firstBill: {
+    title: 'Start with the meter readings',
+    message:
+      "A bill needs two readings of each flat: {{previousMonth}} and {{month}}. Your caretaker can enter each month's from their phone. If you have no {{previousMonth}} readings, tap “By meter” above and split this bill equally.",
+  },
   blocked: {
     title_one: 'Fix {{count}} reading before posting',
     title_other: 'Fix {{count}} readings before posting',
@@ -71,6 +76,14 @@ export const water = {
     saved: 'Reading saved for {{flatLabel}}',
     decreased:
       "This reading is lower than last month's. Correct it, or mark the meter as replaced.",
+  },
+  remove: {
+    action: 'Remove {{month}} reading',
+    title: 'Remove the {{month}} reading of {{flatLabel}}?',
+    message:
+      'The reading {{reading}} is removed. The flat needs a new one before you can post its water charge.',
+    confirm: 'Remove reading',
+    done: 'Reading removed for {{flatLabel}}',
   },
   preview: {
     title: 'Preview shares',
@@ -115,6 +128,9 @@ export const water = {
     meter: 'Your meter',
     ownUse: 'You used',
     due: 'Due {{date}}',
+    overdue: 'Overdue',
+    remaining: '{{amount}} is still to pay.',
+    pay: 'Pay dues',
     paid: 'Paid',
     waived: 'Waived',
     cancelled: 'Cancelled',

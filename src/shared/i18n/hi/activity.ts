@@ -4,7 +4,7 @@ export const activity = {
   daySummary: '{{date}}: {{totalCount}} में से {{jobCount}} काम हुए',
   done: 'हो गया',
   notMarked: 'टिक नहीं',
-  noJobs: 'इस महीने किसी काम पर टिक नहीं लगा। केयरटेकर अभी नहीं जुड़े हैं तो उन्हें “सदस्य” से कोड दें।',
+  noJobs: 'इस महीने किसी काम पर टिक नहीं लगा।',
   myVisitors: 'मेरे यहाँ आने वाले',
   retention: 'एक साल तक रखा जाता है',
   noVisitors: {

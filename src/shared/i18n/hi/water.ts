@@ -31,6 +31,11 @@ export const water = {
     equalTitle: 'रीडिंग की ज़रूरत नहीं',
     equalMessage: 'हर फ़्लैट टैंकर के खर्च का बराबर हिस्सा देता है।',
   },
+  firstBill: {
+    title: 'मीटर रीडिंग से शुरू करें',
+    message:
+      'बिल के लिए हर फ़्लैट की दो रीडिंग चाहिए: {{previousMonth}} और {{month}}। केयरटेकर हर महीने की रीडिंग अपने फ़ोन से डाल सकते हैं। {{previousMonth}} की रीडिंग न हो तो ऊपर “मीटर से” दबाकर यह बिल बराबर बाँटें।',
+  },
   blocked: {
     title_one: 'बिल से पहले {{count}} रीडिंग ठीक करें',
     title_other: 'बिल से पहले {{count}} रीडिंग ठीक करें',
@@ -68,6 +73,13 @@ export const water = {
     saveAndNext: 'सेव करें और {{flatLabel}} खोलें',
     saved: '{{flatLabel}} की रीडिंग सेव हो गई',
     decreased: 'यह रीडिंग पिछले महीने से कम है। इसे ठीक करें, या बताएँ कि मीटर बदला गया है।',
+  },
+  remove: {
+    action: '{{month}} की रीडिंग हटाएँ',
+    title: '{{flatLabel}} की {{month}} की रीडिंग हटाएँ?',
+    message: 'रीडिंग {{reading}} हट जाएगी। इस फ़्लैट का बिल जारी करने से पहले नई रीडिंग डालनी होगी।',
+    confirm: 'रीडिंग हटाएँ',
+    done: '{{flatLabel}} की रीडिंग हट गई',
   },
   preview: {
     title: 'हिस्से देखें',
@@ -112,6 +124,9 @@ export const water = {
     meter: 'आपका मीटर',
     ownUse: 'आपकी खपत',
     due: '{{date}} तक',
+    overdue: 'तारीख़ निकल गई',
+    remaining: '{{amount}} अभी भरना बाकी है।',
+    pay: 'बकाया भरें',
     paid: 'भर दिया',
     waived: 'माफ़',
     cancelled: 'रद्द',

@@ -4,7 +4,7 @@ export const activity = {
   daySummary: '{{date}}: {{totalCount}} పనుల్లో {{jobCount}} అయ్యాయి',
   done: 'అయింది',
   notMarked: 'టిక్ లేదు',
-  noJobs: 'ఈ నెలలో ఏ పనికీ టిక్ పెట్టలేదు. కేర్‌టేకర్ ఇంకా చేరకపోతే “సభ్యులు” నుంచి కోడ్ ఇవ్వండి.',
+  noJobs: 'ఈ నెలలో ఏ పనికీ టిక్ పెట్టలేదు.',
   myVisitors: 'నా సందర్శకులు',
   retention: 'ఒక సంవత్సరం ఉంచుతాం',
   noVisitors: {

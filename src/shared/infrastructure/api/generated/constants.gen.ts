@@ -16,6 +16,7 @@ export const LIMITS = {
   "maxBulkItems": 5000,
   "maxSyncItems": 500,
   "maxMeterReading": 999999999,
+  "maxDayForPreviousReading": 5,
   "maxImportRows": 20000,
   "maxImportUncompressedBytes": 104857600,
   "maxStartMonthsBack": 24,
@@ -27,4 +28,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = '54b7c6bfec652e2c';
+export const API_SCHEMA_HASH = 'b25b1d46b12added';

@@ -619,16 +619,28 @@ export type FlatReadingInput = {
 export type SyncItemInput = {
     clientId: string;
     capturedAt: string;
+    /**
+     * The generatedAt of the device's snapshot at capture
+     */
+    capturedAfter?: string;
     type: 'tick';
     job: CaretakerJobInput;
 } | {
     clientId: string;
     capturedAt: string;
+    /**
+     * The generatedAt of the device's snapshot at capture
+     */
+    capturedAfter?: string;
     type: 'tick_undo';
     job: CaretakerJobInput;
 } | {
     clientId: string;
     capturedAt: string;
+    /**
+     * The generatedAt of the device's snapshot at capture
+     */
+    capturedAfter?: string;
     type: 'visitor';
     flatId: string;
     name?: string | null;
@@ -636,6 +648,10 @@ export type SyncItemInput = {
 } | {
     clientId: string;
     capturedAt: string;
+    /**
+     * The generatedAt of the device's snapshot at capture
+     */
+    capturedAfter?: string;
     type: 'reading';
     flatId: string;
     month: string;
@@ -643,6 +659,10 @@ export type SyncItemInput = {
 } | {
     clientId: string;
     capturedAt: string;
+    /**
+     * The generatedAt of the device's snapshot at capture
+     */
+    capturedAfter?: string;
     type: 'problem';
     note: string;
     /**
@@ -2143,16 +2163,28 @@ export type FlatReading = {
 export type SyncItem = {
     clientId: string;
     capturedAt: string;
+    /**
+     * The generatedAt of the device's snapshot at capture
+     */
+    capturedAfter?: string;
     type: 'tick';
     job: CaretakerJob;
 } | {
     clientId: string;
     capturedAt: string;
+    /**
+     * The generatedAt of the device's snapshot at capture
+     */
+    capturedAfter?: string;
     type: 'tick_undo';
     job: CaretakerJob;
 } | {
     clientId: string;
     capturedAt: string;
+    /**
+     * The generatedAt of the device's snapshot at capture
+     */
+    capturedAfter?: string;
     type: 'visitor';
     flatId: string;
     name?: string | null;
@@ -2160,6 +2192,10 @@ export type SyncItem = {
 } | {
     clientId: string;
     capturedAt: string;
+    /**
+     * The generatedAt of the device's snapshot at capture
+     */
+    capturedAfter?: string;
     type: 'reading';
     flatId: string;
     month: string;
@@ -2167,6 +2203,10 @@ export type SyncItem = {
 } | {
     clientId: string;
     capturedAt: string;
+    /**
+     * The generatedAt of the device's snapshot at capture
+     */
+    capturedAfter?: string;
     type: 'problem';
     note: string;
     /**
@@ -3858,6 +3898,10 @@ export type SyncCaretakerItemsData = {
         items: Array<SyncItemInput | {
             clientId: string;
         }>;
+        /**
+         * By the same clock as capturedAt
+         */
+        sentAt?: string;
     };
     path?: never;
     query: {
@@ -7009,8 +7053,8 @@ export type CorrectReadingData = {
     body: {
         flatId: string;
         month: string;
-        reading?: number;
-        previousReading?: number;
+        reading?: number | null;
+        previousReading?: number | null;
         replacement?: {
             oldMeterFinal: number;
             newMeterFirst: number;
