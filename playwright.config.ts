@@ -50,5 +50,6 @@ export default defineConfig<PreviewOptions>({
       use: { viewport: { width: 320, height: 568 }, language: 'te' },
     },
     { name: 'large-text', ...screenshotTests, use: { fontScale: 2 } },
+    { name: 'bench', testMatch: '**/*.bench.ts', timeout: 0, use: { deviceScaleFactor: 1 } },
   ],
 });

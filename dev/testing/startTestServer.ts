@@ -12,14 +12,12 @@ export interface TestServer {
   stopServer: () => Promise<void>;
 }
 
-/** Starts the real server on a temporary database, with its clock at `TEST_NOW`. */
-export async function startTestServer({ hasDemoData = false } = {}): Promise<TestServer> {
-  const seedArguments = hasDemoData ? ['--seed'] : [];
-  const serverProcess = spawn(
-    process.execPath,
-    ['--import', 'tsx', 'dev/test-server.ts', '--now', TEST_NOW, ...seedArguments],
-    { cwd: SERVER_DIRECTORY, stdio: ['pipe', 'pipe', 'inherit'] },
-  );
+/** Runs a TypeScript entry point of the server with its arguments, and waits until it listens. */
+export async function startServerScript(scriptArguments: string[]): Promise<TestServer> {
+  const serverProcess = spawn(process.execPath, ['--import', 'tsx', ...scriptArguments], {
+    cwd: SERVER_DIRECTORY,
+    stdio: ['pipe', 'pipe', 'inherit'],
+  });
   const processExit = once(serverProcess, 'exit');
 
   const url = await new Promise<string>((resolve, reject) => {
@@ -37,4 +35,10 @@ export async function startTestServer({ hasDemoData = false } = {}): Promise<Tes
       await processExit;
     },
   };
+}
+
+/** Starts the real server on a temporary database, with its clock at `TEST_NOW`. */
+export function startTestServer({ hasDemoData = false } = {}): Promise<TestServer> {
+  const seedArguments = hasDemoData ? ['--seed'] : [];
+  return startServerScript(['dev/test-server.ts', '--now', TEST_NOW, ...seedArguments]);
 }

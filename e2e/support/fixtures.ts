@@ -17,21 +17,24 @@ interface PreviewFixtures {
   openSecondApp: () => Promise<PreviewPage>;
 }
 
+export function routeApiRequests(context: BrowserContext, server: TestServer) {
+  const apiUrl = `${process.env.PREVIEW_URL}api`;
+  return context.route(`${apiUrl}/**`, route =>
+    route.continue({ url: route.request().url().replace(apiUrl, server.url) }),
+  );
+}
+
 async function openPreview(
   context: BrowserContext,
   server: TestServer,
   { language, fontScale }: Omit<PreviewOptions, 'hasDemoData'>,
 ) {
-  const previewUrl = process.env.PREVIEW_URL!;
-  const apiUrl = `${previewUrl}api`;
-  await context.route(`${apiUrl}/**`, route =>
-    route.continue({ url: route.request().url().replace(apiUrl, server.url) }),
-  );
+  await routeApiRequests(context, server);
   await context.clock.setSystemTime(TEST_NOW);
   await context.addInitScript(value => localStorage.setItem('storage:language', value), language);
 
   const page = await context.newPage();
-  await page.goto(`${previewUrl}?fontScale=${fontScale}`);
+  await page.goto(`${process.env.PREVIEW_URL}?fontScale=${fontScale}`);
   return new PreviewPage(page, server, language);
 }
 
