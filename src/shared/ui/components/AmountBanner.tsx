@@ -24,6 +24,7 @@ interface AmountBannerProps extends LabelledAmount {
 export function BannerLine({ label, amount }: LabelledAmount): ReactElement {
   return (
     <WrappingRow
+      className="justify-end"
       accessible
       trailing={<Text color="banner-foreground">{formatAmount(amount)}</Text>}
     >

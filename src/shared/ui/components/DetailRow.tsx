@@ -6,9 +6,11 @@ import { WrappingRow } from './WrappingRow';
 
 export function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <View accessible className="flex-row flex-wrap justify-between gap-x-4">
+    <View accessible className="flex-row flex-wrap gap-x-4">
       <Text color="muted-foreground">{label}</Text>
-      <Text weight="medium">{value}</Text>
+      <Text weight="medium" className="ml-auto">
+        {value}
+      </Text>
     </View>
   );
 }
@@ -29,7 +31,7 @@ export function AmountRow({ label, amount, isTotal }: AmountRowProps): ReactElem
   );
 
   return (
-    <WrappingRow accessible trailing={amountText}>
+    <WrappingRow accessible className="justify-end" trailing={amountText}>
       <Text
         size={size}
         weight={isTotal ? 'bold' : 'regular'}

@@ -17,6 +17,8 @@ interface ListRowProps {
 
 const TITLE_LINE_COUNT = 2;
 const SUBTITLE_LINE_COUNT = 4;
+/** Above this scale, a long word needs the chevron's width. */
+const MAX_CHEVRON_FONT_SCALE = 1.5;
 const ROW_CLASS = 'min-h-16 flex-row items-center gap-3 px-4 py-3';
 
 export function ListRow({
@@ -45,7 +47,9 @@ export function ListRow({
           </Text>
         ) : null}
       </WrappingRow>
-      {hasChevron && <Icon source={ChevronRight} color="muted-foreground" />}
+      {hasChevron && fontScale <= MAX_CHEVRON_FONT_SCALE && (
+        <Icon source={ChevronRight} color="muted-foreground" />
+      )}
     </>
   );
 

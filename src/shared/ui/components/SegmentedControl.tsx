@@ -3,8 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Chip, type ChipSize } from './Chip';
 import type { ChoiceProps } from './options';
 
-const MIN_SEGMENT_WIDTH = 82;
-
+/** Segments have equal widths. With enlarged text they fit their labels and wrap instead. */
 export function SegmentedControl<Value>({
   label,
   options,
@@ -12,16 +11,12 @@ export function SegmentedControl<Value>({
   onChange,
   size = 'large',
 }: ChoiceProps<Value> & { size?: ChipSize }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const widthClass = useWindowDimensions().fontScale > 1 ? 'max-w-full grow' : 'flex-1';
 
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map(option => (
-        <View
-          key={option.label}
-          className="grow"
-          style={{ flexBasis: MIN_SEGMENT_WIDTH * fontScale }}
-        >
+        <View key={option.label} className={widthClass}>
           <Chip
             size={size}
             label={option.label}
