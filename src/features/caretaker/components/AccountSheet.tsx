@@ -56,16 +56,20 @@ export function AccountSheet({ onClose }: { onClose: () => void }): ReactElement
 
   return (
     <Sheet title={t('account.title')} onClose={onClose}>
-      {actions.map(action => (
-        <LargeRow
-          key={action.label}
-          {...action}
-          onPress={() => {
-            onClose();
-            action.onPress();
-          }}
-        />
-      ))}
+      {slideOut =>
+        actions.map(action => (
+          <LargeRow
+            key={action.label}
+            {...action}
+            onPress={() =>
+              slideOut(() => {
+                onClose();
+                action.onPress();
+              })
+            }
+          />
+        ))
+      }
     </Sheet>
   );
 }

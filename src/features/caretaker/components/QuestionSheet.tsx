@@ -14,7 +14,7 @@ interface QuestionSheetProps {
   onClose: () => void;
 }
 
-/** A confirmation with the text and target sizes of caretaker mode. */
+/** A confirmation whose buttons have icons, for a caretaker who reads little. */
 export function QuestionSheet({
   title,
   message,
@@ -31,11 +31,21 @@ export function QuestionSheet({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <Text size="large" className="mb-2">
-        {message}
-      </Text>
-      <LargeButton {...action} onPress={confirmAction} />
-      <LargeButton label={t('keep')} icon={X} variant="plain" {...cancelAction} onPress={onClose} />
+      {slideOut => (
+        <>
+          <Text size="large" className="mb-2">
+            {message}
+          </Text>
+          <LargeButton {...action} onPress={() => slideOut(confirmAction)} />
+          <LargeButton
+            label={t('keep')}
+            icon={X}
+            variant="plain"
+            {...cancelAction}
+            onPress={() => slideOut(onClose)}
+          />
+        </>
+      )}
     </Sheet>
   );
 }

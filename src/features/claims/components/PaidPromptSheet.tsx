@@ -26,13 +26,21 @@ export function PaidPromptSheet({ form, onClose, onDismiss }: PaidPromptSheetPro
 
   return (
     <Sheet title={t('prompt.title')} onClose={onDismiss}>
-      <Text size="row" color="muted-foreground">
-        {t('prompt.message', { amount: formatAmount(form.amount) })}
-      </Text>
-      <PayableAmountNotice form={form} />
-      <ReferenceField control={form.control} />
-      <Button icon={Check} label={t('prompt.confirm')} onPress={submitClaim} />
-      <Button variant="secondary" label={t('prompt.cancel')} onPress={onDismiss} />
+      {slideOut => (
+        <>
+          <Text size="row" color="muted-foreground">
+            {t('prompt.message', { amount: formatAmount(form.amount) })}
+          </Text>
+          <PayableAmountNotice form={form} />
+          <ReferenceField control={form.control} />
+          <Button icon={Check} label={t('prompt.confirm')} onPress={() => slideOut(submitClaim)} />
+          <Button
+            variant="secondary"
+            label={t('prompt.cancel')}
+            onPress={() => slideOut(onDismiss)}
+          />
+        </>
+      )}
     </Sheet>
   );
 }

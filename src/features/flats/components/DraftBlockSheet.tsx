@@ -26,15 +26,22 @@ export function DraftBlockSheet({
     defaultValues: { flatList: block.flats.map(flat => flat.number).join(', ') },
   });
 
-  const saveNumbers = form.handleSubmit(({ flatList }) => {
+  function saveNumbers(flatList: string): void {
     draft.setBlockNumbers(block.name, parseFlatList(flatList).values);
     onClose();
-  });
+  }
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <FlatListField control={form.control} name="flatList" />
-      <Button label={t('done')} onPress={saveNumbers} />
+      {slideOut => (
+        <>
+          <FlatListField control={form.control} name="flatList" />
+          <Button
+            label={t('done')}
+            onPress={form.handleSubmit(({ flatList }) => slideOut(() => saveNumbers(flatList)))}
+          />
+        </>
+      )}
     </Sheet>
   );
 }

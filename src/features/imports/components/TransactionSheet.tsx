@@ -10,7 +10,7 @@ import type {
 } from '../../../shared/infrastructure/api/generated';
 import { Notice } from '../../../shared/ui/components/Notice';
 import { Text } from '../../../shared/ui/components/Text';
-import { Sheet } from '../../../shared/ui/overlays/Sheet';
+import { Sheet, type SlideOut } from '../../../shared/ui/overlays/Sheet';
 import { canChooseDecision, sortFlatsForRow, type ReviewRow } from '../domain/statementRows';
 import { useTransactionText } from '../hooks/useTransactionText';
 import { CreditOptions } from './CreditOptions';
@@ -32,29 +32,36 @@ export function TransactionSheet({
   const { t } = useTranslation(['imports', 'payments']);
   const { formatDate } = useFormatters();
   const { amount, reason } = useTransactionText(row, flats);
-  const options =
-    row.amount > 0 ? (
-      <CreditOptions flats={sortFlatsForRow(flats, row)} onChoose={onChoose} />
+
+  function renderOptions(slideOut: SlideOut): ReactElement {
+    const chooseDecision = (decision: BankDecision): void => slideOut(() => onChoose(decision));
+    return row.amount > 0 ? (
+      <CreditOptions flats={sortFlatsForRow(flats, row)} onChoose={chooseDecision} />
     ) : (
-      <DebitOptions decision={row.decision} onChoose={onChoose} />
+      <DebitOptions decision={row.decision} onChoose={chooseDecision} />
     );
+  }
 
   return (
     <Sheet title={amount} onClose={onClose}>
-      <View className="gap-1">
-        <Text selectable weight="medium">
-          {row.description}
-        </Text>
-        <Text color="muted-foreground">
-          {joinDetails(
-            formatDate(row.date),
-            t(`payments:methods.${row.method}`),
-            t('row', { row: row.rowNumber }),
-          )}
-        </Text>
-      </View>
-      <Notice icon={Info} message={reason} />
-      {canChooseDecision(row) && options}
+      {slideOut => (
+        <>
+          <View className="gap-1">
+            <Text selectable weight="medium">
+              {row.description}
+            </Text>
+            <Text color="muted-foreground">
+              {joinDetails(
+                formatDate(row.date),
+                t(`payments:methods.${row.method}`),
+                t('row', { row: row.rowNumber }),
+              )}
+            </Text>
+          </View>
+          <Notice icon={Info} message={reason} />
+          {canChooseDecision(row) && renderOptions(slideOut)}
+        </>
+      )}
     </Sheet>
   );
 }

@@ -29,20 +29,30 @@ function LateFeeSheet({
 
   return (
     <Sheet title={t('lateFee.title')} onClose={onClose}>
-      <AmountField
-        isProminent
-        canBeZero
-        control={form.control}
-        name="amount"
-        label={t('lateFee.amount')}
-        hint={t('lateFee.hint')}
-      />
-      <Button
-        label={t('common:done')}
-        onPress={form.handleSubmit(({ amount }) => applyAmount(parseValidAmount(amount)))}
-      />
-      {hasFee && (
-        <Button variant="secondary" label={t('lateFee.waive')} onPress={() => applyAmount(0)} />
+      {slideOut => (
+        <>
+          <AmountField
+            isProminent
+            canBeZero
+            control={form.control}
+            name="amount"
+            label={t('lateFee.amount')}
+            hint={t('lateFee.hint')}
+          />
+          <Button
+            label={t('common:done')}
+            onPress={form.handleSubmit(({ amount }) =>
+              slideOut(() => applyAmount(parseValidAmount(amount))),
+            )}
+          />
+          {hasFee && (
+            <Button
+              variant="secondary"
+              label={t('lateFee.waive')}
+              onPress={() => slideOut(() => applyAmount(0))}
+            />
+          )}
+        </>
       )}
     </Sheet>
   );

@@ -45,17 +45,21 @@ function IosDateSheet(props: DatePickerProps): ReactElement {
 
   return (
     <Sheet title={props.title} onClose={props.onDismiss}>
-      <View className="items-center">
-        <DateTimePicker
-          mode="date"
-          display="inline"
-          locale={`${i18n.language}-IN`}
-          value={convertToDeviceDate(date)}
-          {...buildDateRange(props)}
-          onValueChange={(_event, deviceDate) => setDate(convertFromDeviceDate(deviceDate))}
-        />
-      </View>
-      <Button label={t('done')} onPress={() => props.onSelect(date)} />
+      {slideOut => (
+        <>
+          <View className="items-center">
+            <DateTimePicker
+              mode="date"
+              display="inline"
+              locale={`${i18n.language}-IN`}
+              value={convertToDeviceDate(date)}
+              {...buildDateRange(props)}
+              onValueChange={(_event, deviceDate) => setDate(convertFromDeviceDate(deviceDate))}
+            />
+          </View>
+          <Button label={t('done')} onPress={() => slideOut(() => props.onSelect(date))} />
+        </>
+      )}
     </Sheet>
   );
 }
