@@ -33,6 +33,17 @@ describe('GET /claims/pending', () => {
     expect(await listPendingClaims(building.admin)).toMatchObject([{ isPaidSince: false }]);
   });
 
+  it.each([
+    ['2027-01-09', 1],
+    ['2027-01-08', null],
+  ])('matches an equal payment dated %s as receipt %s', async (paidOn, matchingReceiptNumber) => {
+    const building = await createBuildingWithOwner(context);
+    await recordPayment(building, { paidOn, ref: 'UTR7' });
+    await submitClaim(building, { ref: 'UTR1' });
+
+    expect(await listPendingClaims(building.admin)).toMatchObject([{ matchingReceiptNumber }]);
+  });
+
   it('marks a claim whose ref is already recorded', async () => {
     const building = await createBuildingWithOwner(context);
     await recordPayment(building, { ref: 'UTR1' });

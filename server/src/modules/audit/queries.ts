@@ -1,4 +1,4 @@
-import { and, desc, eq, exists, getTableColumns, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, exists, getTableColumns, gte, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { buildPage, type Page } from '../../common/pagination.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
@@ -11,15 +11,29 @@ import type { AuditActor, AuditEntry, AuditQuery } from './schemas.ts';
 
 const subjectUsers = alias(users, 'subject_users');
 
-function selectSnapshotValue(key: string): SQL {
+export function selectSnapshotValue(key: string): SQL {
   return sql`(coalesce(${auditEntries.after}, ${auditEntries.before}) ->> ${key})`;
 }
 
-export async function listAuditEntries(
+export function buildAuditFilter(query: AuditQuery): SQL | undefined {
+  const { buildingId, entity, entityId, byUser, minId, maxId, cursor } = query;
+  return and(
+    eq(auditEntries.buildingId, buildingId),
+    entity ? eq(auditEntries.entity, entity) : undefined,
+    entityId ? eq(auditEntries.entityId, entityId) : undefined,
+    byUser ? eq(auditEntries.byUser, byUser) : undefined,
+    minId ? gte(auditEntries.id, minId) : undefined,
+    maxId ? lte(auditEntries.id, maxId) : undefined,
+    cursor ? lt(auditEntries.id, cursor) : undefined,
+  );
+}
+
+export function selectNewestEntries(
   executor: QueryExecutor,
-  { buildingId, entity, entityId, byUser, cursor, limit }: AuditQuery,
-): Promise<Page<AuditEntry>> {
-  const rows = await executor
+  filter: SQL | undefined,
+  limit: number,
+): Promise<AuditEntry[]> {
+  return executor
     .select({
       ...getTableColumns(auditEntries),
       byUserName: users.name,
@@ -33,19 +47,17 @@ export async function listAuditEntries(
     .leftJoin(subjectUsers, sql`${subjectUsers.id} = ${selectSnapshotValue('userId')}::uuid`)
     .leftJoin(flats, sql`${flats.id} = ${selectSnapshotValue('flatId')}::uuid`)
     .leftJoin(blocks, eq(blocks.id, flats.blockId))
-    .where(
-      and(
-        eq(auditEntries.buildingId, buildingId),
-        entity ? eq(auditEntries.entity, entity) : undefined,
-        entityId ? eq(auditEntries.entityId, entityId) : undefined,
-        byUser ? eq(auditEntries.byUser, byUser) : undefined,
-        cursor ? lt(auditEntries.id, cursor) : undefined,
-      ),
-    )
+    .where(filter)
     .orderBy(desc(auditEntries.id))
-    .limit(limit + 1);
+    .limit(limit);
+}
 
-  return buildPage(rows, limit, entry => entry.id);
+export async function listAuditEntries(
+  executor: QueryExecutor,
+  query: AuditQuery,
+): Promise<Page<AuditEntry>> {
+  const rows = await selectNewestEntries(executor, buildAuditFilter(query), query.limit + 1);
+  return buildPage(rows, query.limit, entry => entry.id);
 }
 
 /** The current and former members who have made an audited change. */

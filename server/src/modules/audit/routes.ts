@@ -1,8 +1,15 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { createPageSchema } from '../../common/pagination.ts';
 import { buildingQuerySchema, createListSchema } from '../../common/schemas.ts';
+import { listAuditGroups } from './list-audit-groups.ts';
 import { listAuditActors, listAuditEntries } from './queries.ts';
-import { auditActorSchema, auditEntrySchema, auditQuerySchema } from './schemas.ts';
+import {
+  auditActorSchema,
+  auditEntrySchema,
+  auditGroupSchema,
+  auditGroupsQuerySchema,
+  auditQuerySchema,
+} from './schemas.ts';
 
 export const auditRoutes: FastifyPluginCallbackZod = app => {
   app.get(
@@ -17,6 +24,20 @@ export const auditRoutes: FastifyPluginCallbackZod = app => {
       },
     },
     request => listAuditEntries(app.dependencies.database, request.query),
+  );
+
+  app.get(
+    '/audit/groups',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        operationId: 'listAuditGroups',
+        tags: ['audit'],
+        querystring: auditGroupsQuerySchema,
+        response: { 200: createPageSchema(auditGroupSchema) },
+      },
+    },
+    request => listAuditGroups(app.dependencies.database, request.query),
   );
 
   app.get(

@@ -4,6 +4,7 @@ import type { QueryExecutor } from '../../database/connection.ts';
 import { claims } from '../../database/schema/claims.ts';
 import { payments } from '../../database/schema/ledger.ts';
 import { findFlatIdsWithCancellableLateFee } from '../late-fees/queries.ts';
+import { findMatchingReceipts } from './find-matching-receipts.ts';
 import { findFlatIdsWithPossibleDuplicates } from './find-possible-duplicates.ts';
 import { findClaimIdsWithRecordedRef, pendingClaimFilter, selectNewestClaims } from './queries.ts';
 import type { Claim, PendingClaim } from './schemas.ts';
@@ -41,10 +42,11 @@ export async function listPendingClaims(
   executor: QueryExecutor,
   buildingId: string,
 ): Promise<PendingClaim[]> {
-  const [pendingClaims, idsPaidSince, idsWithRecordedRef] = await Promise.all([
+  const [pendingClaims, idsPaidSince, idsWithRecordedRef, matchingReceipts] = await Promise.all([
     selectNewestClaims(executor, { buildingId, filter: pendingClaimFilter }),
     findClaimIdsPaidSince(executor, buildingId),
     findClaimIdsWithRecordedRef(executor, buildingId),
+    findMatchingReceipts(executor, buildingId),
   ]);
   const [lateFeeFlatIds, duplicateFlatIds] = await Promise.all([
     findFlatIdsWithCancellableLateFee(executor, buildingId, pendingClaims),
@@ -55,6 +57,7 @@ export async function listPendingClaims(
     ...claim,
     isPaidSince: idsPaidSince.has(claim.id),
     isRefRecorded: idsWithRecordedRef.has(claim.id),
+    matchingReceiptNumber: matchingReceipts.get(claim.id) ?? null,
     isPossibleDuplicate: duplicateFlatIds.has(claim.flatId),
     canCancelLateFee: isBackdated(claim) && lateFeeFlatIds.has(claim.flatId),
   }));

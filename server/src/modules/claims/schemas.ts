@@ -54,6 +54,10 @@ export const pendingClaimSchema = z
     ...claimSchema.shape,
     isPaidSince: z.boolean().describe('A payment of the flat was recorded after the claim'),
     isRefRecorded: z.boolean().describe('The ref is on a payment of the flat, so confirming fails'),
+    matchingReceiptNumber: z
+      .int()
+      .nullable()
+      .describe('A payment of the same flat and amount, dated within 3 days'),
     isPossibleDuplicate: z
       .boolean()
       .describe('Another pending claim of the flat may be for the same dues'),

@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinDetails } from '../../../shared/domain/text';
+import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { AuditEntry } from '../../../shared/infrastructure/api/generated';
 import { RowGroup } from '../../../shared/ui/components/Card';
 import { Text } from '../../../shared/ui/components/Text';
 import { TimelineItem } from '../../../shared/ui/components/TimelineItem';
 import { AttachmentRow } from '../../files';
 import { listChangedKeys, listSummaryKeys } from '../domain/auditedFields';
+import { describeAction } from '../domain/describeAction';
+import { useActorName } from '../hooks/useActorName';
 import { useFieldText } from '../hooks/useFieldText';
 import { FieldChange } from './FieldChange';
 
@@ -24,15 +27,18 @@ export function AuditTimelineItem({
   shouldNameRecord,
 }: AuditTimelineItemProps): ReactElement {
   const { t } = useTranslation('audit');
+  const { formatList } = useFormatters();
+  const name = useActorName(entry);
   const getFieldText = useFieldText();
   const { action, before, after } = entry;
-  const name = entry.byUserName ?? (entry.byUser ? t('unnamedUser') : t('system'));
   const summary = joinDetails(
     ...listSummaryKeys(entry).map(key => getFieldText(key, after ?? before)),
   );
-  const actionText = t(`actions.${action}`, { name });
+  const { verb, subjects, isSingleField } = describeAction(entry);
+  const subject = formatList(subjects.map(key => t(`subjects.${key}`)));
+  const actionText = t(`actions.${verb}`, { name, subject });
   const recordName = joinDetails(t(`entities.${entry.entity}`), entry.flatLabel, entry.memberName);
-  const changedKeys = listChangedKeys(entry);
+  const changedKeys = listChangedKeys(entry).filter(key => key !== 'waived');
   const previousFileId = changedKeys.includes('fileId') ? before?.fileId : null;
 
   return (
@@ -45,6 +51,7 @@ export function AuditTimelineItem({
       {changedKeys.map(key => (
         <FieldChange
           key={key}
+          isLabelHidden={isSingleField}
           label={
             entry.entity === 'income' && key === 'category' ? t('incomeSource') : t(`fields.${key}`)
           }

@@ -7,11 +7,17 @@ import { Text } from '../../../shared/ui/components/Text';
 
 interface FieldChangeProps {
   label: string;
+  isLabelHidden: boolean;
   oldValue: string;
   newValue: string;
 }
 
-export function FieldChange({ label, oldValue, newValue }: FieldChangeProps): ReactElement {
+export function FieldChange({
+  label,
+  isLabelHidden,
+  oldValue,
+  newValue,
+}: FieldChangeProps): ReactElement {
   const { t } = useTranslation('audit');
 
   return (
@@ -20,7 +26,11 @@ export function FieldChange({ label, oldValue, newValue }: FieldChangeProps): Re
       aria-label={t('fieldChange', { label, oldValue, newValue })}
       className="flex-row flex-wrap items-center gap-x-1.5"
     >
-      <Text color="muted-foreground">{label}</Text>
+      {!isLabelHidden && (
+        <Text color="muted-foreground" className="shrink">
+          {label}
+        </Text>
+      )}
       <Text color="muted-foreground" className="shrink line-through">
         {oldValue}
       </Text>

@@ -6,14 +6,8 @@ import type { PendingClaim } from '../../../shared/infrastructure/api/generated'
 import { Checkbox } from '../../../shared/ui/components/Checkbox';
 import { Icon } from '../../../shared/ui/components/Icon';
 import { Text } from '../../../shared/ui/components/Text';
+import { listWarnings } from '../domain/claimWarnings';
 import { ClaimSummary } from './ClaimSummary';
-
-const WARNING_FIELDS = [
-  'isRefRecorded',
-  'isPaidSince',
-  'isPossibleDuplicate',
-  'canCancelLateFee',
-] as const;
 
 interface PendingClaimRowProps {
   claim: PendingClaim;
@@ -35,14 +29,14 @@ export const PendingClaimRow = memo(
         />
         <Pressable role="button" onPress={toggleClaim} className="flex-1 pr-4 active:opacity-60">
           <ClaimSummary claim={claim}>
-            {WARNING_FIELDS.filter(field => claim[field]).map(field => (
+            {listWarnings(claim).map(warning => (
               <View
-                key={field}
+                key={warning}
                 className="mt-1 flex-row items-center gap-1.5 rounded-lg bg-warning-surface px-2 py-1"
               >
                 <Icon source={TriangleAlert} size={14} color="warning" />
                 <Text size="detail" weight="medium" color="warning" className="flex-1">
-                  {t(`warnings.${field}`)}
+                  {t(`warnings.${warning}`, { receiptNumber: claim.matchingReceiptNumber })}
                 </Text>
               </View>
             ))}

@@ -15,6 +15,7 @@ import { useSelection, type Selection } from '../../../shared/ui/hooks/useSelect
 import { useToast } from '../../../shared/ui/overlays/ToastProvider';
 import { buildResultRows, type ClaimResultRow } from '../domain/buildResultRows';
 import { usePendingClaimsQuery } from './queries';
+import { useDoubtfulClaimsPrompt } from './useDoubtfulClaimsPrompt';
 
 type ClaimsView = 'pending' | 'past';
 
@@ -67,6 +68,7 @@ export function useClaimsScreen(): ClaimsViewModel {
   const claimIds = useMemo(() => query.data?.map(claim => claim.id) ?? [], [query.data]);
   const selection = useSelection(claimIds);
   const confirmation = useConfirmMutation(selection, setResultRows);
+  const promptIfDoubtful = useDoubtfulClaimsPrompt();
   // Oldest first, so that receipt numbers follow the order of the claims.
   const selectedClaims = (query.data ?? [])
     .filter(claim => selection.selectedIds.has(claim.id))
@@ -79,7 +81,8 @@ export function useClaimsScreen(): ClaimsViewModel {
     selection,
     selectedClaims,
     isConfirming: confirmation.isPending,
-    confirmSelection: () => confirmation.submitInput(selectedClaims),
+    confirmSelection: () =>
+      promptIfDoubtful(selectedClaims, () => confirmation.submitInput(selectedClaims)),
     rejectSelection: () => navigation.navigate('RejectClaims', { claims: selectedClaims }),
     resultRows,
     closeResults: () => setResultRows(null),

@@ -6,9 +6,14 @@ import {
   renderApp,
   setOnline,
 } from '../../../../dev/testing/appDriver';
-import { createUpiBuilding, submitClaim, TEST_UPI_ID } from '../../../../dev/testing/testClaims';
+import {
+  createUpiBuilding,
+  listClaims,
+  submitClaim,
+  TEST_UPI_ID,
+} from '../../../../dev/testing/testClaims';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
-import { createAdmin } from '../../../../dev/testing/testUsers';
+import { createAdmin, recordPayment } from '../../../../dev/testing/testUsers';
 
 const server = setUpTestServer();
 
@@ -45,10 +50,25 @@ describe('Claims', () => {
     await selectNewClaims(['UTR1', 'UTR1']);
 
     await pressControl('Confirm');
+    await pressControl('Confirm anyway');
     await screen.findByText('Its reference is already on a payment of this flat.');
     await pressControl('Done');
 
     expect(await screen.findByText('This reference is already recorded')).toBeOnTheScreen();
+  });
+
+  it('asks before confirming a claim whose money was recorded with another ref', async () => {
+    const building = await createUpiBuilding(server);
+    await submitClaim(building, { ref: 'UTR1' });
+    await recordPayment(building.admin, { ref: 'UTR7' });
+    await renderApp(building.admin.device);
+    await pressControl('Claims to confirm');
+    await pressControl('May already be recorded as receipt 1');
+
+    await pressControl('Confirm');
+
+    expect(await screen.findByText(/^The money from A-101 may already be/)).toBeOnTheScreen();
+    expect(await listClaims(building)).toMatchObject([{ state: 'pending' }]);
   });
 
   it('lists a rejected claim under Past with its reason', async () => {

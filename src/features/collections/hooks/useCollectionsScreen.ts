@@ -8,8 +8,8 @@ import { useFlatSearch, type FlatSearch } from '../../flats';
 import { filterByStatus, isCollectable, type StatusFilter } from '../domain/statusFilter';
 import { useCollectionsQuery } from './useCollectionsQuery';
 
-/** Another screen passes these to open the current month with only this filter. */
-export type CollectionsParams = { statusFilter: StatusFilter } | undefined;
+/** Another screen passes these to open the current month without filters. */
+export type CollectionsParams = { shouldReset: true } | undefined;
 
 export interface CollectionsViewModel {
   query: ApiQuery<FlatCollection[]>;
@@ -30,7 +30,7 @@ export interface CollectionsViewModel {
 export function useCollectionsScreen(params: CollectionsParams): CollectionsViewModel {
   const currentMonth = useCurrentMonth();
   const [selectedMonth, setSelectedMonth] = useState<Month | null>(null);
-  const [statusFilter, setStatusFilter] = useState(params?.statusFilter ?? 'all');
+  const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
   const month = selectedMonth ?? currentMonth;
   const query = useCollectionsQuery(month);
   const search = useFlatSearch(query.data);
@@ -52,15 +52,15 @@ export function useCollectionsScreen(params: CollectionsParams): CollectionsView
     selection.clearSelection();
   }
 
-  function showOnlyStatus(filter: StatusFilter): void {
+  function clearFilters(): void {
     search.clearSearch();
-    setStatusFilter(filter);
+    setStatusFilter('all');
   }
 
   const applyParams = useEffectEvent((nextParams: CollectionsParams) => {
-    if (nextParams) {
+    if (nextParams?.shouldReset) {
       changeMonth(currentMonth);
-      showOnlyStatus(nextParams.statusFilter);
+      clearFilters();
     }
   });
   useEffect(() => applyParams(params), [params]);
@@ -76,6 +76,6 @@ export function useCollectionsScreen(params: CollectionsParams): CollectionsView
     selectedFlats: (query.data ?? []).filter(flat => selection.selectedIds.has(flat.flatId)),
     changeMonth,
     setStatusFilter,
-    clearFilters: () => showOnlyStatus('all'),
+    clearFilters,
   };
 }

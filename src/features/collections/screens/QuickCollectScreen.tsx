@@ -6,9 +6,8 @@ import { formatAmount } from '../../../shared/domain/money';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { FlatCollection } from '../../../shared/infrastructure/api/generated';
 import { AmountBanner } from '../../../shared/ui/components/AmountBanner';
-import { ListRow } from '../../../shared/ui/components/ListRow';
+import { AmountListRow } from '../../../shared/ui/components/AmountListRow';
 import { SectionHeader } from '../../../shared/ui/components/Section';
-import { Text } from '../../../shared/ui/components/Text';
 import { BookDateField } from '../../../shared/ui/forms/DateField';
 import { FormScreen } from '../../../shared/ui/forms/FormScreen';
 import { BulkResultsScreen } from '../../../shared/ui/layout/BulkResultsScreen';
@@ -18,14 +17,10 @@ import { useQuickCollectForm, type QuickCollectParams } from '../hooks/useQuickC
 
 function renderFlatRow(flat: FlatCollection): ReactElement {
   return (
-    <ListRow
+    <AmountListRow
       title={flat.flatLabel}
-      subtitle={flat.ownerName}
-      trailing={
-        <Text size="row" weight="bold">
-          {formatAmount(flat.remainingAmount)}
-        </Text>
-      }
+      subtitle={flat.ownerName ?? ''}
+      amount={flat.remainingAmount}
     />
   );
 }

@@ -119,6 +119,17 @@ describe('Collections states', () => {
 });
 
 describe('Quick collect', () => {
+  it('records 2 flats with the fifth tap from Home', async () => {
+    await openCollections(await createAdmin(server));
+    await pressControl('Select A-101', 'checkbox');
+    await pressControl('Select B-101', 'checkbox');
+    await pressControl('Quick collect');
+
+    await pressControl('Record ₹4,000.00');
+
+    expect(await screen.findAllByText('Paid')).toHaveLength(2);
+  });
+
   it("selects a partly paid flat's remaining balance", async () => {
     const admin = await createAdmin(server);
     await recordPayment(admin, { amount: 50_000 });

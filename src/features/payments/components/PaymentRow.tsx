@@ -3,13 +3,11 @@ import Ban from 'lucide-react-native/icons/ban';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatAmount } from '../../../shared/domain/money';
 import { joinDetails } from '../../../shared/domain/text';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { Payment } from '../../../shared/infrastructure/api/generated';
+import { AmountListRow } from '../../../shared/ui/components/AmountListRow';
 import { IconTile } from '../../../shared/ui/components/IconTile';
-import { ListRow } from '../../../shared/ui/components/ListRow';
-import { Text } from '../../../shared/ui/components/Text';
 import { PAYMENT_METHOD_ICONS } from './paymentMethodIcons';
 
 interface PaymentRowProps {
@@ -36,7 +34,7 @@ export function PaymentRow({ payment, titleField }: PaymentRowProps): ReactEleme
   }
 
   return (
-    <ListRow
+    <AmountListRow
       title={titleField === 'flat' ? payment.flatLabel : formatCoverage()}
       subtitle={
         isOpeningAdvance
@@ -57,16 +55,8 @@ export function PaymentRow({ payment, titleField }: PaymentRowProps): ReactEleme
           />
         )
       }
-      trailing={
-        <Text
-          size="row"
-          weight={deleted ? 'regular' : 'bold'}
-          color={deleted ? 'muted-foreground' : 'foreground'}
-          className={deleted ? 'line-through' : ''}
-        >
-          {formatAmount(payment.amount)}
-        </Text>
-      }
+      amount={payment.amount}
+      isVoid={deleted}
       onPress={
         isOpeningAdvance
           ? undefined

@@ -28,7 +28,7 @@ describe('Payment detail', () => {
     await fillField('Amount', '1200');
     await pressControl('Save');
 
-    expect(await screen.findByText('Anita Rao changed this')).toBeOnTheScreen();
+    expect(await screen.findByText('Anita Rao changed the amount')).toBeOnTheScreen();
     expect(screen.getByLabelText('Amount changed from ₹2,000.00 to ₹1,200.00')).toBeOnTheScreen();
   });
 

@@ -20,7 +20,15 @@ export const claims = {
   select: 'Select {{flatLabel}}',
   selected: '{{claimCount}} selected',
   hint: 'Check each one in your bank account, then tick it. Confirming records a UPI payment and sends the receipt.',
+  doubtful: {
+    title: 'Is this the same money twice?',
+    message:
+      'The money from {{flatLabels}} may already be recorded, or claimed twice. Confirming records it again. If your bank shows it only once, reject the extra claim.',
+    confirm: 'Confirm anyway',
+    cancel: 'Check first',
+  },
   warnings: {
+    hasMatchingReceipt: 'May already be recorded as receipt {{receiptNumber}}',
     isPaidSince: 'A payment was recorded after this claim',
     isRefRecorded: 'This reference is already recorded',
     canCancelLateFee: 'Backdated: confirming cancels a late fee',

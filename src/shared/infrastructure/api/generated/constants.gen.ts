@@ -28,4 +28,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = 'b25b1d46b12added';
+export const API_SCHEMA_HASH = '5e08100ec8919a75';

@@ -64,6 +64,16 @@ export type AuditEntryInput = {
     after: AuditSnapshotInput | null;
 };
 
+export type AuditGroupInput = {
+    newestEntry: AuditEntryInput;
+    oldestEntryId: number;
+    entryCount: number;
+    /**
+     * The sum of the records' amounts; 0 if they have none
+     */
+    totalAmount: number;
+};
+
 export type AuditActorInput = {
     id: string;
     name: string | null;
@@ -719,6 +729,10 @@ export type PendingClaimInput = {
      * The ref is on a payment of the flat, so confirming fails
      */
     isRefRecorded: boolean;
+    /**
+     * A payment of the same flat and amount, dated within 3 days
+     */
+    matchingReceiptNumber: number | null;
     /**
      * Another pending claim of the flat may be for the same dues
      */
@@ -1608,6 +1622,16 @@ export type AuditEntry = {
     after: AuditSnapshot | null;
 };
 
+export type AuditGroup = {
+    newestEntry: AuditEntry;
+    oldestEntryId: number;
+    entryCount: number;
+    /**
+     * The sum of the records' amounts; 0 if they have none
+     */
+    totalAmount: number;
+};
+
 export type AuditActor = {
     id: string;
     name: string | null;
@@ -2263,6 +2287,10 @@ export type PendingClaim = {
      * The ref is on a payment of the flat, so confirming fails
      */
     isRefRecorded: boolean;
+    /**
+     * A payment of the same flat and amount, dated within 3 days
+     */
+    matchingReceiptNumber: number | null;
     /**
      * Another pending claim of the flat may be for the same dues
      */
@@ -3407,10 +3435,12 @@ export type ListAuditEntriesData = {
     query: {
         buildingId: string;
         entity?: AuditEntityInput;
-        entityId?: string;
         byUser?: string;
         cursor?: string;
         limit?: number;
+        entityId?: string;
+        minId?: number;
+        maxId?: number;
     };
     url: '/audit';
 };
@@ -3435,6 +3465,40 @@ export type ListAuditEntriesResponses = {
 };
 
 export type ListAuditEntriesResponse = ListAuditEntriesResponses[keyof ListAuditEntriesResponses];
+
+export type ListAuditGroupsData = {
+    body?: never;
+    path?: never;
+    query: {
+        buildingId: string;
+        entity?: AuditEntityInput;
+        byUser?: string;
+        cursor?: string;
+        limit?: number;
+    };
+    url: '/audit/groups';
+};
+
+export type ListAuditGroupsErrors = {
+    /**
+     * Default Response
+     */
+    default: ErrorResponse;
+};
+
+export type ListAuditGroupsError = ListAuditGroupsErrors[keyof ListAuditGroupsErrors];
+
+export type ListAuditGroupsResponses = {
+    /**
+     * Default Response
+     */
+    200: {
+        items: Array<AuditGroup>;
+        nextCursor: string | null;
+    };
+};
+
+export type ListAuditGroupsResponse = ListAuditGroupsResponses[keyof ListAuditGroupsResponses];
 
 export type ListAuditActorsData = {
     body?: never;
