@@ -17,7 +17,9 @@ function NativeApp() {
 }
 
 registerBackgroundTask(async () => {
-  await sendQueuesInBackground(dependencies);
-  await checkInboxInBackground(dependencies);
+  await Promise.allSettled([
+    sendQueuesInBackground(dependencies),
+    checkInboxInBackground(dependencies),
+  ]);
 });
 AppRegistry.registerComponent(appName, () => NativeApp);

@@ -4,8 +4,9 @@ import type { TestDevice } from './createTestDevice';
 
 type Role = Parameters<typeof screen.findByRole>[0];
 
+/** Starts a new process on `device`: the copy makes the app create its services again. */
 export async function renderApp(device: TestDevice) {
-  render(<App dependencies={device} />);
+  render(<App dependencies={{ ...device }} />);
   await act(async () => {});
 }
 

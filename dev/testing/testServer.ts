@@ -15,11 +15,11 @@ export async function readSmsCode(server: TestServer, phone: string): Promise<st
 }
 
 /** Gives a test file its own server and database. Every test starts at `TEST_NOW`. */
-export function setUpTestServer(): TestServer {
+export function setUpTestServer(options?: { hasDemoData: boolean }): TestServer {
   const server = {} as TestServer;
 
   beforeAll(async () => {
-    Object.assign(server, await startTestServer());
+    Object.assign(server, await startTestServer(options));
   });
   beforeEach(() => setServerClock(server, TEST_NOW));
   afterAll(() => server.stopServer());

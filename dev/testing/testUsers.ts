@@ -10,6 +10,7 @@ import type { TestServer } from './startTestServer';
 import { readSmsCode } from './testServer';
 
 export type TestUser = Awaited<ReturnType<typeof createSignedInUser>>;
+export type DemoUser = Awaited<ReturnType<typeof signInDemoUser>>;
 export type TestAdmin = Awaited<ReturnType<typeof createAdmin>>;
 
 let phoneCount = 0;
@@ -20,8 +21,7 @@ export function generatePhone() {
 }
 
 /** `device` holds the user's session. `api` shares it, but is not affected by network faults. */
-export async function createSignedInUser(server: TestServer, name: string | null = 'Anita Rao') {
-  const phone = generatePhone();
+async function signInUser(server: TestServer, phone: string) {
   const device = createTestDevice(server);
   const network = new FakeNetwork();
   const { api, sessionStore } = await createServices({
@@ -35,10 +35,24 @@ export async function createSignedInUser(server: TestServer, name: string | null
     body: { phone, code: await readSmsCode(server, phone) },
   });
   await sessionStore.startSession(data.user.id, data);
-  if (name) {
-    await api.updateProfile({ body: { name } });
-  }
   return { userId: data.user.id, phone, device, api, sessionStore };
+}
+
+export async function createSignedInUser(server: TestServer, name: string | null = 'Anita Rao') {
+  const user = await signInUser(server, generatePhone());
+  if (name) {
+    await user.api.updateProfile({ body: { name } });
+  }
+  return user;
+}
+
+/** Opens Lake View Residency on a server with demo data. */
+export async function signInDemoUser(server: TestServer, login: { name: string; phone: string }) {
+  const user = await signInUser(server, login.phone);
+  const { items } = (await user.api.listBuildings()).data;
+  const building = items.find(({ name }) => name === 'Lake View Residency')!;
+  await user.sessionStore.selectBuilding(building.id);
+  return { ...user, name: login.name, building, query: { buildingId: building.id } };
 }
 
 /** By default the building has flats A-101, A-102 and B-101 at ₹2,000 a month. */

@@ -8,6 +8,8 @@ import { adminNavigator } from './adminNavigator';
 import { caretakerNavigator } from './caretakerNavigator';
 import { residentNavigator } from './residentNavigator';
 
+const SCREENS_WITHOUT_BUILDING = { ...BUILDING_SCREENS, Privacy: ACCOUNT_SCREENS.Privacy };
+
 const screenOptions = { headerShown: false };
 const authNavigator = createNativeStackNavigator({ screenOptions, screens: AUTH_SCREENS });
 
@@ -28,7 +30,7 @@ export const JoinNavigation = createStaticNavigation(
   createNativeStackNavigator({
     screenOptions,
     initialRouteName: 'Join',
-    screens: { ...BUILDING_SCREENS, ...ACCOUNT_SCREENS },
+    screens: SCREENS_WITHOUT_BUILDING,
   }),
 );
 
@@ -40,7 +42,7 @@ export const BuildingPickerNavigation = createStaticNavigation(
   createNativeStackNavigator({
     screenOptions,
     initialRouteName: 'BuildingPicker',
-    screens: { ...BUILDING_SCREENS, ...ACCOUNT_SCREENS },
+    screens: SCREENS_WITHOUT_BUILDING,
   }),
 );
 

@@ -9,9 +9,11 @@ import {
 } from '../../shared/application/AppDependencies';
 import { SessionStoreProvider } from '../../shared/application/sessionContext';
 import { ApiProvider, FileTransferProvider } from '../../shared/infrastructure/api/apiContext';
+import { useIsForeground } from '../../shared/ui/hooks/useIsForeground';
 import { ConfirmationProvider } from '../../shared/ui/overlays/ConfirmationProvider';
 import { ToastProvider } from '../../shared/ui/overlays/ToastProvider';
-import { createServices, type Services } from '../bootstrap/createServices';
+import type { Services } from '../bootstrap/createServices';
+import { getServices } from '../bootstrap/getServices';
 import { AccountCacheProvider } from './AccountCacheProvider';
 
 function ServiceProviders({
@@ -49,10 +51,14 @@ export function AppProviders({
 }): ReactElement {
   const [services, setServices] = useState<Services | null>(null);
   const isDark = useColorScheme() === 'dark';
+  const isForeground = useIsForeground();
 
+  // iOS also mounts the app when it launches it for a background task, which needs no screens.
   useEffect(() => {
-    createServices(dependencies).then(setServices);
-  }, [dependencies]);
+    if (isForeground) {
+      getServices(dependencies).then(setServices);
+    }
+  }, [dependencies, isForeground]);
 
   return (
     <DependenciesProvider value={dependencies}>

@@ -13,7 +13,8 @@ export function useSignOut(): () => void {
   const requestConfirmation = useConfirmation();
 
   async function signOut(): Promise<void> {
-    const refreshToken = await sessionStore.getRefreshToken();
+    // An unreadable keychain entry must not prevent signing out, which deletes it.
+    const refreshToken = await sessionStore.getRefreshToken().catch(() => null);
     await sessionStore.endSession();
 
     // Sign-out also works offline: the device has erased its tokens, and the server expires them.

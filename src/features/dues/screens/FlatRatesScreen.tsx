@@ -6,6 +6,7 @@ import type { FlatRate } from '../../../shared/infrastructure/api/generated';
 import { Button } from '../../../shared/ui/components/Button';
 import { StatusChip } from '../../../shared/ui/components/StatusChip';
 import { Text } from '../../../shared/ui/components/Text';
+import { useAndroidBack } from '../../../shared/ui/hooks/useAndroidBack';
 import { useSelection } from '../../../shared/ui/hooks/useSelection';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
@@ -42,6 +43,7 @@ export function FlatRatesScreen(): ReactElement {
   const query = useFlatRatesQuery();
   const selection = useSelection(query.data?.map(flat => flat.flatId) ?? []);
   const selectedFlats = query.data?.filter(flat => selection.selectedIds.has(flat.flatId)) ?? [];
+  useAndroidBack(selection.clearSelection, selectedFlats.length > 0);
 
   function openRateForm(): void {
     navigation.navigate('SetFlatRates', { flats: selectedFlats });

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { ObservableValue } from '../../application/ObservableValue';
 import type { NetworkMonitor } from '../../application/ports/NetworkMonitor';
 
@@ -13,6 +14,13 @@ export function createNetInfoMonitor(apiUrl: string): NetworkMonitor {
 
   const onlineState = new ObservableValue(true);
   NetInfo.addEventListener(state => onlineState.setValue(state.isConnected !== false));
+
+  // A suspended iOS app receives no network events, so its state can be outdated on return.
+  AppState.addEventListener('change', appState => {
+    if (appState === 'active') {
+      NetInfo.refresh();
+    }
+  });
 
   return { isOnline: onlineState.getValue, subscribe: onlineState.subscribe };
 }

@@ -6,6 +6,7 @@ import {
   exists,
   mkdir,
   unlink,
+  type DownloadResultT,
 } from '@dr.pogodin/react-native-fs';
 import type { FileStore } from '../../application/ports/FileStore';
 
@@ -31,19 +32,23 @@ export const nativeFileStore: FileStore = {
     const path = `${DOWNLOAD_DIRECTORY}/${fileName}`;
     await mkdir(DOWNLOAD_DIRECTORY);
 
-    const { statusCode } = await downloadFile({
-      fromUrl: url,
-      toFile: path,
-      headers,
-      cacheable: false,
-      connectionTimeout: CONNECTION_TIMEOUT_MS,
-      readTimeout: READ_TIMEOUT_MS,
-      progressInterval: 100,
-      // iOS emits progress events only when a `begin` callback is set.
-      begin: () => onProgress?.(0),
-      progress: ({ bytesWritten, contentLength }) =>
-        onProgress?.(contentLength > 0 ? bytesWritten / contentLength : 0),
-    }).promise;
+    const { statusCode } = await new Promise<DownloadResultT>((resolve, reject) => {
+      downloadFile({
+        fromUrl: url,
+        toFile: path,
+        headers,
+        cacheable: false,
+        connectionTimeout: CONNECTION_TIMEOUT_MS,
+        readTimeout: READ_TIMEOUT_MS,
+        progressInterval: 100,
+        // iOS emits progress events only when a `begin` callback is set.
+        begin: () => onProgress?.(0),
+        progress: ({ bytesWritten, contentLength }) =>
+          onProgress?.(contentLength > 0 ? bytesWritten / contentLength : 0),
+        // iOS leaves the promise pending when an interrupted download could be resumed.
+        resumable: () => reject(new Error(`Download of ${fileName} was interrupted`)),
+      }).promise.then(resolve, reject);
+    });
     return { statusCode, uri: `file://${path}` };
   },
 

@@ -8,6 +8,8 @@ const PICKER_OPTIONS = {
   quality: 0.7,
   maxWidth: 1_600,
   maxHeight: 1_600,
+  // The default on iOS is a page sheet, which also applies to the camera.
+  presentationStyle: 'fullScreen',
   // Converts HEIC, which the server cannot decode, to JPEG.
   assetRepresentationMode: 'compatible',
 } as const;

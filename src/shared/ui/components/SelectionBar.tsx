@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatAmount } from '../../domain/money';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -21,6 +22,7 @@ export function SelectionBar({
   children,
 }: SelectionBarProps): ReactElement {
   const { t } = useTranslation();
+  useAndroidBack(onClear);
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">

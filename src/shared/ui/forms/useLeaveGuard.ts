@@ -10,6 +10,9 @@ export interface LeaveGuardOptions {
   onStepBack?: () => void;
 }
 
+/** The header and Android dispatch `GO_BACK`, and the iOS swipe dispatches `POP`. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 /** Handles the back button, Android back and the iOS swipe while a form has unsaved input. */
 export function useLeaveGuard({ isDirty, mutation, onStepBack }: LeaveGuardOptions): void {
   const { t } = useTranslation();
@@ -31,7 +34,7 @@ export function useLeaveGuard({ isDirty, mutation, onStepBack }: LeaveGuardOptio
     if (mutation.isPending) {
       return;
     }
-    if (onStepBack) {
+    if (onStepBack && BACK_ACTION_TYPES.includes(data.action.type)) {
       onStepBack();
       return;
     }

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useInitialKeyboardHeight } from '../hooks/useInitialKeyboardHeight';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -15,6 +16,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const initialKeyboardHeight = useInitialKeyboardHeight();
 
   return (
     <KeyboardAvoidingView
@@ -26,7 +28,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
       <View className="flex-1">{children}</View>
       <View
         className={footer ? 'border-t border-border bg-card' : ''}
-        style={{ paddingBottom: bottomInset }}
+        style={{ paddingBottom: bottomInset + initialKeyboardHeight }}
       >
         {footer ? <View className="gap-3 px-5 py-3">{footer}</View> : null}
       </View>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 
 interface ScrollContentProps {
   children: ReactNode;
@@ -15,9 +16,11 @@ export function ScrollContent({
   hasFloatingButton,
 }: ScrollContentProps): ReactElement {
   const refreshControl = usePullToRefresh();
+  const scrollProps = useScrollToFocusedInput();
 
   return (
     <ScrollView
+      {...scrollProps}
       keyboardShouldPersistTaps="handled"
       refreshControl={canRefresh ? refreshControl : undefined}
       contentContainerClassName={`grow gap-3 px-5 ${hasFloatingButton ? 'pb-24' : 'pb-5'}`}

@@ -14,6 +14,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { useOverlayTransition } from './useOverlayTransition';
 
 /** Slides the sheet out, then runs `action`. The sheet returns unless `action` unmounts it. */
@@ -32,6 +33,7 @@ const styles = StyleSheet.create({ panel: { flexShrink: 1 } });
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const scrollProps = useScrollToFocusedInput();
   const window = useWindowDimensions();
   const [exit, setExit] = useState<{ action: () => void } | null>(null);
 
@@ -56,7 +58,11 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       <Animated.View style={[StyleSheet.absoluteFill, { opacity: progress }]}>
         <View className="flex-1 bg-scrim" />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        className="flex-1"
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} className="min-h-24 grow" />
         <Animated.View style={[styles.panel, { transform: [{ translateY }] }]}>
           <View
@@ -71,6 +77,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
               <IconButton icon={X} label={t('close')} onPress={closeSheet} />
             </View>
             <ScrollView
+              {...scrollProps}
               keyboardShouldPersistTaps="handled"
               contentContainerClassName="gap-3 px-5 pb-5"
             >

@@ -2,6 +2,7 @@ import { copyFile, downloadFile, exists } from '@dr.pogodin/react-native-fs';
 import { pick } from '@react-native-documents/picker';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
+import { describeOnPlatform } from '../../../../dev/testing/describeOnPlatform';
 import { nativeDocumentPicker } from '../device/nativeDocumentPicker';
 import { nativeFileStore } from '../device/nativeFileStore';
 import { nativePhotoPicker } from '../device/nativePhotoPicker';
@@ -38,8 +39,19 @@ describe('nativePhotoPicker', () => {
 
     expect((await nativePhotoPicker.pickPhoto('library')).status).toBe(expectedStatus);
   });
+});
 
-  it('reports a blocked iOS camera without opening it', async () => {
+describeOnPlatform('android', 'the camera', () => {
+  it('opens without a permission request', async () => {
+    jest.mocked(launchCamera).mockResolvedValue({ didCancel: true });
+
+    expect(await nativePhotoPicker.pickPhoto('camera')).toEqual({ status: 'cancelled' });
+    expect(request).not.toHaveBeenCalled();
+  });
+});
+
+describeOnPlatform('ios', 'the camera', () => {
+  it('reports a blocked permission without opening', async () => {
     jest.mocked(request).mockResolvedValue('blocked');
 
     expect(await nativePhotoPicker.pickPhoto('camera')).toEqual({ status: 'denied' });
@@ -99,5 +111,20 @@ describe('nativeFileStore', () => {
     });
 
     expect(result).toEqual({ statusCode: 401, uri: 'file:///caches/downloads/a.pdf' });
+  });
+
+  it('rejects a download that iOS leaves pending to be resumed', async () => {
+    jest.mocked(downloadFile).mockImplementation(({ resumable }) => {
+      resumable?.({ jobId: 1 });
+      return { jobId: 1, promise: new Promise(() => {}) };
+    });
+
+    const download = nativeFileStore.downloadFile({
+      url: '/files/1',
+      headers: {},
+      fileName: 'a.pdf',
+    });
+
+    await expect(download).rejects.toThrow('a.pdf was interrupted');
   });
 });

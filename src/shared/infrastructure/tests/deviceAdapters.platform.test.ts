@@ -1,12 +1,15 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState, Linking } from 'react-native';
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
 import Share from 'react-native-share';
 import { createNetInfoMonitor } from '../device/createNetInfoMonitor';
 import { keychainStorage } from '../device/keychainStorage';
+import { linkingUrlOpener } from '../device/linkingUrlOpener';
 import { nativeShareSheet } from '../device/nativeShareSheet';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener: jest.fn(),
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
@@ -50,6 +53,15 @@ describe('createNetInfoMonitor', () => {
     );
   });
 
+  it('reads the state again on return to the foreground', () => {
+    createNetInfoMonitor('https://api.example.com');
+    const [, notifyListener] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+
+    notifyListener('active');
+
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+  });
+
   it.each([
     [true, true],
     [null, true],
@@ -69,5 +81,13 @@ describe('nativeShareSheet', () => {
     await nativeShareSheet.shareText('Hello');
 
     expect(Share.open).toHaveBeenCalledWith({ message: 'Hello', failOnCancel: false });
+  });
+});
+
+describe('linkingUrlOpener', () => {
+  it('resolves with false when no app handles the link', async () => {
+    jest.mocked(Linking.openURL).mockRejectedValue(new Error('No Activity found to handle Intent'));
+
+    expect(await linkingUrlOpener.openUrl('upi://pay')).toBe(false);
   });
 });

@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { pressControl } from '../../../../dev/testing/appDriver';
 import { createTestDevice } from '../../../../dev/testing/createTestDevice';
+import { describeOnPlatform } from '../../../../dev/testing/describeOnPlatform';
 import { AppProviders } from '../../../app/providers/AppProviders';
 import { NativeDatePicker } from '../device/NativeDatePicker';
 
@@ -14,8 +14,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 const LATE_ON_5_JANUARY = new Date(2027, 0, 5, 23, 30);
 
-async function renderPicker(platform: 'android' | 'ios') {
-  jest.replaceProperty(Platform, 'OS', platform);
+async function renderPicker() {
   const handlers = { onSelect: jest.fn(), onDismiss: jest.fn() };
   render(
     <AppProviders dependencies={createTestDevice({ url: '' })}>
@@ -30,9 +29,9 @@ function getAndroidOptions() {
   return jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0];
 }
 
-describe('NativeDatePicker', () => {
+describeOnPlatform('android', 'NativeDatePicker', () => {
   it('selects the local date of the Android dialog', async () => {
-    const { onSelect } = await renderPicker('android');
+    const { onSelect } = await renderPicker();
 
     getAndroidOptions().onValueChange!({} as never, LATE_ON_5_JANUARY);
 
@@ -40,15 +39,17 @@ describe('NativeDatePicker', () => {
   });
 
   it('reports a cancelled Android dialog', async () => {
-    const { onDismiss } = await renderPicker('android');
+    const { onDismiss } = await renderPicker();
 
     getAndroidOptions().onDismiss!();
 
     expect(onDismiss).toHaveBeenCalled();
   });
+});
 
+describeOnPlatform('ios', 'NativeDatePicker', () => {
   it('selects the date of the iOS calendar on Done', async () => {
-    const { onSelect } = await renderPicker('ios');
+    const { onSelect } = await renderPicker();
 
     fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, LATE_ON_5_JANUARY);
     await pressControl('Done');
