@@ -42,6 +42,7 @@ export const auditEntries = pgTable(
     index('audit_entries_building_index').on(table.buildingId, table.id),
     index('audit_entries_type_index').on(table.buildingId, table.entity, table.id),
     index('audit_entries_user_index').on(table.buildingId, table.byUser, table.id),
+    index('audit_entries_time_index').on(table.buildingId, table.at),
     index('audit_entries_entity_index').on(table.entityId),
   ],
 );

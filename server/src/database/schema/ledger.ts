@@ -135,6 +135,10 @@ export const payments = pgTable(
       .on(table.flatId)
       .where(sql`${table.kind} = 'opening_advance'`),
     index('payments_sequence_index').on(table.buildingId, table.sequence),
+    // The predicate keeps foreign key checks from using it.
+    index('payments_date_index')
+      .on(table.buildingId, table.paidOn)
+      .where(sql`${table.paidOn} is not null`),
     index('payments_flat_index').on(table.flatId, table.sequence),
     index('payments_payable_index').on(table.flatId, table.lastPayableMonth, table.paidOn),
     index('payments_ref_index')

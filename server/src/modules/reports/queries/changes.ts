@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, gte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { addDays, getInstantOnDate, type CalendarDate } from '../../../common/calendar.ts';
 import type { QueryExecutor } from '../../../database/connection.ts';
@@ -33,8 +33,8 @@ function buildRestatementFilter(
   restatedMonth: SQL,
   { firstMonth, lastMonth, firstDate, lastDate }: Period,
 ): SQL {
-  return sql`(
-    (${restatedMonth} < ${firstMonth} and ${at} >= ${getInstantOnDate(firstDate)})
+  return sql`${at} >= ${getInstantOnDate(firstDate)} and (
+    ${restatedMonth} < ${firstMonth}
     or (${restatedMonth} <= ${lastMonth} and ${at} >= ${getInstantOnDate(addDays(lastDate, 1))})
   )`;
 }
@@ -101,7 +101,7 @@ export function listLateEntryGroups(
   executor: QueryExecutor,
   scope: ReportScope,
 ): Promise<LateEntryGroup[]> {
-  const { buildingId, firstMonth, firstDate } = scope;
+  const { buildingId, firstMonth } = scope;
   const date = sql<CalendarDate>`(${at} at time zone 'Asia/Kolkata')::date`;
   const amount = sumPaise(sql`coalesce(${after} ->> 'amount', ${after} ->> 'totalCost')::bigint`);
   const restatedMonth = sql`case
@@ -127,7 +127,6 @@ export function listLateEntryGroups(
       and(
         eq(auditEntries.buildingId, buildingId),
         eq(action, 'create'),
-        gte(at, getInstantOnDate(firstDate)),
         buildRestatementFilter(restatedMonth, scope),
       ),
     )

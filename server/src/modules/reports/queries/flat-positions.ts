@@ -71,18 +71,22 @@ export async function listFlatPositions(
       where building_id = ${buildingId} and paid_on > ${lastDate} and not deleted
       union all
       select flat_id, 0, paid_amount + remaining_amount,
-        case when kind = 'water' and not waived then amount else 0 end, (
-        select coalesce(sum(allocations.amount), 0)
-        from allocations join payments on payments.id = allocations.payment_id
-        where allocations.due_id = dues.id and payments.paid_on <= ${lastDate}
-      ) from dues
+        case when kind = 'water' and not waived then amount else 0 end, paid_amount
+      from dues
       where building_id = ${buildingId} and month = ${month}
+      union all
+      select payments.flat_id, 0, null, 0, -allocations.amount
+      from payments
+      join allocations on allocations.payment_id = payments.id
+      join dues on dues.id = allocations.due_id and dues.month = ${month}
+      where payments.building_id = ${buildingId} and paid_on > ${lastDate}
+        and ${month} = any(covered_months)
     )
     select ${flatLabel} as "flatLabel", flats.owner_name as "ownerName",
       coalesce(sum(due_amount), 0)::float8 as "dueAmount", sum(water_amount)::float8 as "waterAmount",
       sum(paid_amount)::float8 as "paidAmount", sum(balance)::float8 as balance
     from terms
-    join flats on flats.id = terms.flat_id
+    join flats on flats.building_id = ${buildingId} and flats.id = terms.flat_id
     left join blocks on blocks.id = flats.block_id
     ${sql`where flats.block_id = ${blockId}`.if(blockId)}
     group by flats.id, blocks.id

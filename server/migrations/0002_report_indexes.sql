@@ -1,0 +1,2 @@
+CREATE INDEX "audit_entries_time_index" ON "audit_entries" USING btree ("building_id","at");--> statement-breakpoint
+CREATE INDEX "payments_date_index" ON "payments" USING btree ("building_id","paid_on") WHERE "payments"."paid_on" is not null;
