@@ -47,6 +47,11 @@ test('expenses and bills', async ({ app }) => {
   await app.pressControl(common.close);
 
   await app.pressControl(files.remove);
+  await app.page.context().grantPermissions([]);
+  await app.pressControl(files.sources.camera);
+  await app.getControl(common.openSettings).scrollIntoViewIfNeeded();
+  await app.captureScreen('attachment-denied', files.denied);
+
   await app.page.route(/\/files\?/, () => {}, { times: 1 });
   await app.pickFile(files.sources.library, TEST_PHOTO_PATH);
   await app.getText(files.uploading).scrollIntoViewIfNeeded();

@@ -139,6 +139,10 @@ describe('rows', () => {
     expect(readLabels(`Owner,Flat,Maintenance\nRao,101,2500\n${footer}`)).toEqual(['101']);
   });
 
+  it('removes the zero decimals of a flat number', () => {
+    expect(readLabels('Flat\n101.0\n102.00\n1.01')).toEqual(['101', '102', '1.01']);
+  });
+
   it('keeps a flat whose row starts with a committee post', () => {
     expect(readLabels('Post,Flat\nTreasurer,101')).toEqual(['101']);
   });

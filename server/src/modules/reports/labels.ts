@@ -12,7 +12,7 @@ export const INCOME_KIND_LABELS: Record<IncomeKind, string> = {
   water: 'Water',
   late_fee: 'Late fee',
   opening_balance: 'Earlier dues',
-  levy: 'Special charge',
+  levy: 'Levy',
   advance: 'Advance',
   interest: 'Bank interest',
   rent: 'Rent',

@@ -9,7 +9,7 @@ import {
   buildAmountFigure,
   buildBalanceFigures,
   buildBreakdowns,
-  buildMonthlyChart,
+  buildTrendSections,
 } from './pdf/summary-sections.ts';
 import { buildOptionalTableSection, buildTableSection } from './pdf/table-section.ts';
 import { formatPeriod } from './period.ts';
@@ -32,7 +32,7 @@ function buildAccountSections(report: Report): Section[] {
     { type: 'heading', title: formatBuildingWideTitle('Accounts', report) },
     buildBalanceFigures(report.summary),
     buildBreakdowns(report.summary),
-    buildMonthlyChart(report.summary.months),
+    ...buildTrendSections(report.summary.months),
   ];
 }
 

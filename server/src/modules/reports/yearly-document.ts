@@ -14,7 +14,7 @@ import {
   buildAmountFigure,
   buildBalanceFigures,
   buildBreakdowns,
-  buildMonthlyChart,
+  buildTrendSections,
 } from './pdf/summary-sections.ts';
 import { buildOptionalTableSection, buildTableSection } from './pdf/table-section.ts';
 import { findPeriod, formatPeriod, getYearRange } from './period.ts';
@@ -127,7 +127,7 @@ export async function buildYearlyDocument(
       buildBalanceFigures(summary),
       buildYearEndFigures(summary),
       buildBreakdowns(summary),
-      buildMonthlyChart(summary.months),
+      ...buildTrendSections(summary.months),
       buildTableSection(buildMonthBalanceTable(summary)),
       ...buildCategorySections(report),
       ...(await buildComparisonSections(snapshot, report, query.year - 1)),

@@ -8,7 +8,11 @@ import type { ExpenseSummary } from '../../../shared/infrastructure/api/generate
 import { Card } from '../../../shared/ui/components/Card';
 import { Overline } from '../../../shared/ui/components/Overline';
 import { Text } from '../../../shared/ui/components/Text';
+import { WrappingRow } from '../../../shared/ui/components/WrappingRow';
 import { CATEGORY_STYLES } from './categoryStyles';
+
+/** Fits the longest category name with its colour and its share. */
+const MIN_LEGEND_WIDTH = 130;
 
 function formatShare(amount: number, totalAmount: number): string {
   const percentage = Math.round((amount / totalAmount) * 100);
@@ -45,17 +49,23 @@ export function CategoryBreakdownCard({
       </View>
       <View className="gap-1.5">
         {categories.map(({ category, amount }) => (
-          <View key={category} accessible className="flex-row items-center gap-2">
-            <View
-              className="h-2.5 w-2.5 rounded-full"
-              style={{ backgroundColor: CATEGORY_STYLES[category].chartColor }}
-            />
-            <Text className="shrink">{t(`categories.${category}`)}</Text>
-            <Text size="caption" color="muted-foreground" className="grow">
-              {formatShare(amount, totalAmount)}
-            </Text>
-            <Text weight="medium">{formatAmount(amount)}</Text>
-          </View>
+          <WrappingRow
+            key={category}
+            accessible
+            minTextWidth={MIN_LEGEND_WIDTH}
+            trailing={<Text weight="medium">{formatAmount(amount)}</Text>}
+          >
+            <View className="flex-row items-center gap-2">
+              <View
+                className="h-2.5 w-2.5 rounded-full"
+                style={{ backgroundColor: CATEGORY_STYLES[category].chartColor }}
+              />
+              <Text className="shrink">{t(`categories.${category}`)}</Text>
+              <Text size="caption" color="muted-foreground">
+                {formatShare(amount, totalAmount)}
+              </Text>
+            </View>
+          </WrappingRow>
         ))}
       </View>
     </Card>

@@ -21,7 +21,7 @@ export function ExpenseSummaryCard({ expense }: { expense: Expense }): ReactElem
       tone={deleted ? 'neutral' : tone}
       title={formatAmount(expense.amount)}
       subtitle={expense.note ?? t(`categories.${category}`)}
-      status={deleted && <StatusChip tone="destructive" icon={Ban} label={t('deleted')} />}
+      status={deleted && <StatusChip tone="destructive" icon={Ban} label={t('deletedStatus')} />}
     >
       <DetailRow label={t('category')} value={t(`categories.${category}`)} />
       <DetailRow label={t('payments:date')} value={formatDate(expense.date)} />

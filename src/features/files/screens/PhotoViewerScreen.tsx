@@ -25,6 +25,8 @@ export function PhotoViewerScreen({
   const { isPending, shareDownload } = useFileSharing();
   const [isZoomed, setIsZoomed] = useState(false);
 
+  const hasPhoto = query.data !== undefined;
+
   const zoomButton = (
     <IconButton
       hasOutline
@@ -36,15 +38,17 @@ export function PhotoViewerScreen({
 
   return (
     <Screen
-      header={<ScreenHeader title={title} action={zoomButton} />}
+      header={<ScreenHeader title={title} action={hasPhoto && zoomButton} />}
       footer={
-        <Button
-          variant="secondary"
-          icon={Share2}
-          label={t('common:share')}
-          isLoading={isPending}
-          onPress={() => shareDownload({ route: fileRoute, baseName: title, extension: 'jpg' })}
-        />
+        hasPhoto && (
+          <Button
+            variant="secondary"
+            icon={Share2}
+            label={t('common:share')}
+            isLoading={isPending}
+            onPress={() => shareDownload({ route: fileRoute, baseName: title, extension: 'jpg' })}
+          />
+        )
       }
     >
       <QueryBoundary query={query} skeleton={{ hasSummary: true, rowCount: 1 }}>

@@ -6,14 +6,12 @@ import { useTranslation } from 'react-i18next';
 import type {
   BankDecision,
   BankStatementPreview,
-  IncomeCategory,
 } from '../../../shared/infrastructure/api/generated';
 import { RowGroup } from '../../../shared/ui/components/Card';
 import { IconTile } from '../../../shared/ui/components/IconTile';
 import { ListRow } from '../../../shared/ui/components/ListRow';
+import { INCOME_CATEGORIES, INCOME_CATEGORY_ICONS } from '../../income';
 import { FlatOptions } from './FlatOptions';
-
-const INCOME_CATEGORIES: IncomeCategory[] = ['interest', 'rent', 'other'];
 
 interface CreditOptionsProps {
   flats: BankStatementPreview['flats'];
@@ -34,6 +32,7 @@ export function CreditOptions({ flats, onChoose }: CreditOptionsProps): ReactEle
           <ListRow
             key={category}
             title={t(`income:categories.${category}`)}
+            leading={<IconTile icon={INCOME_CATEGORY_ICONS[category]} tone="accent" />}
             onPress={() => onChoose({ type, category })}
           />
         ))}

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { FlatField, FlatListRow } from '../../../shared/infrastructure/api/generated';
 import { Button } from '../../../shared/ui/components/Button';
 import { TextButton } from '../../../shared/ui/components/TextButton';
@@ -12,6 +12,9 @@ import { ErrorNotice } from '../../../shared/ui/states/ErrorNotice';
 import { useCellErrorMessage } from '../hooks/useCellErrorMessage';
 import type { FlatListDraft, RowValues } from '../hooks/useFlatListDraft';
 
+/** At a font scale of 1. Two fields that do not fit side by side are stacked. */
+const MIN_FIELD_WIDTH = 120;
+
 /** Edits the cells as text, so that the server applies the same rules as to the file. */
 export function FlatRowSheet({
   draft,
@@ -21,6 +24,7 @@ export function FlatRowSheet({
   row: FlatListRow;
 }): ReactElement {
   const { t } = useTranslation(['imports', 'flats', 'common']);
+  const { fontScale } = useWindowDimensions();
   const getErrorMessage = useCellErrorMessage();
   const errors = useMemo(
     () =>
@@ -49,11 +53,11 @@ export function FlatRowSheet({
 
   return (
     <Sheet title={t('row', { row: row.rowNumber })} onClose={() => draft.setEditedRow(undefined)}>
-      <View className="flex-row gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap gap-3">
+        <View className="grow" style={{ flexBasis: MIN_FIELD_WIDTH * fontScale }}>
           <TextField {...getFieldProps('blockName')} />
         </View>
-        <View className="flex-1">
+        <View className="grow" style={{ flexBasis: MIN_FIELD_WIDTH * fontScale }}>
           <TextField {...getFieldProps('number')} />
         </View>
       </View>

@@ -9,3 +9,5 @@ export const INCOME_CATEGORY_ICONS: Record<IncomeCategory, IconSource> = {
   rent: KeyRound,
   other: PiggyBank,
 };
+
+export const INCOME_CATEGORIES = Object.keys(INCOME_CATEGORY_ICONS) as IncomeCategory[];

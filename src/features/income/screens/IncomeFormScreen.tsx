@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { IncomeCategory, IncomeEntry } from '../../../shared/infrastructure/api/generated';
+import type { IncomeEntry } from '../../../shared/infrastructure/api/generated';
 import { LIMITS } from '../../../shared/infrastructure/api/generated/constants.gen';
 import { AmountField } from '../../../shared/ui/forms/AmountField';
 import { BookDateField } from '../../../shared/ui/forms/DateField';
@@ -9,10 +9,8 @@ import { FormScreen } from '../../../shared/ui/forms/FormScreen';
 import { TextField } from '../../../shared/ui/forms/TextField';
 import { TileField } from '../../../shared/ui/forms/TileField';
 import { PaymentMethodField } from '../../payments';
-import { INCOME_CATEGORY_ICONS } from '../components/incomeCategoryIcons';
+import { INCOME_CATEGORIES, INCOME_CATEGORY_ICONS } from '../components/incomeCategoryIcons';
 import { useIncomeForm } from '../hooks/useIncomeForm';
-
-const INCOME_CATEGORIES = Object.keys(INCOME_CATEGORY_ICONS) as IncomeCategory[];
 
 export function IncomeFormScreen({
   route,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatAmount } from '../../../shared/domain/money';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { MonthTotals } from '../../../shared/infrastructure/api/generated';
@@ -8,8 +8,8 @@ import { Card } from '../../../shared/ui/components/Card';
 import { Text } from '../../../shared/ui/components/Text';
 import { EXPENSE_COLOR, INCOME_COLOR } from './chartColors';
 
-/** The rest of the row's width is for the amount. */
-const MAX_BAR_PERCENTAGE = 60;
+/** The width of a digit in a caption at a font scale of 1. */
+const DIGIT_WIDTH = 6.5;
 
 const SERIES = [
   { field: 'incomeAmount', labelKey: 'income', color: INCOME_COLOR },
@@ -25,6 +25,9 @@ function MonthBars({
 }): ReactElement {
   const { t } = useTranslation('finances');
   const { formatDate } = useFormatters();
+  // Every amount gets the width of the largest, so that all bars have the same scale.
+  const amountWidth =
+    formatAmount(maxAmount).length * DIGIT_WIDTH * useWindowDimensions().fontScale;
   const amounts = SERIES.map(
     ({ field, labelKey }) => `${t(labelKey)} ${formatAmount(totals[field])}`,
   );
@@ -42,14 +45,18 @@ function MonthBars({
       <View className="flex-1">
         {SERIES.map(({ field, color }) => (
           <View key={field} className="flex-row items-center gap-2">
-            <View
-              className="h-2.5 min-w-0.5 shrink rounded-full"
-              style={{
-                width: `${(totals[field] / maxAmount) * MAX_BAR_PERCENTAGE}%`,
-                backgroundColor: color,
-              }}
-            />
-            <Text size="caption" color="muted-foreground">
+            <View className="flex-1">
+              <View
+                className="h-2.5 min-w-0.5 rounded-full"
+                style={{ width: `${(totals[field] / maxAmount) * 100}%`, backgroundColor: color }}
+              />
+            </View>
+            <Text
+              size="caption"
+              color="muted-foreground"
+              className="text-right"
+              style={{ minWidth: amountWidth }}
+            >
               {formatAmount(totals[field])}
             </Text>
           </View>

@@ -19,6 +19,7 @@ export const expenses = {
   filter: 'Show',
   all: 'All',
   deleted: 'Deleted',
+  deletedStatus: 'Deleted',
   category: 'Category',
   categories: {
     salary: 'Salaries',

@@ -22,7 +22,7 @@ export const payments = {
     water: '{{month}} water',
     late_fee: '{{month}} late fee',
     opening_balance: 'Earlier dues',
-    levy: '{{month}} special charge',
+    levy: '{{month}} levy',
   },
   record: {
     title: 'Record payment',

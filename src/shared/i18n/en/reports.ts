@@ -36,7 +36,7 @@ export const reports = {
     water: 'Water',
     late_fee: 'Late fees',
     opening_balance: 'Earlier dues',
-    levy: 'Special charges',
+    levy: 'Levies',
     advance: 'Advances',
     interest: 'Bank interest',
     rent: 'Rent',

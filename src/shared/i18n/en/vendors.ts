@@ -15,7 +15,7 @@ export const vendors = {
     tanker: 'Water tanker',
   },
   phone: 'Phone number',
-  phoneHint: 'Mobile, landline or toll-free. Residents can see and call it.',
+  phoneHint: 'Mobile, landline or toll-free. Residents can call it.',
   searchPlaceholder: 'Name or trade',
   pastExpenses: 'Past expenses',
   noExpenses: 'What the building pays them will show here.',

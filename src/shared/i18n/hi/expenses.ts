@@ -19,6 +19,7 @@ export const expenses = {
   filter: 'दिखाएँ',
   all: 'सभी',
   deleted: 'हटाया गया',
+  deletedStatus: 'हटाया गया',
   category: 'किस चीज़ का',
   categories: {
     salary: 'तनख्वाह',

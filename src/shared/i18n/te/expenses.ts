@@ -19,6 +19,7 @@ export const expenses = {
   filter: 'చూపించు',
   all: 'అన్నీ',
   deleted: 'తొలగించినవి',
+  deletedStatus: 'తొలగించారు',
   category: 'రకం',
   categories: {
     salary: 'జీతాలు',

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
 
-const DEFAULT_MIN_TEXT_WIDTH = 96;
+const DEFAULT_MIN_TEXT_WIDTH = 108;
 
 interface WrappingRowProps extends ViewProps {
   trailing: ReactNode;

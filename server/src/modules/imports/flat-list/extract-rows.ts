@@ -29,6 +29,11 @@ function isBlockNamedOnce(rows: TableRow[], blockIndex: number | undefined): boo
   return names.length > 1 && new Set(names).size === names.length;
 }
 
+/** A number format with decimals writes flat `101` as `101.00`. */
+function removeZeroDecimals(number: string): string {
+  return number.replace(/^(\d+)\.0+$/, '$1');
+}
+
 /** `A-101` in block A is number `101`, so that its label is not `A-A-101`. */
 function removeBlockPrefix(number: string, blockName: string): string {
   const [, prefix, remainder] = /^(\p{L}+)[ /-]*(\d.*)$/u.exec(number) ?? [];
@@ -49,7 +54,7 @@ export function extractRows(
     const blockHeading = findBlockHeading(row);
     const blockName = getCell(row, columnIndexes.blockName) || currentBlockName;
     const cells = {
-      number: removeBlockPrefix(getCell(row, columnIndexes.number), blockName),
+      number: removeBlockPrefix(removeZeroDecimals(getCell(row, columnIndexes.number)), blockName),
       blockName,
       ownerName: getCell(row, columnIndexes.ownerName),
       ownerPhone: getCell(row, columnIndexes.ownerPhone),

@@ -74,25 +74,33 @@ function formatTick(amount: number): string {
   return `₹${amount / unit.paise}${unit.suffix}`;
 }
 
-export function buildMonthlyChart(months: MonthTotals[]): Section {
+/** Returns no chart for a single month, whose bars would repeat the balance figures. */
+export function buildTrendSections(months: MonthTotals[]): Section[] {
   const amounts = months.flatMap(totals => [totals.incomeAmount, totals.expenseAmount]);
   if (amounts.every(amount => amount === 0)) {
-    return { type: 'notice', tone: 'accent', text: 'No money came in or went out in this period.' };
+    return [
+      { type: 'notice', tone: 'accent', text: 'No money came in or went out in this period.' },
+    ];
+  }
+  if (months.length === 1) {
+    return [];
   }
 
   const interval = calculateTickInterval(Math.max(...amounts));
   const axisMaximum = interval * TICK_INTERVAL_COUNT;
 
-  return {
-    type: 'barChart',
-    title: 'Month by month',
-    series: ['Income', 'Expenses'],
-    ticks: Array.from({ length: TICK_INTERVAL_COUNT + 1 }, (_, index) =>
-      formatTick(index * interval),
-    ),
-    groups: months.map(({ month, incomeAmount, expenseAmount }) => ({
-      label: formatShortMonth(month, 'en'),
-      fractions: [incomeAmount / axisMaximum, expenseAmount / axisMaximum],
-    })),
-  };
+  return [
+    {
+      type: 'barChart',
+      title: 'Month by month',
+      series: ['Income', 'Expenses'],
+      ticks: Array.from({ length: TICK_INTERVAL_COUNT + 1 }, (_, index) =>
+        formatTick(index * interval),
+      ),
+      groups: months.map(({ month, incomeAmount, expenseAmount }) => ({
+        label: formatShortMonth(month, 'en'),
+        fractions: [incomeAmount / axisMaximum, expenseAmount / axisMaximum],
+      })),
+    },
+  ];
 }

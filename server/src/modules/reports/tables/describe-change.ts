@@ -15,7 +15,7 @@ export const ENTITY_LABELS: Record<AuditEntry['entity'], string> = {
   income: 'Other income',
   due: 'Due',
   rate: 'Rate',
-  levy: 'Special charge',
+  levy: 'Levy',
   reading: 'Meter reading',
   water_bill: 'Water bill',
   settings: 'Settings',

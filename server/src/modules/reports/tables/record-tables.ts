@@ -28,7 +28,7 @@ export function buildWaterTable({ month, totalConsumption, shares }: WaterBillIt
 }
 
 export function buildLevyTable(levies: LevyItem[]): Table {
-  return buildTable('Special charges', levies, [
+  return buildTable('Levies', levies, [
     defineColumn('Purpose', 'text', levy => levy.name),
     defineColumn('Due date', 'date', levy => levy.dueDate),
     defineColumn('Flats', 'number', levy => levy.flatCount),
