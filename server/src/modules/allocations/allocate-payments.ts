@@ -53,7 +53,7 @@ async function storeAllocations(
  * Call it after any change to a due or a payment. It never moves a stored allocation.
  */
 export async function allocatePayments(context: WriteContext, flatIds?: string[]): Promise<void> {
-  const { transaction, building, now } = context;
+  const { transaction, building } = context;
 
   const payments = await listUnallocatedPayments(transaction, building.id, flatIds);
   if (payments.length === 0) {
@@ -62,8 +62,7 @@ export async function allocatePayments(context: WriteContext, flatIds?: string[]
 
   const payingFlatIds = payments.map(payment => payment.flatId);
   const dues = await listUnpaidDues(transaction, building.id, payingFlatIds);
-  const schedule = { dueDay: building.dueDay, now };
-  await storeAllocations(context, calculateAllocations(payments, dues, schedule));
+  await storeAllocations(context, calculateAllocations(payments, dues));
 }
 
 /** Deletes the allocations that match `filter`. Follow it with `allocatePayments`. */

@@ -20,7 +20,6 @@ function selectUnallocatedPayments(
       flatId: payments.flatId,
       month: payments.month,
       remainingAmount: payments.advanceAmount,
-      createdAt: payments.createdAt,
     })
     .from(payments)
     .where(and(eq(payments.buildingId, buildingId), filter, sql`${payments.advanceAmount} > 0`))

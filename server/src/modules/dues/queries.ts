@@ -16,8 +16,6 @@ import { buildVisiblePaymentFilter } from '../payments/visibility.ts';
 import { dueDescriptionFields } from './description.ts';
 import type { Due, DuesQuery, FlatBalance } from './schemas.ts';
 
-type StoredDue = Due & { createdAt: Instant };
-
 /** A literal, not a parameter, so that prepared statements can use `dues_unpaid_index`. */
 export const unpaidDueFilter = sql`${dues.remainingAmount} > 0`;
 
@@ -33,7 +31,7 @@ function selectOldestDues(
   executor: QueryExecutor,
   buildingId: string | Placeholder,
   filter: SQL | undefined,
-): PreparableQuery<StoredDue> {
+): PreparableQuery<Due> {
   return executor
     .select({ ...getTableColumns(dues), ...dueDescriptionFields })
     .from(dues)
@@ -64,7 +62,7 @@ export function listUnpaidDues(
   executor: QueryExecutor,
   buildingId: string,
   flatIds: string[],
-): Promise<StoredDue[]> {
+): Promise<Due[]> {
   return getUnpaidDuesQuery(executor).execute({ buildingId, flatIds });
 }
 

@@ -30,7 +30,38 @@ function buildPaidAmount({ flatId, month, assessedOn }: Assessment): SQL {
   )`;
 }
 
+/** What was overdue for earlier months on `assessedOn`. */
+function buildArrearsAmount({ flatId, month, assessedOn }: Assessment): SQL {
+  return sql`(
+    select coalesce(sum(earlier.amount - (
+      select coalesce(sum(allocations.amount), 0)
+      from allocations join payments on payments.id = allocations.payment_id
+      where allocations.due_id = earlier.id and payments.paid_on < ${assessedOn}
+    )), 0)
+    from dues as earlier
+    where earlier.flat_id = ${flatId} and earlier.month < ${month}
+      and earlier.due_date < ${assessedOn} and not earlier.waived
+  )`;
+}
+
+/** The money on earlier months' dues that were not yet due. Like an advance, it covers arrears first. */
+function buildPrepaidAmount(assessment: Assessment): SQL {
+  const { flatId, month, assessedOn } = assessment;
+  return sql`coalesce((
+    select greatest(sum(prepayment.amount) - ${buildArrearsAmount(assessment)}, 0)
+    from dues as deferred_due
+    join allocations as prepayment on prepayment.due_id = deferred_due.id
+    join payments as source on source.id = prepayment.payment_id
+    where deferred_due.flat_id = ${flatId} and deferred_due.kind in ('levy', 'water')
+      and deferred_due.due_date >= ${assessedOn} and deferred_due.month < ${month}
+      and source.month <> ${month} and source.paid_on < ${assessedOn}
+    having count(*) > 0
+  ), 0)`;
+}
+
 /** The assessed dues of `month`, minus the money that was paid before `assessedOn`. */
 export function buildShortfall(assessment: Assessment): SQL {
-  return sql`(${buildAssessedAmount(assessment)} - ${buildPaidAmount(assessment)})`;
+  return sql`(
+    ${buildAssessedAmount(assessment)} - ${buildPaidAmount(assessment)} - ${buildPrepaidAmount(assessment)}
+  )`;
 }

@@ -34,15 +34,20 @@ export async function listUnpaidFlats(
       flats.owner_name as "ownerName",
       unpaid.amount::float8 as "unpaidAmount",
       coalesce(unpaid.overdue_amount, 0)::float8 as "overdueAmount",
+      prepaid.amount::float8 as "prepaidAmount",
       unpaid.oldest_due_date as "oldestDueDate",
       greatest(${today}::date - unpaid.oldest_due_date, 0) as "overdueDayCount",
       occupied.flat_id is not null as "hasResident",
-      coalesce(claimed.amount >= unpaid.amount, false) as "isCoveredByClaims"
+      coalesce(claimed.amount >= unpaid.amount - prepaid.amount, false) as "isCoveredByClaims"
     from unpaid
     join flats on flats.id = unpaid.flat_id
     left join blocks on blocks.id = flats.block_id
     left join claimed on claimed.flat_id = flats.id
     left join occupied on occupied.flat_id = flats.id
+    cross join lateral (
+      select coalesce(sum(paid_amount), 0) as amount from dues
+      where dues.flat_id = flats.id and kind in ('levy', 'water') and due_date > ${monthEnd}
+    ) as prepaid
     order by unpaid.oldest_due_date, ${flatOrder}
   `);
   return rows;

@@ -7,11 +7,12 @@ export const unpaidFlatSchema = z
     flatLabel: z.string(),
     ownerName: z.string().nullable(),
     unpaidAmount: paiseSchema.describe('Excludes dues whose date is in a later month'),
+    prepaidAmount: paiseSchema.describe('Paid toward dues whose date is in a later month'),
     overdueAmount: paiseSchema.describe('The part of unpaidAmount that is past its due date'),
     oldestDueDate: dateSchema,
     overdueDayCount: z.int(),
     hasResident: z.boolean().describe('An owner or tenant has joined'),
-    isCoveredByClaims: z.boolean().describe('Pending claims cover unpaidAmount'),
+    isCoveredByClaims: z.boolean().describe('Pending claims cover unpaidAmount less prepaidAmount'),
   })
   .meta({ id: 'UnpaidFlat' });
 

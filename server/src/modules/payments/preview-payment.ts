@@ -1,18 +1,14 @@
 import { groupBy, sumBy } from '../../common/arrays.ts';
-import { getCalendarDate, type Instant } from '../../common/calendar.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
-import { calculateAllocations, type OpenDue } from '../allocations/calculate-allocations.ts';
-import { listUnallocatedPayments } from '../allocations/queries.ts';
-import { getBuilding } from '../buildings/queries.ts';
-import { listDues, listUnpaidDues } from '../dues/queries.ts';
-import { getFlat } from '../flats/queries.ts';
+import { calculateAllocations, type OpenItem } from '../allocations/calculate-allocations.ts';
+import { getFlatBalance, listDues } from '../dues/queries.ts';
 import { listCancellableLateFees } from '../late-fees/queries.ts';
 import type { PaymentPreview, PreviewQuery } from './schemas.ts';
 
 interface PreviewLedger {
-  openDues: OpenDue[];
-  /** The money already paid toward late fees that the payment replaces. */
-  releasedAmount: number;
+  openDues: OpenItem[];
+  /** The flat's advance, plus the money already paid toward late fees that the payment replaces. */
+  creditAmount: number;
   waivedLateFee: number;
 }
 
@@ -20,25 +16,26 @@ interface PreviewLedger {
 async function getPreviewLedger(
   executor: QueryExecutor,
   query: PreviewQuery,
-  now: Instant,
 ): Promise<PreviewLedger> {
   const { buildingId, flatId, month, amount, paidOn, lateFee } = query;
-  const unpaidDues = await listUnpaidDues(executor, buildingId, [flatId]);
+  const { unpaidDues, advanceAmount } = await getFlatBalance(executor, buildingId, flatId);
   const candidates = paidOn ? [{ flatId, month, amount, paidOn }] : [];
   const cancelledFees = await listCancellableLateFees(executor, buildingId, candidates);
 
   const isFeeReplaced = lateFee !== undefined && !cancelledFees.some(fee => fee.month === month);
   const monthDues = isFeeReplaced ? await listDues(executor, { buildingId, flatId, month }) : [];
   const removedFees = [...cancelledFees, ...monthDues.filter(due => due.kind === 'late_fee')];
-  const newFee = { id: 'lateFee', flatId, month, dueDate: getCalendarDate(now), createdAt: now };
-  const newFees = isFeeReplaced && lateFee > 0 ? [{ ...newFee, remainingAmount: lateFee }] : [];
+  const newFees =
+    isFeeReplaced && lateFee > 0
+      ? [{ id: 'lateFee', flatId, month, remainingAmount: lateFee }]
+      : [];
 
   return {
     openDues: [
       ...unpaidDues.filter(due => !removedFees.some(fee => fee.id === due.id)),
       ...newFees,
     ],
-    releasedAmount: sumBy(removedFees, fee => fee.paidAmount),
+    creditAmount: advanceAmount + sumBy(removedFees, fee => fee.paidAmount),
     waivedLateFee: sumBy(cancelledFees, fee => fee.amount),
   };
 }
@@ -47,32 +44,22 @@ async function getPreviewLedger(
 export async function previewPayment(
   executor: QueryExecutor,
   query: PreviewQuery,
-  now: Instant,
 ): Promise<PaymentPreview> {
-  const { buildingId, flatId } = query;
-  await getFlat(executor, buildingId, flatId);
-  const [{ dueDay }, advances, { openDues, releasedAmount, waivedLateFee }] = await Promise.all([
-    getBuilding(executor, buildingId),
-    listUnallocatedPayments(executor, buildingId, [flatId]),
-    getPreviewLedger(executor, query, now),
-  ]);
+  const { openDues, creditAmount, waivedLateFee } = await getPreviewLedger(executor, query);
 
-  const remainingAmount = query.amount + releasedAmount;
-  const payments = [...advances, { ...query, id: 'preview', remainingAmount, createdAt: now }];
-  const allocations = calculateAllocations(payments, openDues, { dueDay, now });
-  const allocationsByDueId = groupBy(allocations, allocation => allocation.dueId);
-  const isCleared = (due: OpenDue): boolean =>
-    sumBy(allocationsByDueId.get(due.id) ?? [], ({ amount }) => amount) === due.remainingAmount;
+  const payment = { ...query, id: 'preview', remainingAmount: query.amount + creditAmount };
+  const allocations = calculateAllocations([payment], openDues);
+  const amountsByDueId = new Map(allocations.map(({ dueId, amount }) => [dueId, amount]));
   const allocatedAmount = sumBy(allocations, allocation => allocation.amount);
 
   const clearedMonths = [...groupBy(openDues, due => due.month)]
-    .filter(([, dues]) => dues.every(isCleared))
+    .filter(([, dues]) => dues.every(due => amountsByDueId.get(due.id) === due.remainingAmount))
     .map(([clearedMonth]) => clearedMonth);
 
   return {
     clearedMonths: clearedMonths.sort(),
     unpaidAmount: sumBy(openDues, due => due.remainingAmount) - allocatedAmount,
-    advanceAmount: sumBy(payments, item => item.remainingAmount) - allocatedAmount,
+    advanceAmount: payment.remainingAmount - allocatedAmount,
     waivedLateFee,
   };
 }

@@ -17,7 +17,7 @@ import {
 const tags = ['payments'];
 
 export const paymentReadRoutes: FastifyPluginCallbackZod = app => {
-  const { database, clock } = app.dependencies;
+  const { database } = app.dependencies;
 
   app.get(
     '/payments',
@@ -51,7 +51,7 @@ export const paymentReadRoutes: FastifyPluginCallbackZod = app => {
         response: { 200: paymentPreviewSchema },
       },
     },
-    request => previewPayment(database, request.query, clock.getNow()),
+    request => previewPayment(database, request.query),
   );
 
   app.get(

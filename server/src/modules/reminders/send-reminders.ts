@@ -11,7 +11,7 @@ import { buildReminderMessage } from './messages.ts';
 import type { ReminderResult } from './schemas.ts';
 
 function findSkipReason(flat: UnpaidFlat | undefined): ErrorCode | undefined {
-  if (!flat) {
+  if (!flat || flat.prepaidAmount >= flat.unpaidAmount) {
     return 'reminder_nothing_due';
   }
   if (flat.isCoveredByClaims) {

@@ -8,7 +8,7 @@ import { getMonthOfDate } from '../../../shared/domain/calendar';
 import { sumAmounts } from '../../../shared/domain/money';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { FlatBalance } from '../../../shared/infrastructure/api/generated';
-import { AmountBanner, BannerLine } from '../../../shared/ui/components/AmountBanner';
+import { AmountBanner } from '../../../shared/ui/components/AmountBanner';
 import { PillButton } from '../../../shared/ui/components/PillButton';
 import { Text } from '../../../shared/ui/components/Text';
 import { useCurrentMonth, useToday } from '../../../shared/ui/hooks/useToday';
@@ -42,28 +42,24 @@ function ReminderButtons({ balance }: { balance: FlatBalance }): ReactElement | 
 }
 
 export function StatementHeader({ balance }: { balance: FlatBalance }): ReactElement {
-  const { t } = useTranslation(['dues', 'payments', 'home']);
+  const { t } = useTranslation(['dues', 'payments']);
   const { formatDate } = useFormatters();
   const today = useToday();
   const isAdmin = useBuilding().role === 'admin';
   const { unpaidAmount, advanceAmount, unpaidDues } = balance;
   const [dueDate] = unpaidDues.map(due => due.dueDate).sort();
-  const isAdvanceOnly = advanceAmount > 0 && unpaidAmount === 0;
 
   return (
     <View>
       <AmountBanner
-        label={isAdvanceOnly ? t('payments:advance') : t('payments:record.totalDue')}
-        amount={isAdvanceOnly ? advanceAmount : unpaidAmount}
+        label={advanceAmount > 0 ? t('payments:advance') : t('payments:record.totalDue')}
+        amount={advanceAmount || unpaidAmount}
       >
         <Text color="banner-foreground">
           {dueDate
             ? t(dueDate < today ? 'statement.overdueSince' : 'dueOn', { date: formatDate(dueDate) })
             : t('payments:record.nothingDue')}
         </Text>
-        {advanceAmount > 0 && !isAdvanceOnly && (
-          <BannerLine label={t('home:advance')} amount={advanceAmount} />
-        )}
       </AmountBanner>
       {isAdmin && <ReminderButtons balance={balance} />}
       <Text size="detail" color="muted-foreground" className="pb-2 pt-3">

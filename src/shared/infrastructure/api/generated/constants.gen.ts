@@ -28,4 +28,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = '5e08100ec8919a75';
+export const API_SCHEMA_HASH = '3195cb8a7ec81160';

@@ -1267,6 +1267,10 @@ export type UnpaidFlatInput = {
      */
     unpaidAmount: number;
     /**
+     * Paid toward dues whose date is in a later month
+     */
+    prepaidAmount: number;
+    /**
      * The part of unpaidAmount that is past its due date
      */
     overdueAmount: number;
@@ -1277,7 +1281,7 @@ export type UnpaidFlatInput = {
      */
     hasResident: boolean;
     /**
-     * Pending claims cover unpaidAmount
+     * Pending claims cover unpaidAmount less prepaidAmount
      */
     isCoveredByClaims: boolean;
 };
@@ -2825,6 +2829,10 @@ export type UnpaidFlat = {
      */
     unpaidAmount: number;
     /**
+     * Paid toward dues whose date is in a later month
+     */
+    prepaidAmount: number;
+    /**
      * The part of unpaidAmount that is past its due date
      */
     overdueAmount: number;
@@ -2835,7 +2843,7 @@ export type UnpaidFlat = {
      */
     hasResident: boolean;
     /**
-     * Pending claims cover unpaidAmount
+     * Pending claims cover unpaidAmount less prepaidAmount
      */
     isCoveredByClaims: boolean;
 };
