@@ -35,6 +35,12 @@ describe('every route', () => {
     expect(await listFailures(createTestDevice(server), AUTH_CASES)).toEqual([]);
   });
 
+  it('needs a case', async () => {
+    const failures = await listFailures(createTestDevice(server), { SignIn: AUTH_CASES.SignIn });
+
+    expect(failures).toEqual(['VerifyCode: Error: routeCases.ts has no case for this route']);
+  });
+
   it('works for a user without a building', async () => {
     const { device } = await createSignedInUser(server);
 
