@@ -6,7 +6,9 @@ import { RecordPaymentScreen } from './screens/RecordPaymentScreen';
 
 export { PaymentMethodField } from './components/PaymentMethodField';
 export { PaymentRow } from './components/PaymentRow';
+export { PaymentStatusChip, type DisplayedStatus } from './components/PaymentStatusChip';
 export { RecentFlatPayments } from './components/RecentFlatPayments';
+export { RowAmount } from './components/RowAmount';
 export { useFlatBalanceQuery, useMonthDuesQuery } from './hooks/queries';
 export { useDueLabel } from './hooks/useDueLabel';
 export { useDueLines } from './hooks/useDueLines';

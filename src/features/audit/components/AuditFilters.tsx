@@ -34,7 +34,7 @@ export function AuditFilters({ filter, onChange }: AuditFiltersProps): ReactElem
   }));
 
   return (
-    <View className="flex-row gap-2 px-5 pb-3">
+    <View className="flex-row flex-wrap gap-2 px-5 pb-3">
       <Dropdown
         label={t('log.recordType')}
         options={[{ value: undefined, label: t('log.allRecords') }, ...entityOptions]}

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { formatAmount } from '../../../shared/domain/money';
+import { joinDetails } from '../../../shared/domain/text';
 import type { AuditEntity, AuditGroup } from '../../../shared/infrastructure/api/generated';
 import { Text } from '../../../shared/ui/components/Text';
 import { TimelineItem } from '../../../shared/ui/components/TimelineItem';
 import { useActorName } from '../hooks/useActorName';
+import { useFieldText } from '../hooks/useFieldText';
 
 const SUMMABLE_ENTITIES: AuditEntity[] = ['payment', 'expense', 'income', 'due'];
 
@@ -23,6 +25,8 @@ export function AuditGroupItem({
   const { newestEntry, entryCount, totalAmount } = group;
   const { at, entity, action } = newestEntry;
   const name = useActorName(newestEntry);
+  const getFieldText = useFieldText();
+  const kind = entity === 'due' && getFieldText('kind', newestEntry.after ?? newestEntry.before);
 
   return (
     <Pressable
@@ -30,7 +34,7 @@ export function AuditGroupItem({
       onPress={() => navigation.navigate('AuditGroup', { group })}
       className="active:opacity-60"
     >
-      <TimelineItem at={at} title={t(`entities.${entity}`)} isLast={isLast}>
+      <TimelineItem at={at} title={joinDetails(t(`entities.${entity}`), kind)} isLast={isLast}>
         <Text>{t(`group.${action}`, { name, entryCount })}</Text>
         {SUMMABLE_ENTITIES.includes(entity) && action !== 'update' && (
           <Text color="muted-foreground">

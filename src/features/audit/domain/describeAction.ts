@@ -3,7 +3,13 @@ import { listChangedKeys, type FieldKey } from './auditedFields';
 
 const MAX_NAMED_FIELD_COUNT = 2;
 
-const RECORD_SUBJECTS = ['payment', 'expense', 'income', 'due'] as const satisfies AuditEntity[];
+const RECORD_SUBJECTS = [
+  'payment',
+  'expense',
+  'income',
+  'due',
+  'settings',
+] as const satisfies AuditEntity[];
 
 const FIELD_SUBJECTS = [
   'amount',

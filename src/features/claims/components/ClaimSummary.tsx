@@ -2,12 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getYear } from '../../../shared/domain/calendar';
-import { formatAmount } from '../../../shared/domain/money';
 import { joinDetails } from '../../../shared/domain/text';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { Claim } from '../../../shared/infrastructure/api/generated';
 import { Text } from '../../../shared/ui/components/Text';
+import { WrappingRow } from '../../../shared/ui/components/WrappingRow';
 import { useToday } from '../../../shared/ui/hooks/useToday';
+import { RowAmount } from '../../payments';
 
 interface ClaimSummaryProps {
   claim: Claim;
@@ -25,20 +26,12 @@ export function ClaimSummary({ claim, status, children }: ClaimSummaryProps): Re
 
   return (
     <View className="gap-0.5 py-3">
-      <View className="flex-row gap-2">
-        <Text size="row" weight="bold" numberOfLines={1} className="flex-1">
+      <WrappingRow trailing={<RowAmount amount={claim.amount}>{status}</RowAmount>}>
+        <Text size="row" weight="bold" numberOfLines={1}>
           {claim.flatLabel}
         </Text>
-        <Text size="row" weight="bold">
-          {formatAmount(claim.amount)}
-        </Text>
-      </View>
-      <View className="flex-row items-center gap-2">
-        <Text numberOfLines={1} className="flex-1">
-          {claim.userName}
-        </Text>
-        {status}
-      </View>
+        <Text numberOfLines={1}>{claim.userName}</Text>
+      </WrappingRow>
       <Text size="detail" color="muted-foreground">
         {joinDetails(
           t('paidOn', { date }),

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { formatAmount, sumAmounts } from '../../../shared/domain/money';
 import type { PendingClaim } from '../../../shared/infrastructure/api/generated';
 import { SectionHeader } from '../../../shared/ui/components/Section';
+import { SelectAllButton } from '../../../shared/ui/components/SelectAllButton';
 import { Text } from '../../../shared/ui/components/Text';
-import { TextButton } from '../../../shared/ui/components/TextButton';
 import type { Selection } from '../../../shared/ui/hooks/useSelection';
 import { CardList } from '../../../shared/ui/layout/CardList';
 import { EmptyState } from '../../../shared/ui/states/EmptyState';
@@ -17,19 +17,12 @@ interface PendingClaimListProps {
 }
 
 function SelectAllHeader({ claims, selection }: PendingClaimListProps): ReactElement {
-  const { t } = useTranslation(['claims', 'common']);
-  const isEverySelected = selection.selectedIds.size === claims.length;
-  const selectAll = (): void => selection.addIds(claims.map(claim => claim.id));
+  const { t } = useTranslation('claims');
 
   return (
     <SectionHeader
       title={t('markedPaid', { amount: formatAmount(sumAmounts(claims, claim => claim.amount)) })}
-      action={
-        <TextButton
-          label={t(isEverySelected ? 'common:selectNone' : 'common:selectAll')}
-          onPress={isEverySelected ? selection.clearSelection : selectAll}
-        />
-      }
+      action={<SelectAllButton ids={claims.map(claim => claim.id)} selection={selection} />}
     />
   );
 }

@@ -6,7 +6,7 @@ export function StepHeading({ number, title }: { number: number; title: string }
   return (
     <View className="flex-row items-center gap-2.5 pt-1">
       <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-accent">
-        <Text weight="bold" color="accent-foreground">
+        <Text weight="bold" color="accent-foreground" maxFontSizeMultiplier={1.4}>
           {number}
         </Text>
       </View>

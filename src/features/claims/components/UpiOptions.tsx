@@ -54,7 +54,7 @@ export function UpiOptions({
             <Text size="caption" color="muted-foreground">
               {t('upiId.label')}
             </Text>
-            <Text selectable size="row" weight="medium">
+            <Text selectable size="row" weight="medium" maxFontSizeMultiplier={1.6}>
               {payment.upiId}
             </Text>
           </View>

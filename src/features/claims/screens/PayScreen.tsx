@@ -10,6 +10,7 @@ import { FormLoader } from '../../../shared/ui/forms/FormLoader';
 import { FormScreen } from '../../../shared/ui/forms/FormScreen';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
+import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { NoOwnFlatState, useResidentHomeQuery } from '../../home';
 import { NoUpiIdNotice } from '../components/NoUpiIdNotice';
 import { PaidPromptSheet } from '../components/PaidPromptSheet';
@@ -76,7 +77,9 @@ export function PayScreen({
           <PayForm flat={flat} upiId={upiId} launch={route.params.launch} />
         ) : (
           <Screen header={<ScreenHeader title={t('pay.title')} />}>
-            <NoOwnFlatState />
+            <ScrollContent>
+              <NoOwnFlatState />
+            </ScrollContent>
           </Screen>
         );
       }}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatAmount, sumAmounts } from '../../../shared/domain/money';
 import { FilterChips } from '../../../shared/ui/components/FilterChips';
 import { SectionHeader } from '../../../shared/ui/components/Section';
-import { TextButton } from '../../../shared/ui/components/TextButton';
+import { SelectAllButton } from '../../../shared/ui/components/SelectAllButton';
 import { CardList } from '../../../shared/ui/layout/CardList';
 import { NoResultsState } from '../../../shared/ui/states/NoResultsState';
 import { FlatSearchBar } from '../../flats';
@@ -13,26 +13,19 @@ import type { CollectionsViewModel } from '../hooks/useCollectionsScreen';
 import { CollectionRow } from './CollectionRow';
 
 function SelectAllHeader({ visibleFlats, selection }: CollectionsViewModel): ReactElement | null {
-  const { t } = useTranslation(['collections', 'common']);
+  const { t } = useTranslation('collections');
   const flats = visibleFlats.filter(isCollectable);
   if (flats.length === 0) {
     return null;
   }
 
   const flatIds = flats.map(flat => flat.flatId);
-  const isEverySelected = flatIds.every(id => selection.selectedIds.has(id));
   const amount = formatAmount(sumAmounts(flats, flat => flat.remainingAmount));
   return (
     <View className="-mt-2 px-5">
       <SectionHeader
         title={t('toCollect', { amount })}
-        action={
-          isEverySelected ? (
-            <TextButton label={t('common:selectNone')} onPress={selection.clearSelection} />
-          ) : (
-            <TextButton label={t('common:selectAll')} onPress={() => selection.addIds(flatIds)} />
-          )
-        }
+        action={<SelectAllButton ids={flatIds} selection={selection} />}
       />
     </View>
   );

@@ -1,8 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import Clock from 'lucide-react-native/icons/clock';
-import Minus from 'lucide-react-native/icons/minus';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -12,16 +8,10 @@ import { joinDetails } from '../../../shared/domain/text';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { FlatCollection } from '../../../shared/infrastructure/api/generated';
 import { Checkbox } from '../../../shared/ui/components/Checkbox';
-import { StatusChip } from '../../../shared/ui/components/StatusChip';
 import { Text } from '../../../shared/ui/components/Text';
+import { WrappingRow } from '../../../shared/ui/components/WrappingRow';
+import { PaymentStatusChip, RowAmount } from '../../payments';
 import { isCollectable } from '../domain/statusFilter';
-
-const STATUS_STYLES = {
-  paid: { tone: 'success', icon: Check },
-  partial: { tone: 'warning', icon: CircleDashed },
-  pending: { tone: 'destructive', icon: Clock },
-  notBilled: { tone: 'neutral', icon: Minus },
-} as const;
 
 interface CollectionRowProps {
   flat: FlatCollection;
@@ -49,13 +39,20 @@ function useRowSubtitle(flat: FlatCollection): string {
   );
 }
 
+function CollectionAmount({ flat }: { flat: FlatCollection }): ReactElement {
+  return (
+    <RowAmount amount={isCollectable(flat) ? flat.remainingAmount : flat.paidAmount}>
+      <PaymentStatusChip status={flat.totalDueAmount === 0 ? 'notBilled' : flat.status} />
+    </RowAmount>
+  );
+}
+
 export const CollectionRow = memo(
   ({ flat, month, isSelected, onToggle }: CollectionRowProps): ReactElement => {
     const { t } = useTranslation('collections');
     const navigation = useNavigation();
     const subtitle = useRowSubtitle(flat);
     const { flatId, flatLabel } = flat;
-    const status = flat.totalDueAmount === 0 ? 'notBilled' : flat.status;
 
     return (
       <View className={`flex-row ${isSelected ? 'bg-selection' : 'bg-card'}`}>
@@ -69,9 +66,9 @@ export const CollectionRow = memo(
         <Pressable
           role="button"
           onPress={() => navigation.navigate('RecordPayment', { flatId, month })}
-          className={`min-h-[68px] flex-1 flex-row items-center gap-2 py-2.5 pr-4 active:opacity-60 ${isCollectable(flat) ? '' : 'pl-[52px]'}`}
+          className={`min-h-[68px] flex-1 justify-center py-2.5 pr-4 active:opacity-60 ${isCollectable(flat) ? '' : 'pl-[52px]'}`}
         >
-          <View className="flex-1">
+          <WrappingRow trailing={<CollectionAmount flat={flat} />}>
             <Text size="row" weight="bold" numberOfLines={1}>
               {flatLabel}
             </Text>
@@ -79,7 +76,7 @@ export const CollectionRow = memo(
               <Text
                 size="detail"
                 color="muted-foreground"
-                numberOfLines={status === 'partial' ? undefined : 1}
+                numberOfLines={flat.status === 'partial' ? undefined : 2}
               >
                 {subtitle}
               </Text>
@@ -89,13 +86,7 @@ export const CollectionRow = memo(
                 {t('olderDues', { amount: formatAmount(flat.arrearsAmount) })}
               </Text>
             )}
-          </View>
-          <View className="items-end gap-0.5">
-            <Text size="row" weight="bold">
-              {formatAmount(isCollectable(flat) ? flat.remainingAmount : flat.paidAmount)}
-            </Text>
-            <StatusChip {...STATUS_STYLES[status]} label={t(`statuses.${status}`)} />
-          </View>
+          </WrappingRow>
         </Pressable>
       </View>
     );

@@ -9,6 +9,7 @@ import { SelectionBar } from '../../../shared/ui/components/SelectionBar';
 import { useCurrentMonth } from '../../../shared/ui/hooks/useToday';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
+import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { EmptyState } from '../../../shared/ui/states/EmptyState';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
 import { useLastUpdatedText } from '../../../shared/ui/states/useLastUpdatedText';
@@ -81,7 +82,13 @@ export function CollectionsScreen({ route }: StaticScreenProps<CollectionsParams
         offlineMessage={t('payments:offline')}
       >
         {flats =>
-          flats.length > 0 ? <CollectionList {...viewModel} /> : <NoDuesState {...viewModel} />
+          flats.length > 0 ? (
+            <CollectionList {...viewModel} />
+          ) : (
+            <ScrollContent canRefresh>
+              <NoDuesState {...viewModel} />
+            </ScrollContent>
+          )
         }
       </QueryBoundary>
     </Screen>

@@ -5,7 +5,7 @@ import type { FlatRate } from '../../../shared/infrastructure/api/generated';
 import { Checkbox } from '../../../shared/ui/components/Checkbox';
 import { ListRow } from '../../../shared/ui/components/ListRow';
 import { SectionHeader } from '../../../shared/ui/components/Section';
-import { TextButton } from '../../../shared/ui/components/TextButton';
+import { SelectAllButton } from '../../../shared/ui/components/SelectAllButton';
 import type { Selection } from '../../../shared/ui/hooks/useSelection';
 import { CardList } from '../../../shared/ui/layout/CardList';
 import { NoResultsState } from '../../../shared/ui/states/NoResultsState';
@@ -22,11 +22,10 @@ export function FlatChecklist({
   selection,
   renderTrailing,
 }: FlatChecklistProps): ReactElement {
-  const { t } = useTranslation(['dues', 'common', 'collections']);
+  const { t } = useTranslation(['dues', 'collections']);
   const search = useFlatSearch(flats);
   const visibleFlats = flats.filter(flat => search.matchesFlat(flat, flat.flatLabel));
   const visibleIds = visibleFlats.map(flat => flat.flatId);
-  const isAllSelected = visibleIds.every(flatId => selection.selectedIds.has(flatId));
 
   function renderRow(flat: FlatRate): ReactElement {
     const isSelected = selection.selectedIds.has(flat.flatId);
@@ -51,12 +50,6 @@ export function FlatChecklist({
     );
   }
 
-  const selectAllButton = isAllSelected ? (
-    <TextButton label={t('common:selectNone')} onPress={selection.clearSelection} />
-  ) : (
-    <TextButton label={t('common:selectAll')} onPress={() => selection.addIds(visibleIds)} />
-  );
-
   return (
     <>
       <FlatSearchBar search={search} />
@@ -69,7 +62,7 @@ export function FlatChecklist({
           visibleFlats.length > 0 ? (
             <SectionHeader
               title={t('flatCount', { count: visibleFlats.length })}
-              action={selectAllButton}
+              action={<SelectAllButton ids={visibleIds} selection={selection} />}
             />
           ) : null
         }

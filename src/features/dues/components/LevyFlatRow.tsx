@@ -1,23 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Ban from 'lucide-react-native/icons/ban';
-import Check from 'lucide-react-native/icons/check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LevyFlat } from '../../../shared/infrastructure/api/generated';
 import { ListRow } from '../../../shared/ui/components/ListRow';
-import { StatusChip } from '../../../shared/ui/components/StatusChip';
-import { RowAmount } from './RowAmount';
+import { PaymentStatusChip, RowAmount, type DisplayedStatus } from '../../payments';
 
-const STATUS_STYLES = {
-  paid: { tone: 'success', icon: Check },
-  partial: { tone: 'warning', icon: CircleDashed },
-  pending: { tone: 'destructive', icon: Clock },
-  waived: { tone: 'neutral', icon: Ban },
-} as const;
-
-function getStatus({ waived, paidAmount, remainingAmount }: LevyFlat): keyof typeof STATUS_STYLES {
+function getStatus({ waived, paidAmount, remainingAmount }: LevyFlat): DisplayedStatus {
   if (remainingAmount === 0) {
     return waived ? 'waived' : 'paid';
   }
@@ -25,9 +12,7 @@ function getStatus({ waived, paidAmount, remainingAmount }: LevyFlat): keyof typ
 }
 
 export function LevyFlatRow({ flat }: { flat: LevyFlat }): ReactElement {
-  const { t } = useTranslation(['dues', 'collections']);
   const navigation = useNavigation();
-  const status = getStatus(flat);
 
   return (
     <ListRow
@@ -35,10 +20,7 @@ export function LevyFlatRow({ flat }: { flat: LevyFlat }): ReactElement {
       subtitle={flat.ownerName}
       trailing={
         <RowAmount amount={flat.remainingAmount || flat.amount} isCancelled={flat.waived}>
-          <StatusChip
-            {...STATUS_STYLES[status]}
-            label={status === 'waived' ? t('waived') : t(`collections:statuses.${status}`)}
-          />
+          <PaymentStatusChip status={getStatus(flat)} />
         </RowAmount>
       }
       onPress={() => navigation.navigate('FlatStatement', { flatId: flat.flatId })}

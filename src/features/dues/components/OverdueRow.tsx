@@ -10,8 +10,11 @@ import type { UnpaidFlat } from '../../../shared/infrastructure/api/generated';
 import { IconButton } from '../../../shared/ui/components/IconButton';
 import { StatusChip } from '../../../shared/ui/components/StatusChip';
 import { Text } from '../../../shared/ui/components/Text';
+import { WrappingRow } from '../../../shared/ui/components/WrappingRow';
+import { RowAmount } from '../../payments';
 import type { Reminders } from '../hooks/useReminders';
-import { RowAmount } from './RowAmount';
+
+const MIN_TEXT_WIDTH = 80;
 
 interface OverdueRowProps {
   flat: UnpaidFlat;
@@ -36,15 +39,20 @@ export function OverdueRow({ flat, reminders }: OverdueRowProps): ReactElement {
   const { t } = useTranslation('dues');
   const navigation = useNavigation();
   const { flatId, flatLabel, ownerName } = flat;
+  const amount = (
+    <RowAmount amount={flat.overdueAmount}>
+      <ReminderStatus flat={flat} reminders={reminders} />
+    </RowAmount>
+  );
 
   return (
     <View className="flex-row items-center pr-3">
       <Pressable
         role="button"
         onPress={() => navigation.navigate('FlatStatement', { flatId })}
-        className="min-h-[68px] flex-1 flex-row items-center gap-2 py-2.5 pl-4 pr-3 active:opacity-60"
+        className="min-h-[68px] flex-1 justify-center py-2.5 pl-4 pr-3 active:opacity-60"
       >
-        <View className="flex-1">
+        <WrappingRow minTextWidth={MIN_TEXT_WIDTH} trailing={amount}>
           <Text size="row" weight="bold" numberOfLines={1}>
             {flatLabel}
           </Text>
@@ -56,10 +64,7 @@ export function OverdueRow({ flat, reminders }: OverdueRowProps): ReactElement {
           <Text size="detail" color="destructive">
             {t('overdue.daysLate', { count: flat.overdueDayCount })}
           </Text>
-        </View>
-        <RowAmount amount={flat.overdueAmount}>
-          <ReminderStatus flat={flat} reminders={reminders} />
-        </RowAmount>
+        </WrappingRow>
       </Pressable>
       <IconButton
         hasOutline

@@ -8,8 +8,7 @@ import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { StatementEntry } from '../../../shared/infrastructure/api/generated';
 import { ListRow } from '../../../shared/ui/components/ListRow';
 import { Text } from '../../../shared/ui/components/Text';
-import { useDueLabel } from '../../payments';
-import { RowAmount } from './RowAmount';
+import { RowAmount, useDueLabel } from '../../payments';
 
 interface StatementRowProps {
   flatId: string;

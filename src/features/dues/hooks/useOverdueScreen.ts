@@ -44,7 +44,7 @@ export function useOverdueScreen(): OverdueViewModel {
   const visibleFlats = filterByAge(flats, activeGroup);
   const options = groups.map(group => ({
     value: group,
-    label: `${t(`overdue.ages.${group}`)} (${filterByAge(flats, group).length})`,
+    label: `${t(`overdue.ages.${group}`)} · ${filterByAge(flats, group).length}`,
   }));
 
   function confirmReminders(): void {

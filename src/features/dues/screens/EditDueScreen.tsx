@@ -15,6 +15,7 @@ import { FormScreen } from '../../../shared/ui/forms/FormScreen';
 import { SwitchField } from '../../../shared/ui/forms/SwitchField';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
+import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { EmptyState } from '../../../shared/ui/states/EmptyState';
 import { RecordHistory } from '../../audit';
 import { useDueLabel, useFlatBalanceQuery, useMonthDuesQuery } from '../../payments';
@@ -75,11 +76,13 @@ export function EditDueScreen({
       <DueForm due={due} />
     ) : (
       <Screen header={<ScreenHeader title={t('edit.title')} />}>
-        <EmptyState
-          icon={SearchX}
-          title={t('edit.removedTitle')}
-          message={t('edit.removedMessage')}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon={SearchX}
+            title={t('edit.removedTitle')}
+            message={t('edit.removedMessage')}
+          />
+        </ScrollContent>
       </Screen>
     );
   }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { FlatRate } from '../../../shared/infrastructure/api/generated';
 import { Button } from '../../../shared/ui/components/Button';
 import { StatusChip } from '../../../shared/ui/components/StatusChip';
@@ -11,20 +12,28 @@ import { useSelection } from '../../../shared/ui/hooks/useSelection';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
+import { RowAmount } from '../../payments';
 import { useScheduledRateText } from '../../settings';
 import { FlatChecklist } from '../components/FlatChecklist';
-import { RowAmount } from '../components/RowAmount';
 import { useFlatRatesQuery } from '../hooks/queries';
+
+const RATE_TEXT_WIDTH = 96;
 
 function FlatRateAmount({ flat }: { flat: FlatRate }): ReactElement {
   const { t } = useTranslation('dues');
+  const { fontScale } = useWindowDimensions();
   const getRateText = useScheduledRateText();
   const { currentAmount, ownAmount, scheduledRates } = flat;
 
   if (scheduledRates.length > 0) {
     return (
       <RowAmount amount={currentAmount}>
-        <Text size="caption" color="accent-foreground" className="max-w-36 text-right">
+        <Text
+          size="caption"
+          color="accent-foreground"
+          className="text-right"
+          style={{ maxWidth: RATE_TEXT_WIDTH * fontScale }}
+        >
           {scheduledRates.map(getRateText).join('\n')}
         </Text>
       </RowAmount>

@@ -16,15 +16,27 @@ import { StatementHeader } from '../components/StatementHeader';
 import { StatementRow } from '../components/StatementRow';
 import { useStatementQuery } from '../hooks/queries';
 
+function SettleButton({ flatId }: { flatId: string }): ReactElement {
+  const { t } = useTranslation(['payments', 'claims']);
+  const navigation = useNavigation();
+  const month = useCurrentMonth();
+
+  return useBuilding().role === 'admin' ? (
+    <Button
+      label={t('record.title')}
+      onPress={() => navigation.navigate('RecordPayment', { flatId, month })}
+    />
+  ) : (
+    <Button label={t('claims:pay.title')} onPress={() => navigation.navigate('Pay', { flatId })} />
+  );
+}
+
 export function FlatStatementScreen({
   route,
 }: StaticScreenProps<{ flatId: string }>): ReactElement {
   const { t } = useTranslation(['dues', 'payments']);
-  const navigation = useNavigation();
-  const month = useCurrentMonth();
   const { flatId } = route.params;
   const balance = useFlatBalanceQuery(flatId).data;
-  const canRecordPayment = useBuilding().role === 'admin' && Boolean(balance?.unpaidAmount);
 
   return (
     <Screen
@@ -35,14 +47,7 @@ export function FlatStatementScreen({
           action={balance && <ShareStatementButton flatId={flatId} flatLabel={balance.flatLabel} />}
         />
       }
-      footer={
-        canRecordPayment && (
-          <Button
-            label={t('payments:record.title')}
-            onPress={() => navigation.navigate('RecordPayment', { flatId, month })}
-          />
-        )
-      }
+      footer={balance && balance.unpaidAmount > 0 && <SettleButton flatId={flatId} />}
     >
       <PagedCardList
         query={useStatementQuery(flatId)}

@@ -16,10 +16,11 @@ import { StatusChip } from '../../../shared/ui/components/StatusChip';
 import { CardList } from '../../../shared/ui/layout/CardList';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
+import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { NoResultsState } from '../../../shared/ui/states/NoResultsState';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
 import { FlatSearchBar, NoFlatsState, useFlatSearch } from '../../flats';
-import { RowAmount } from '../components/RowAmount';
+import { RowAmount } from '../../payments';
 import { useOpeningBalancesQuery } from '../hooks/queries';
 
 function OpeningBalanceRow({ flat }: { flat: FlatOpeningBalance }): ReactElement {
@@ -76,7 +77,9 @@ export function OpeningBalancesScreen(): ReactElement {
       <QueryBoundary query={query} skeleton={{ rowCount: 8 }}>
         {flats =>
           flats.length === 0 ? (
-            <NoFlatsState />
+            <ScrollContent canRefresh>
+              <NoFlatsState />
+            </ScrollContent>
           ) : (
             <>
               <FlatSearchBar search={search} />

@@ -29,6 +29,16 @@ describe('Resident home', () => {
     expect(screen.getByText('₹500.00')).toBeOnTheScreen();
   });
 
+  it('opens Pay from the statement', async () => {
+    await renderApp((await createUpiBuilding(server)).owner.device);
+    await pressControl('Statement');
+    await screen.findByText('Total due');
+
+    await pressControl(/^Pay$/);
+
+    expect(await screen.findByText('Tell the committee')).toBeOnTheScreen();
+  });
+
   it('offers Pay again after a claim is withdrawn', async () => {
     const building = await createUpiBuilding(server);
     await submitClaim(building);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatAmount, formatRupees, parseValidAmount } from '../../../shared/domain/money';
 import { Button } from '../../../shared/ui/components/Button';
 import { Text } from '../../../shared/ui/components/Text';
@@ -61,16 +61,21 @@ function LateFeeSheet({
 /** The negative margin keeps the row as short as its neighbours, with a full-height touch target. */
 export function LateFeeRow({ lateFee }: { lateFee: LateFeeOverride }): ReactElement {
   const { t } = useTranslation('payments');
+  const { fontScale } = useWindowDimensions();
   const sheet = useDisclosure();
   const hasFeeLine = lateFee.amount > 0 || lateFee.balanceChange !== 0;
 
   return (
-    <View className="-my-3 flex-row items-center gap-3">
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-        {hasFeeLine && <Text color="muted-foreground">{t('lateFee.title')}</Text>}
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      {hasFeeLine && <Text color="muted-foreground">{t('lateFee.title')}</Text>}
+      <View className={`max-w-full ${fontScale > 1 ? '' : '-my-3'}`}>
         <TextButton label={t(hasFeeLine ? 'lateFee.change' : 'lateFee.add')} onPress={sheet.open} />
       </View>
-      {hasFeeLine && <Text weight="medium">{formatAmount(lateFee.unpaidAmount)}</Text>}
+      {hasFeeLine && (
+        <Text weight="medium" className="grow text-right">
+          {formatAmount(lateFee.unpaidAmount)}
+        </Text>
+      )}
       {sheet.isOpen && <LateFeeSheet lateFee={lateFee} onClose={sheet.close} />}
     </View>
   );

@@ -2,6 +2,7 @@ import { useBuilding } from '../../../shared/application/buildingContext';
 import type { Month } from '../../../shared/domain/calendar';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import type {
+  Claim,
   Due,
   FlatBalance,
   Payment,
@@ -12,6 +13,7 @@ import type {
 import { LIMITS } from '../../../shared/infrastructure/api/generated/constants.gen';
 import {
   useApiQuery,
+  useListApiQuery,
   usePagedApiQuery,
   type ApiQuery,
   type PagedApiQuery,
@@ -37,6 +39,12 @@ export function useMonthDuesQuery(flatId: string, month: Month): ApiQuery<Due[]>
     async () => ({ data: (await api.listDues({ query })).data.items }),
     { staleTime: 0 },
   );
+}
+
+export function usePendingFlatClaimsQuery(flatId: string): ApiQuery<Claim[]> {
+  const api = useApi();
+  const query = { buildingId: useBuilding().id, flatId, state: 'pending' as const };
+  return useListApiQuery(['claims', query], () => api.listClaims({ query }));
 }
 
 export function usePaymentQuery(id: string): ApiQuery<PaymentDetail> {

@@ -12,6 +12,7 @@ import { FormScreen } from '../../../shared/ui/forms/FormScreen';
 import { NothingDueNotice } from '../components/NothingDueNotice';
 import { PaymentEffect } from '../components/PaymentEffect';
 import { PaymentFields } from '../components/PaymentFields';
+import { PendingClaimNotice } from '../components/PendingClaimNotice';
 import { RecentFlatPayments } from '../components/RecentFlatPayments';
 import { SettledFlatView } from '../components/SettledFlatView';
 import { UnpaidDuesCard } from '../components/UnpaidDuesCard';
@@ -62,6 +63,7 @@ function RecordPaymentForm({
       }
       offlineMessage={t('offline')}
     >
+      <PendingClaimNotice flatId={balance.flatId} />
       {hasUnpaidDues ? (
         <UnpaidDuesCard balance={balance} month={month} lateFee={form.lateFee} />
       ) : (

@@ -6,6 +6,7 @@ import {
   renderApp,
   setOnline,
 } from '../../../../dev/testing/appDriver';
+import { createUpiBuilding, submitClaim } from '../../../../dev/testing/testClaims';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
 import { createAdmin, recordPayment, type TestAdmin } from '../../../../dev/testing/testUsers';
 
@@ -37,6 +38,15 @@ describe('Record payment', () => {
     await pressControl('Record ₹2,000.00');
 
     expect(await screen.findByText('Paid')).toBeOnTheScreen();
+  });
+
+  it("points to the flat's pending claim", async () => {
+    const building = await createUpiBuilding(server);
+    await submitClaim(building);
+
+    await openRecordPayment(building.admin);
+
+    expect(await screen.findByText(/confirm the claim instead/)).toBeOnTheScreen();
   });
 
   it('stores the entered amount, method, date and reference', async () => {

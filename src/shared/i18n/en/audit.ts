@@ -13,6 +13,7 @@ export const audit = {
     expense: 'this expense',
     income: 'this income',
     due: 'this charge',
+    settings: 'the settings',
     amount: 'the amount',
     paidOn: 'the date',
     date: 'the date',

@@ -28,6 +28,8 @@ export const payments = {
     title: 'Record payment',
     action: 'Record {{amount}}',
     recorded: '{{amount}} recorded for {{flatLabel}}. Receipt {{receiptNumber}}.',
+    pendingClaim: 'If this is that money, confirm the claim instead.',
+    viewClaim: 'View',
     totalDue: 'Total due',
     nothingDue: 'Nothing due',
     nextIsAdvance: 'A new payment is kept as an advance.',

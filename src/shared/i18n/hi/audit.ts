@@ -13,6 +13,7 @@ export const audit = {
     expense: 'इस खर्च',
     income: 'इस आय',
     due: 'इस शुल्क',
+    settings: 'सेटिंग',
     amount: 'रकम',
     paidOn: 'तारीख़',
     date: 'तारीख़',

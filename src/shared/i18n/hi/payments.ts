@@ -28,6 +28,8 @@ export const payments = {
     title: 'भुगतान दर्ज करें',
     action: '{{amount}} दर्ज करें',
     recorded: '{{flatLabel}} के {{amount}} दर्ज हुए। रसीद {{receiptNumber}}।',
+    pendingClaim: 'अगर यह वही पैसा है, तो दावे की पुष्टि करें।',
+    viewClaim: 'देखें',
     totalDue: 'कुल बकाया',
     nothingDue: 'कोई बकाया नहीं',
     nextIsAdvance: 'नया भुगतान एडवांस में रहेगा।',

@@ -13,6 +13,7 @@ export const audit = {
     expense: 'ఈ ఖర్చును',
     income: 'ఈ ఆదాయాన్ని',
     due: 'ఈ బకాయిని',
+    settings: 'సెట్టింగ్స్',
     amount: 'మొత్తాన్ని',
     paidOn: 'తేదీని',
     date: 'తేదీని',

@@ -28,6 +28,8 @@ export const payments = {
     title: 'చెల్లింపు నమోదు',
     action: '{{amount}} నమోదు చేయండి',
     recorded: '{{flatLabel}} కు {{amount}} నమోదైంది. రసీదు {{receiptNumber}}.',
+    pendingClaim: 'ఇది అదే డబ్బు అయితే, క్లెయిమ్‌ను నిర్ధారించండి.',
+    viewClaim: 'చూడండి',
     totalDue: 'మొత్తం బకాయి',
     nothingDue: 'బకాయి లేదు',
     nextIsAdvance: 'కొత్త చెల్లింపు అడ్వాన్స్‌గా ఉంటుంది.',
