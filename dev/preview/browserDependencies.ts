@@ -54,7 +54,8 @@ export const browserDependencies: AppDependencies = {
     openAppSettings: async () => window.alert("A phone opens the app's system settings."),
   },
   notifier: {
-    hasPermission: async () => true,
+    hasPermission: async () =>
+      (await navigator.permissions.query({ name: 'notifications' })).state !== 'denied',
     requestPermission: async () => {},
     displayNotification: async ({ title, body }) => console.info(`Notification: ${title}. ${body}`),
     dismissAll: async () => {},

@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { TEST_PHOTO_PATH } from '../../dev/testing/testFiles';
 import { DEMO_LOGINS } from '../../server/dev/seed/logins';
 import { test } from '../support/fixtures';
@@ -26,8 +27,19 @@ test('announcements and requests of an admin', async ({ app }) => {
   await app.goBack();
   await app.pressControl('Parking rules');
   await app.captureScreen('announcement', announcements.pin.remove);
+  await app.pressControl(announcements.delete.action);
+  await app.captureScreen('announcement-delete', announcements.delete.title);
+  await app.pressControl(common.cancel);
   await app.pressControl(announcements.edit.title);
   await app.captureScreen('announcement-edit', announcements.edit.hint);
+
+  const json = { code: 'version_conflict', message: 'Announcement has a later version' };
+  await app.page.route(/api\/announcements\//, route => route.fulfill({ status: 409, json }), {
+    times: 1,
+  });
+  await app.fillField(announcements.fields.title, 'Parking rules from February');
+  await app.pressControl(common.save);
+  await app.captureScreen('announcement-conflict', common.conflict.title);
 });
 
 test('notices, requests and splits of a resident', async ({ app }) => {
@@ -35,6 +47,19 @@ test('notices, requests and splits of a resident', async ({ app }) => {
   await app.openDemoBuilding('owner');
   await app.openTab('Notices');
   await app.captureScreen('announcements-resident', 'Parking rules');
+  const announcementUrl = /api\/announcements\/[\da-f-]{36}/;
+  const heldRoute = new Promise<Route>(resolve => app.page.route(announcementUrl, resolve));
+  await app.pressControl('Parking rules');
+  await app.captureScreen('announcement-loading', app.text.announcements.notice, {
+    isLoading: true,
+  });
+  await app.page.route(announcementUrl, route => route.abort());
+  await (await heldRoute).abort();
+  await app.captureScreen('announcement-error', common.loadFailed);
+  await app.page.unrouteAll();
+  await app.pressControl(common.retry);
+  await app.captureScreen('announcement-resident', common.share);
+  await app.goBack();
 
   await app.openTab('Requests');
   await app.captureScreen('requests-resident', 'Seepage');
@@ -44,6 +69,9 @@ test('notices, requests and splits of a resident', async ({ app }) => {
   await app.pressControl(requests.raise.title);
   await app.pickFile(files.sources.library, TEST_PHOTO_PATH);
   await app.captureScreen('request-raise', files.tapToView);
+  await app.page.context().setOffline(true);
+  await app.captureScreen('request-raise-offline', common.offline.cannotSave);
+  await app.page.context().setOffline(false);
   await app.goBack();
   await app.pressControl(common.discard.confirm);
 
@@ -84,4 +112,6 @@ test('empty announcements, requests and splits', async ({ app }) => {
   await app.goBack();
   await app.pressControl(navigation.menu.MySplits);
   await app.captureScreen('splits-empty', splits.empty.all.title);
+  await app.pressControl(splits.filters.pending, 'radio');
+  await app.captureScreen('splits-settled', splits.empty.pending.title);
 });

@@ -1,10 +1,7 @@
+import { DEMO_LOGINS } from '../../server/dev/seed/logins';
 import { test } from '../support/fixtures';
+import { openMenuItem, shareInvite, waitForToastToClose } from '../support/membershipFlows';
 import type { PreviewPage } from '../support/PreviewPage';
-
-async function waitForToast(app: PreviewPage, text: string) {
-  await app.getText(text).waitFor();
-  await app.getText(text).waitFor({ state: 'hidden' });
-}
 
 async function captureHouseholds(app: PreviewPage) {
   const { common, flats, members } = app.text;
@@ -22,13 +19,26 @@ async function captureHouseholds(app: PreviewPage) {
   await app.pressControl(flats.edit);
   await app.fillField(flats.ownerPhone, '91234 56789');
   await app.pressControl(common.save);
-  await app.captureScreen('flat-owner-change', members.ownerChange.title);
-  await app.pressControl(members.ownerChange.newOwner);
-  await waitForToast(app, flats.outcomes.saved);
+  await app.captureScreen('flat-owner-change', flats.ownerChange.title);
+  await app.pressControl(flats.ownerChange.newOwner);
+  await waitForToastToClose(app, flats.outcomes.saved);
   await app.captureScreen('household-sold', members.unlisted.message);
   await app.pressControl(members.replaceOwner.title);
   await app.captureScreen('replace-owner', members.replaceOwner.access);
   await app.goBack();
+  await app.goBack();
+}
+
+async function captureFormerOwner(app: PreviewPage) {
+  const { common, members } = app.text;
+  const { removeFromFlat } = members.changes;
+  await app.getControl(common.search, 'searchbox').fill('A-102');
+  await app.pressControl('A-102');
+  await app.pressControl(members.removeLabel);
+  await app.captureScreen('household-remove', removeFromFlat.message);
+  await app.pressControl(removeFromFlat.action);
+  await waitForToastToClose(app, removeFromFlat.done);
+  await app.captureScreen('household-former-owner', members.formerOwner.message);
   await app.goBack();
 }
 
@@ -48,19 +58,21 @@ async function captureRoles(app: PreviewPage) {
   await app.pressControl('Ramesh');
   await app.pressControl(removeMember.action);
   await app.captureScreen('member-remove', removeMember.message);
-  await app.pressControl(removeMember.action);
-  await waitForToast(app, removeMember.done);
-  await app.captureScreen('members-caretakers-empty', members.caretakers.emptyTitle);
+  await app.pressControl(app.text.common.cancel);
+  await app.goBack();
 }
 
 async function captureTenants(app: PreviewPage) {
   const { invite, tenants } = app.text.members;
   await app.captureScreen('my-tenant-empty', tenants.emptyTitle);
   await app.pressControl(invite.title.tenant);
+  await app.fillField(invite.phone.tenant, DEMO_LOGINS.admin.phone);
+  await app.pressControl(invite.share);
+  await app.captureScreen('member-invite-refused', app.text.errors.invitee_is_owner);
   await app.fillField(invite.phone.tenant, '98480 12345');
   await app.captureScreen('member-invite', invite.phoneHint);
-  await app.pressControl(invite.share);
-  await waitForToast(app, invite.created);
+  await shareInvite(app, 'tenant', '98480 12345');
+  await waitForToastToClose(app, invite.created);
   await app.captureScreen('my-tenant', invite.validity);
 }
 
@@ -70,23 +82,19 @@ async function captureSoldFlat(app: PreviewPage) {
   await app.captureScreen('flat-sold', app.text.members.unlisted.hint);
 }
 
-test('members, tenants, contacts and account', async ({ app }) => {
+test('members and tenants', async ({ app }) => {
   test.slow();
-  const { members, navigation } = app.text;
-  const captures = {
-    Contacts: () => app.captureScreen('contacts', 'Meera Nair'),
-    Privacy: () => app.captureScreen('privacy', members.privacy.storedData.title),
-    LeaveBuilding: () => app.captureScreen('leave-building', members.leave.access.title),
-    MyTenant: () => captureTenants(app),
-    Members: () => captureHouseholds(app).then(() => captureRoles(app)),
-    Flats: () => captureSoldFlat(app),
-  };
   await app.openDemoBuilding('admin');
-  await app.openTab('More');
+  await openMenuItem(app, 'MyTenant');
+  await captureTenants(app);
+  await app.goBack();
 
-  for (const [routeName, captureRoute] of Object.entries(captures)) {
-    await app.pressControl(navigation.menu[routeName as keyof typeof captures]);
-    await captureRoute();
-    await app.goBack();
-  }
+  await openMenuItem(app, 'Members');
+  await captureHouseholds(app);
+  await captureFormerOwner(app);
+  await captureRoles(app);
+  await app.goBack();
+
+  await openMenuItem(app, 'Flats');
+  await captureSoldFlat(app);
 });

@@ -7,6 +7,7 @@ import { createRequest } from '../../src/modules/requests/create-request.ts';
 import { addTestMember, createTestBuilding, listItems } from '../support/buildings.ts';
 import { setUpTestContext } from '../support/context.ts';
 import { uploadPhoto } from '../support/files.ts';
+import { joinWithInvite } from '../support/members.ts';
 import { listInbox } from '../support/notifications.ts';
 import { setUpRequestFixture } from './fixture.ts';
 
@@ -103,6 +104,16 @@ describe('updating a request', () => {
     expect(await listInbox(fixture.owner)).toMatchObject([
       { title: 'Work is done', body: 'Tap leaks: Washer replaced' },
     ]);
+  });
+
+  it('does not notify an author who has moved to another flat', async () => {
+    const { admin, building, owner, url } = fixture;
+    await joinWithInvite(building, { role: 'owner', invitee: owner, flatId: building.flatIds[1] });
+    await admin.delete(`/flats/${building.flatId}/residents/${owner.identity.userId}`);
+
+    await readBody(admin.patch(url, { version: 1, note: 'Visit on Monday' }));
+
+    expect(await listInbox(owner)).toEqual([]);
   });
 
   it('moves the request between the lists and counts of the board', async () => {

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ACCOUNT_SCREENS } from '../../features/account';
 import { BUILDING_SCREENS } from '../../features/buildings';
 import { CARETAKER_SCREENS } from '../../features/caretaker';
-import { ACCOUNT_SCREENS } from '../../features/members';
 import { PROFILE_SCREENS } from '../../features/profile';
 
 export const caretakerNavigator = createNativeStackNavigator({

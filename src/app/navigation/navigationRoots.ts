@@ -1,8 +1,8 @@
 import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ACCOUNT_SCREENS } from '../../features/account';
 import { AUTH_SCREENS } from '../../features/auth';
 import { BUILDING_SCREENS } from '../../features/buildings';
-import { ACCOUNT_SCREENS } from '../../features/members';
 import { WelcomeScreen } from '../../features/profile';
 import { adminNavigator } from './adminNavigator';
 import { caretakerNavigator } from './caretakerNavigator';

@@ -1,12 +1,9 @@
 import { AppointAdminScreen } from './screens/AppointAdminScreen';
-import { ContactsScreen } from './screens/ContactsScreen';
 import { HouseholdScreen } from './screens/HouseholdScreen';
 import { InviteMemberScreen } from './screens/InviteMemberScreen';
-import { LeaveBuildingScreen } from './screens/LeaveBuildingScreen';
 import { MemberScreen } from './screens/MemberScreen';
 import { MembersScreen } from './screens/MembersScreen';
 import { MyTenantScreen } from './screens/MyTenantScreen';
-import { PrivacyScreen } from './screens/PrivacyScreen';
 import { ReplaceOwnerScreen } from './screens/ReplaceOwnerScreen';
 
 export { useMembersQuery } from './hooks/queries';
@@ -20,7 +17,5 @@ export const MEMBER_ADMIN_SCREENS = {
 };
 export const MEMBERSHIP_SCREENS = {
   MyTenant: MyTenantScreen,
-  Contacts: ContactsScreen,
   InviteMember: InviteMemberScreen,
 };
-export const ACCOUNT_SCREENS = { LeaveBuilding: LeaveBuildingScreen, Privacy: PrivacyScreen };

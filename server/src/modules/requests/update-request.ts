@@ -3,8 +3,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { assertVersion } from '../../common/errors.ts';
 import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { requestEvents, requests } from '../../database/schema/requests.ts';
+import { findMember } from '../members/current-member.ts';
 import { notifyCaretaker, notifyUsers } from '../notifications/notify.ts';
 import { getVendor } from '../vendors/queries.ts';
+import { canReadRequest } from './access.ts';
 import { buildCaretakerUpdateMessage, buildUpdateMessage } from './messages.ts';
 import { getRequest } from './queries.ts';
 import { recordCost } from './record-cost.ts';
@@ -31,10 +33,17 @@ async function notifyAuthor(
   event: NewRequestEvent,
 ): Promise<void> {
   const userId = request.raisedBy;
-  if (request.source === 'resident') {
+  if (request.source === 'caretaker') {
+    if (event.kind === 'state_changed') {
+      await notifyCaretaker(context, { ...buildCaretakerUpdateMessage(event.state), userId });
+    }
+    return;
+  }
+
+  // An author who has moved to another flat of the building can no longer read the request.
+  const author = await findMember(context, userId);
+  if (author && (await canReadRequest(context.transaction, author, request.id))) {
     await notifyUsers(context, [{ ...buildUpdateMessage(request, event), userId }]);
-  } else if (event.kind === 'state_changed') {
-    await notifyCaretaker(context, { ...buildCaretakerUpdateMessage(event.state), userId });
   }
 }
 

@@ -7,6 +7,7 @@ import { Avatar } from '../../../shared/ui/components/Avatar';
 import { Card, Divider } from '../../../shared/ui/components/Card';
 import { StatusChip } from '../../../shared/ui/components/StatusChip';
 import { Text } from '../../../shared/ui/components/Text';
+import { WrappingRow } from '../../../shared/ui/components/WrappingRow';
 import { useInstantText } from '../../../shared/ui/hooks/useInstantText';
 
 export function AnnouncementCard({ announcement }: { announcement: Announcement }): ReactElement {
@@ -22,15 +23,17 @@ export function AnnouncementCard({ announcement }: { announcement: Announcement 
       </Text>
       <View className="flex-row items-center gap-3">
         <Avatar name={authorName} />
-        <View className="flex-1">
+        <WrappingRow
+          className="flex-1"
+          trailing={pinned && <StatusChip tone="neutral" icon={Pin} label={t('pin.pinned')} />}
+        >
           <Text weight="medium" numberOfLines={1}>
             {authorName}
           </Text>
           <Text size="detail" color="muted-foreground">
             {getInstantText(createdAt)}
           </Text>
-        </View>
-        {pinned && <StatusChip tone="neutral" icon={Pin} label={t('pin.pinned')} />}
+        </WrappingRow>
       </View>
       <Divider />
       <Text selectable size="row">

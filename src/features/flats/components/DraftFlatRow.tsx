@@ -28,11 +28,17 @@ export function DraftFlatRow({ flats, onPressFlat }: DraftFlatRowProps): ReactEl
               weight="medium"
               color={flat.isOwnFlat ? 'accent-foreground' : 'foreground'}
               numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
             >
               {flat.number}
             </Text>
             {flat.isOwnFlat && (
-              <Text size="caption" color="accent-foreground">
+              <Text
+                size="caption"
+                color="accent-foreground"
+                maxFontSizeMultiplier={1.4}
+                className="text-center"
+              >
                 {t('preview.ownFlat')}
               </Text>
             )}

@@ -7,6 +7,7 @@ import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { SectionHeader } from '../../../shared/ui/components/Section';
 import { Text } from '../../../shared/ui/components/Text';
 import { TextButton } from '../../../shared/ui/components/TextButton';
+import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { EmptyState } from '../../../shared/ui/states/EmptyState';
 import { groupDraftByBlock, type DraftBlock } from '../domain/draftBlocks';
 import type { DraftFlat } from '../domain/flatLayout';
@@ -50,11 +51,13 @@ export function FlatDraftPreview({ draft }: { draft: FlatDraft }): ReactElement 
 
   if (draft.flats.length === 0) {
     return (
-      <EmptyState
-        icon={Building}
-        title={t('preview.emptyTitle')}
-        message={t('preview.emptyMessage')}
-      />
+      <ScrollContent>
+        <EmptyState
+          icon={Building}
+          title={t('preview.emptyTitle')}
+          message={t('preview.emptyMessage')}
+        />
+      </ScrollContent>
     );
   }
 

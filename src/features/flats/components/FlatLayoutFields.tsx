@@ -2,7 +2,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Notice } from '../../../shared/ui/components/Notice';
 import { SegmentedControl } from '../../../shared/ui/components/SegmentedControl';
 import { Field } from '../../../shared/ui/forms/Field';
@@ -22,6 +22,7 @@ import { FlatListField } from './FlatListField';
 
 const LAYOUT_MODES = ['floors', 'list'] as const;
 const MAX_SAMPLE_LENGTH = 5;
+const MIN_COUNT_FIELD_WIDTH = 120;
 
 interface FlatLayoutFieldsProps {
   control: Control<FlatLayout>;
@@ -52,11 +53,12 @@ function LayoutSummary({ control }: { control: Control<FlatLayout> }): ReactElem
 
 function FloorFields({ control }: { control: Control<FlatLayout> }): ReactElement {
   const { t } = useTranslation('flats');
+  const fieldStyle = { flexBasis: MIN_COUNT_FIELD_WIDTH * useWindowDimensions().fontScale };
 
   return (
     <>
-      <View className="flex-row gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap gap-3">
+        <View className="shrink grow" style={fieldStyle}>
           <IntegerField
             control={control}
             name="floorCount"
@@ -65,7 +67,7 @@ function FloorFields({ control }: { control: Control<FlatLayout> }): ReactElemen
             max={MAX_FLOOR_COUNT}
           />
         </View>
-        <View className="flex-1">
+        <View className="shrink grow" style={fieldStyle}>
           <IntegerField
             control={control}
             name="flatsPerFloor"

@@ -16,6 +16,7 @@ export function FlatListField<Values extends FieldValues>(
     <TextField
       {...props}
       multiline
+      numberOfLines={4}
       label={t('layout.flatList')}
       hint={t('layout.flatListHint')}
       autoCapitalize="characters"

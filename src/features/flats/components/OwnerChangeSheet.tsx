@@ -13,7 +13,7 @@ interface OwnerChangeSheetProps {
 }
 
 export function OwnerChangeSheet({ onSelect, onClose }: OwnerChangeSheetProps): ReactElement {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation('flats');
 
   function selectChange(ownerChange: OwnerChange): void {
     onClose();

@@ -10,7 +10,6 @@ import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { Block } from '../../../shared/infrastructure/api/generated';
 import { Button } from '../../../shared/ui/components/Button';
 import { IconButton } from '../../../shared/ui/components/IconButton';
-import { IconTile } from '../../../shared/ui/components/IconTile';
 import { ListRow } from '../../../shared/ui/components/ListRow';
 import { StatusChip } from '../../../shared/ui/components/StatusChip';
 import { CardList } from '../../../shared/ui/layout/CardList';
@@ -41,7 +40,6 @@ function BlockRow({ block }: { block: Block }): ReactElement {
     <ListRow
       title={label}
       subtitle={t('flatCount', { count: block.flatCount })}
-      leading={<IconTile icon={Building} tone="accent" />}
       trailing={
         <View className="flex-row gap-2">
           <IconButton

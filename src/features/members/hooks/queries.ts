@@ -1,7 +1,6 @@
 import { useBuilding } from '../../../shared/application/buildingContext';
 import { useApi } from '../../../shared/infrastructure/api/apiContext';
 import type {
-  Contact,
   Household,
   MemberList,
   TenantList,
@@ -40,10 +39,4 @@ export function useTenantsQuery(): ApiQuery<TenantList> {
   return useApiQuery(['members', { ...query, view: 'tenants' }], () =>
     api.listOwnTenants({ query }),
   );
-}
-
-export function useContactsQuery(): ApiQuery<Contact[]> {
-  const api = useApi();
-  const query = { buildingId: useBuilding().id };
-  return useListApiQuery(['contacts', query], () => api.listContacts({ query }));
 }

@@ -19,7 +19,8 @@ function CandidateRow({ member }: { member: BuildingMember }): ReactElement {
 }
 
 export function AppointAdminScreen(): ReactElement {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation(['members', 'buildings']);
+  const navigation = useNavigation();
 
   return (
     <Screen header={<ScreenHeader title={t('committee.add')} subtitle={t('committee.addHint')} />}>
@@ -37,6 +38,11 @@ export function AppointAdminScreen(): ReactElement {
                 icon={UsersRound}
                 title={t('committee.noCandidatesTitle')}
                 message={t('committee.noCandidatesMessage')}
+                action={{
+                  label: t('buildings:setup.owners'),
+                  onPress: () =>
+                    navigation.navigate('Members', { section: 'flats' }, { pop: true }),
+                }}
               />
             }
           />

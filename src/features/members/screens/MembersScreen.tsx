@@ -1,6 +1,6 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/ui/components/Button';
 import { Screen } from '../../../shared/ui/layout/Screen';
@@ -20,7 +20,7 @@ export function MembersScreen({
 }: StaticScreenProps<{ section: MembersSection } | undefined>): ReactElement {
   const { t } = useTranslation('members');
   const navigation = useNavigation();
-  const [section, setSection] = useState(route.params?.section ?? 'flats');
+  const section = route.params?.section ?? 'flats';
   const households = useHouseholdsQuery().data ?? [];
   const joinedCount = households.filter(({ residents }) => residents.length > 0).length;
   const subtitle =
@@ -53,7 +53,7 @@ export function MembersScreen({
         label={t('title')}
         options={SECTIONS.map(value => ({ value, label: t(`sections.${value}`) }))}
         value={section}
-        onChange={setSection}
+        onChange={value => navigation.dispatch(CommonActions.setParams({ section: value }))}
       />
       {section === 'flats' && <HouseholdList />}
       {section === 'committee' && <CommitteeList />}

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, openTab, pressControl, restartApp } from '../../../../dev/testing/appDriver';
+import { openMenuItem } from '../../../../dev/testing/openMenuItem';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
 import {
   createAdmin,
@@ -7,7 +8,6 @@ import {
   createSignedInUser,
   type TestUser,
 } from '../../../../dev/testing/testUsers';
-import { openMenuItem } from './openMenuItem';
 
 const server = setUpTestServer();
 

@@ -52,11 +52,11 @@ export function NotificationRow({ notification }: { notification: Notification }
         tone={isUnread ? 'accent' : 'neutral'}
       />
       <View className="flex-1 gap-0.5">
-        <Text size="row" weight={isUnread ? 'bold' : 'medium'} numberOfLines={2}>
+        <Text size="row" weight={isUnread ? 'bold' : 'medium'}>
           {notification.title}
         </Text>
-        <Text numberOfLines={3}>{notification.body}</Text>
-        <Text size="caption" color="muted-foreground" numberOfLines={1}>
+        <Text>{notification.body}</Text>
+        <Text size="caption" color="muted-foreground">
           {joinDetails(
             isUnread && t('new'),
             getInstantText(notification.createdAt),

@@ -1,16 +1,19 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { formatAmount } from '../../../shared/domain/money';
 import { joinDetails } from '../../../shared/domain/text';
 import type { SplitMethod, SplitParticipant } from '../../../shared/infrastructure/api/generated';
 import { Checkbox } from '../../../shared/ui/components/Checkbox';
 import { Input } from '../../../shared/ui/components/Input';
 import { Text } from '../../../shared/ui/components/Text';
+import { WrappingRow } from '../../../shared/ui/components/WrappingRow';
 import { parseShareAmount } from '../domain/splitValues';
 import { useParticipantLabels } from '../hooks/useParticipantLabels';
 import type { ShareDraft } from '../hooks/useShareDraft';
 import { ParticipantName } from './ParticipantName';
+
+const INPUT_WIDTH = 132;
 
 interface CandidateRowProps extends Pick<ShareDraft, 'setSelected' | 'setAmountText'> {
   candidate: SplitParticipant;
@@ -25,6 +28,7 @@ export const CandidateRow = memo((props: CandidateRowProps): ReactElement => {
   const { candidate, method, amountText, equalAmount, hasAttemptedSave } = props;
   const { t } = useTranslation('splits');
   const { name } = useParticipantLabels(candidate);
+  const { fontScale } = useWindowDimensions();
   const isSelected = amountText !== undefined;
   const hasInput = isSelected && method === 'custom';
   const isInvalid = hasInput && hasAttemptedSave && parseShareAmount(amountText) === 0;
@@ -32,6 +36,26 @@ export const CandidateRow = memo((props: CandidateRowProps): ReactElement => {
   function toggleSelection(): void {
     props.setSelected([candidate], !isSelected);
   }
+
+  const amountInput = hasInput && (
+    <View className="max-w-full" style={{ width: INPUT_WIDTH * fontScale }}>
+      <Input
+        isCompact
+        aria-label={t('form.shareOf', { name })}
+        inputMode="decimal"
+        placeholder="0.00"
+        value={amountText}
+        onChangeText={text => props.setAmountText(candidate.userId, text)}
+        isInvalid={isInvalid}
+        leading={<Text color="muted-foreground">₹</Text>}
+      />
+    </View>
+  );
+  const equalAmountText = isSelected && equalAmount !== undefined && (
+    <Text size="row" weight="bold">
+      {formatAmount(equalAmount)}
+    </Text>
+  );
 
   return (
     <View className={isSelected ? 'bg-selection' : 'bg-card'}>
@@ -41,33 +65,20 @@ export const CandidateRow = memo((props: CandidateRowProps): ReactElement => {
           isChecked={isSelected}
           onToggle={toggleSelection}
         />
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={toggleSelection}
-          className="flex-1 flex-row items-center self-stretch py-2 pr-2 active:opacity-60"
+        <WrappingRow
+          className="flex-1 py-2"
+          minTextWidth={72}
+          trailing={amountInput || equalAmountText}
         >
-          <ParticipantName participant={candidate} />
-        </Pressable>
-        {hasInput && (
-          <View className="w-[132px]">
-            <Input
-              isCompact
-              aria-label={t('form.shareOf', { name })}
-              inputMode="decimal"
-              placeholder="0.00"
-              value={amountText}
-              onChangeText={text => props.setAmountText(candidate.userId, text)}
-              isInvalid={isInvalid}
-              leading={<Text color="muted-foreground">₹</Text>}
-            />
-          </View>
-        )}
-        {isSelected && method === 'equal' && equalAmount !== undefined && (
-          <Text size="row" weight="bold">
-            {formatAmount(equalAmount)}
-          </Text>
-        )}
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={toggleSelection}
+            className="min-h-12 justify-center active:opacity-60"
+          >
+            <ParticipantName participant={candidate} />
+          </Pressable>
+        </WrappingRow>
       </View>
       {isInvalid && (
         <Text size="detail" color="destructive" className="px-4 pb-2 text-right">

@@ -8,8 +8,8 @@ export function ParticipantName({ participant }: { participant: SplitParticipant
   const { name, detail } = useParticipantLabels(participant);
 
   return (
-    <View className="flex-1">
-      <Text size="row" weight="medium" numberOfLines={1}>
+    <View>
+      <Text size="row" weight="medium" numberOfLines={2}>
         {name}
       </Text>
       {detail ? (

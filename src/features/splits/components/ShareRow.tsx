@@ -6,6 +6,7 @@ import type { SplitShare } from '../../../shared/infrastructure/api/generated';
 import { Avatar } from '../../../shared/ui/components/Avatar';
 import { Checkbox } from '../../../shared/ui/components/Checkbox';
 import { Text } from '../../../shared/ui/components/Text';
+import { WrappingRow } from '../../../shared/ui/components/WrappingRow';
 import { useParticipantLabels } from '../hooks/useParticipantLabels';
 import { useShareSettlement } from '../hooks/useShareSettlement';
 import { ParticipantName } from './ParticipantName';
@@ -15,6 +16,15 @@ export function ShareRow({ splitId, share }: { splitId: string; share: SplitShar
   const { t } = useTranslation('splits');
   const { name } = useParticipantLabels(share);
   const { isPending, submitInput } = useShareSettlement(splitId, share);
+
+  const amountWithStatus = (
+    <View className="items-end gap-0.5">
+      <Text size="row" weight="bold">
+        {formatAmount(share.amount)}
+      </Text>
+      <SettlementChip isSettled={share.settled} />
+    </View>
+  );
 
   return (
     <View
@@ -34,13 +44,9 @@ export function ShareRow({ splitId, share }: { splitId: string; share: SplitShar
           <Avatar name={share.name ?? name} />
         )}
       </View>
-      <ParticipantName participant={share} />
-      <View className="items-end gap-0.5 py-2.5 pl-2">
-        <Text size="row" weight="bold">
-          {formatAmount(share.amount)}
-        </Text>
-        <SettlementChip isSettled={share.settled} />
-      </View>
+      <WrappingRow className="flex-1 py-2.5" trailing={amountWithStatus}>
+        <ParticipantName participant={share} />
+      </WrappingRow>
     </View>
   );
 }

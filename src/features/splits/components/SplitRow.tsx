@@ -10,6 +10,7 @@ import { useFormatters } from '../../../shared/i18n/useFormatters';
 import type { Split } from '../../../shared/infrastructure/api/generated';
 import { StatusChip } from '../../../shared/ui/components/StatusChip';
 import { Text } from '../../../shared/ui/components/Text';
+import { WrappingRow } from '../../../shared/ui/components/WrappingRow';
 import { SettlementChip } from './SettlementChip';
 
 export function SplitRow({ split }: { split: Split }): ReactElement {
@@ -22,17 +23,33 @@ export function SplitRow({ split }: { split: Split }): ReactElement {
     ? t('paidByYou')
     : t('paidByName', { name: split.creatorName ?? t('neighbour') });
 
+  const shareSummary = (
+    <View className="items-end gap-0.5">
+      <Text size="caption" color="muted-foreground">
+        {t('yourShare')}
+      </Text>
+      <Text size="row" weight="bold">
+        {formatAmount(myShare?.amount ?? 0)}
+      </Text>
+      {isCollecting ? (
+        <StatusChip tone="accent" icon={HandCoins} label={t('collecting')} />
+      ) : (
+        <SettlementChip isSettled={myShare?.settled ?? true} />
+      )}
+    </View>
+  );
+
   return (
     <Pressable
       role="button"
       onPress={() => navigation.navigate('Split', { splitId: split.id })}
-      className="flex-row gap-3 px-4 py-3 active:bg-muted"
+      className="px-4 py-3 active:bg-muted"
     >
-      <View className="flex-1 gap-0.5">
-        <Text size="row" weight="medium" numberOfLines={2}>
+      <WrappingRow trailing={shareSummary}>
+        <Text size="row" weight="medium">
           {split.title}
         </Text>
-        <Text size="detail" color="muted-foreground" numberOfLines={2}>
+        <Text size="detail" color="muted-foreground">
           {joinDetails(formatDate(getCalendarDate(split.createdAt), 'dayMonth'), payerText)}
         </Text>
         {isCollecting && (
@@ -40,20 +57,7 @@ export function SplitRow({ split }: { split: Split }): ReactElement {
             {t('toCollect', { amount: formatAmount(unsettledAmount) })}
           </Text>
         )}
-      </View>
-      <View className="items-end gap-0.5">
-        <Text size="caption" color="muted-foreground">
-          {t('yourShare')}
-        </Text>
-        <Text size="row" weight="bold">
-          {formatAmount(myShare?.amount ?? 0)}
-        </Text>
-        {isCollecting ? (
-          <StatusChip tone="accent" icon={HandCoins} label={t('collecting')} />
-        ) : (
-          <SettlementChip isSettled={myShare?.settled ?? true} />
-        )}
-      </View>
+      </WrappingRow>
     </Pressable>
   );
 }

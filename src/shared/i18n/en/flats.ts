@@ -71,6 +71,13 @@ export const flats = {
     confirm: 'Yes, it is mine',
     done: '{{label}} is now your flat',
   },
+  ownerChange: {
+    title: 'New owner or corrected number?',
+    message:
+      "A new owner sees what the flat owes, but not the earlier owner's payments and requests. With a corrected number, the owner keeps their history.",
+    newOwner: 'New owner',
+    correctedNumber: 'Corrected number',
+  },
   archive: {
     action: 'Archive flat',
     title: 'Archive {{label}}?',

@@ -1,3 +1,4 @@
+export { account } from './account';
 export { activity } from './activity';
 export { announcements } from './announcements';
 export { audit } from './audit';
@@ -7,6 +8,7 @@ export { caretaker } from './caretaker';
 export { claims } from './claims';
 export { collections } from './collections';
 export { common } from './common';
+export { contacts } from './contacts';
 export { contracts } from './contracts';
 export { dues } from './dues';
 export { errors } from './errors';

@@ -1,5 +1,5 @@
-import { openTab, pressControl, renderApp } from '../../../../dev/testing/appDriver';
-import type { TestUser } from '../../../../dev/testing/testUsers';
+import { openTab, pressControl, renderApp } from './appDriver';
+import type { TestUser } from './testUsers';
 
 export async function openMenuItem({ device }: TestUser, label: string) {
   await renderApp(device);

@@ -12,20 +12,20 @@ import { SearchableList } from '../../../shared/ui/layout/SearchableList';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
 import { useProfileQuery } from '../../profile';
 import { ContactRow } from '../components/ContactRow';
-import { useContactsQuery } from '../hooks/queries';
+import { useContactsQuery } from '../hooks/useContactsQuery';
 
 function HiddenNumberNotice(): ReactElement {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation('contacts');
   const navigation = useNavigation();
 
   return (
     <View className="pb-3">
       <Notice
         icon={EyeOff}
-        message={t('contacts.ownNumberHidden')}
+        message={t('ownNumberHidden')}
         action={
           <TextButton
-            label={t('contacts.change')}
+            label={t('change')}
             onPress={() => navigation.navigate('Profile')}
             color="foreground"
           />
@@ -36,11 +36,11 @@ function HiddenNumberNotice(): ReactElement {
 }
 
 export function ContactsScreen(): ReactElement {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation('contacts');
   const isOwnNumberHidden = useProfileQuery().data?.showPhone === false;
 
   return (
-    <Screen header={<ScreenHeader title={t('contacts.title')} subtitle={t('contacts.subtitle')} />}>
+    <Screen header={<ScreenHeader title={t('title')} subtitle={t('subtitle')} />}>
       <QueryBoundary query={useContactsQuery()}>
         {contacts => (
           <SearchableList
@@ -53,7 +53,7 @@ export function ContactsScreen(): ReactElement {
             header={isOwnNumberHidden ? <HiddenNumberNotice /> : null}
             footer={
               <Text color="muted-foreground" className="px-4 pt-4 text-center">
-                {t('contacts.hint')}
+                {t('hint')}
               </Text>
             }
           />

@@ -10,12 +10,12 @@ import { RowGroup } from '../../../shared/ui/components/Card';
 import { IconTile } from '../../../shared/ui/components/IconTile';
 import { ListRow } from '../../../shared/ui/components/ListRow';
 import { FormScreen } from '../../../shared/ui/forms/FormScreen';
+import { useMembersQuery } from '../../members';
 import { ExplanationRow } from '../components/ExplanationRow';
-import { useMembersQuery } from '../hooks/queries';
 import { useLeaveBuilding } from '../hooks/useLeaveBuilding';
 
 function LastAdminWarning(): ReactElement | null {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation('account');
   const navigation = useNavigation();
   const admins = useMembersQuery().data?.items.filter(({ role }) => role === 'admin');
   if (admins?.length !== 1) {
@@ -35,7 +35,7 @@ function LastAdminWarning(): ReactElement | null {
 }
 
 export function LeaveBuildingScreen(): ReactElement {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation('account');
   const building = useBuilding();
   const form = useLeaveBuilding();
 

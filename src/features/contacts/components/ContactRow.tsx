@@ -9,15 +9,12 @@ import { CallButton } from '../../../shared/ui/components/CallButton';
 import { ListRow } from '../../../shared/ui/components/ListRow';
 
 export function ContactRow({ contact }: { contact: Contact }): ReactElement {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation('contacts');
   const isCurrentUser = useSession()?.userId === contact.userId;
   const { phone } = contact;
-  const name = contact.name ?? t('contacts.unnamed');
-  const roleText = joinDetails(
-    contact.isAdmin && t('sections.committee'),
-    contact.flatLabels.join(', '),
-  );
-  const phoneText = phone ? formatPhone(phone) : t('contacts.numberHidden');
+  const name = contact.name ?? t('unnamed');
+  const roleText = joinDetails(contact.isAdmin && t('committee'), contact.flatLabels.join(', '));
+  const phoneText = phone ? formatPhone(phone) : t('numberHidden');
 
   return (
     <ListRow

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { pressControl, renderApp } from '../../../../dev/testing/appDriver';
+import { openMenuItem } from '../../../../dev/testing/openMenuItem';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
 import { createAdmin, createMember, createSignedInUser } from '../../../../dev/testing/testUsers';
-import { openMenuItem } from './openMenuItem';
 
 const server = setUpTestServer();
 

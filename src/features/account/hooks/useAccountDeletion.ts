@@ -15,7 +15,7 @@ interface AccountDeletion {
 }
 
 export function useAccountDeletion(): AccountDeletion {
-  const { t } = useTranslation(['members', 'caretaker']);
+  const { t } = useTranslation(['account', 'caretaker']);
   const api = useApi();
   const sessionStore = useSessionStore();
   const userId = useSession()?.userId;

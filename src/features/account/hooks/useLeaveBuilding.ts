@@ -10,7 +10,7 @@ import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvide
 import { useToast } from '../../../shared/ui/overlays/ToastProvider';
 
 export function useLeaveBuilding(): FormSubmission {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation('account');
   const api = useApi();
   const { fileStore } = useDependencies();
   const queryClient = useQueryClient();

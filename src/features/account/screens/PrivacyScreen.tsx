@@ -27,7 +27,7 @@ const TOPICS = [
 ] as const;
 
 export function PrivacyScreen(): ReactElement {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation('account');
   const { mutation, confirmDeletion } = useAccountDeletion();
 
   return (

@@ -1,0 +1,3 @@
+import { ContactsScreen } from './screens/ContactsScreen';
+
+export const CONTACT_SCREENS = { Contacts: ContactsScreen };
