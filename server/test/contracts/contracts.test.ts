@@ -21,6 +21,29 @@ describe('contracts', () => {
     });
   });
 
+  it('keep their history after deletion', async () => {
+    const building = await createTestBuilding(context);
+    const { id } = await createContract(building);
+    await building.admin.patch(`/contracts/${id}`, { version: 1, endDate: '2027-06-30' });
+
+    await building.admin.delete(`/contracts/${id}`, { version: 2 });
+
+    expect(await listItems(building.admin, '/audit', { entityId: id })).toMatchObject([
+      { action: 'delete', before: { name: 'Lift contract' } },
+      { action: 'update', before: { endDate: '2027-03-31' }, after: { endDate: '2027-06-30' } },
+      { action: 'create', byUserName: 'Test Admin' },
+    ]);
+  });
+
+  it('get no history entry for an edit that changes nothing', async () => {
+    const building = await createTestBuilding(context);
+    const { id, title } = await createContract(building);
+
+    await building.admin.patch(`/contracts/${id}`, { version: 1, title });
+
+    expect(await listItems(building.admin, '/audit', { entityId: id })).toHaveLength(1);
+  });
+
   it('refuse an edit that puts endDate before startDate', async () => {
     const building = await createTestBuilding(context);
     const { id } = await createContract(building);

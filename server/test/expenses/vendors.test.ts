@@ -63,6 +63,22 @@ describe('vendors', () => {
     ]);
   });
 
+  it('have a history without their phone numbers', async () => {
+    const building = await createTestBuilding(context);
+    const { id } = await createVendor(building);
+    await building.admin.patch(`/vendors/${id}`, { version: 1, phone: '9123456780' });
+    await building.admin.delete(`/vendors/${id}`);
+
+    const entries = await listItems(building.admin, '/audit', { entityId: id });
+
+    expect(entries).toMatchObject([
+      { action: 'delete', before: { name: 'Balaji Plumbing' } },
+      { action: 'update', after: { hasPhoneChanged: true } },
+      { action: 'create', byUserName: 'Test Admin' },
+    ]);
+    expect(JSON.stringify(entries)).not.toContain('912345678');
+  });
+
   it('cannot be archived from another building', async () => {
     const { id } = await createVendor(await createTestBuilding(context));
     const { admin } = await createTestBuilding(context);

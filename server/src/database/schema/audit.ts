@@ -15,6 +15,8 @@ export const AUDIT_ENTITIES = [
   'settings',
   'flat',
   'membership',
+  'contract',
+  'vendor',
 ] as const;
 export const AUDIT_ACTIONS = ['create', 'update', 'delete'] as const;
 

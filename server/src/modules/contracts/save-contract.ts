@@ -1,11 +1,14 @@
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { getCalendarDate } from '../../common/calendar.ts';
 import { assertVersion, ConflictError } from '../../common/errors.ts';
 import type { UserWriteContext } from '../../database/building-transaction.ts';
 import { contracts } from '../../database/schema/contracts.ts';
+import { recordAuditEntries } from '../audit/record-audit-entries.ts';
 import { setAttachment } from '../files/set-attachment.ts';
 import { getVendor } from '../vendors/queries.ts';
+import { buildContractSnapshot } from './audit-snapshot.ts';
 import { getContract } from './queries.ts';
 import { assertContractDates, rescheduleReminder, scheduleReminder } from './rules.ts';
 import type { Contract, ContractChanges, NewContract } from './schemas.ts';
@@ -66,7 +69,13 @@ export async function createContract(
   if (renewedContractId) {
     await markRenewed(context, renewedContractId, id);
   }
-  return loadContract(context, id);
+
+  const contract = await loadContract(context, id);
+  const after = buildContractSnapshot(contract);
+  await recordAuditEntries(context, [
+    { entity: 'contract', entityId: id, action: 'create', before: null, after },
+  ]);
+  return contract;
 }
 
 export async function updateContract(
@@ -85,7 +94,16 @@ export async function updateContract(
     .update(contracts)
     .set({ ...changes, pendingReminderDate, version: version + 1 })
     .where(eq(contracts.id, contractId));
-  return loadContract(context, contractId);
+
+  const contract = await loadContract(context, contractId);
+  const before = buildContractSnapshot(previous);
+  const after = buildContractSnapshot(contract);
+  if (!isDeepStrictEqual(before, after)) {
+    await recordAuditEntries(context, [
+      { entity: 'contract', entityId: contractId, action: 'update', before, after },
+    ]);
+  }
+  return contract;
 }
 
 /** The contract that this one renewed takes over its `renewalId`, which can be null. */
@@ -103,5 +121,10 @@ export async function deleteContract(
     .where(eq(contracts.renewalId, contractId));
   await context.transaction.delete(contracts).where(eq(contracts.id, contractId));
   await setAttachment(context, { ownerType: 'contract', ownerId: contractId }, null);
+
+  const before = buildContractSnapshot(contract);
+  await recordAuditEntries(context, [
+    { entity: 'contract', entityId: contractId, action: 'delete', before, after: null },
+  ]);
   return contract;
 }

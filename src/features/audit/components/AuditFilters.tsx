@@ -16,6 +16,8 @@ const ENTITIES: AuditEntity[] = [
   'water_bill',
   'flat',
   'membership',
+  'contract',
+  'vendor',
   'settings',
 ];
 

@@ -8,7 +8,7 @@ import { RowGroup } from '../../../shared/ui/components/Card';
 import { Text } from '../../../shared/ui/components/Text';
 import { TimelineItem } from '../../../shared/ui/components/TimelineItem';
 import { AttachmentRow } from '../../files';
-import { listChangedKeys, listSummaryKeys } from '../domain/auditedFields';
+import { FIELD_TYPES, listChangedKeys, listSummaryKeys } from '../domain/auditedFields';
 import { describeAction } from '../domain/describeAction';
 import { useActorName } from '../hooks/useActorName';
 import { useFieldText } from '../hooks/useFieldText';
@@ -57,7 +57,7 @@ export function AuditTimelineItem({
           }
           oldValue={getFieldText(key, before)}
           newValue={
-            key === 'fileId' && before?.fileId && after?.fileId
+            FIELD_TYPES[key] === 'file' && before?.[key] && after?.[key]
               ? t('replaced')
               : getFieldText(key, after)
           }

@@ -33,6 +33,12 @@ export const FIELD_TYPES = {
   lateFeeEnabled: 'flag',
   lateFee: 'amount',
   hasMeters: 'flag',
+  startDate: 'date',
+  endDate: 'date',
+  remindDaysBefore: 'text',
+  documentId: 'file',
+  trade: 'text',
+  hasPhoneChanged: 'flag',
 } as const;
 
 export type FieldKey = keyof typeof FIELD_TYPES;

@@ -8,6 +8,7 @@ import type { Contract } from '../../../shared/infrastructure/api/generated';
 import { Button } from '../../../shared/ui/components/Button';
 import { DeleteRecordButton } from '../../../shared/ui/components/DeleteRecordButton';
 import { RecordScreen } from '../../../shared/ui/layout/RecordScreen';
+import { RecordHistory } from '../../audit';
 import { ContractLinks } from '../components/ContractLinks';
 import { ContractSummaryCard } from '../components/ContractSummaryCard';
 import { useContractQuery } from '../hooks/queries';
@@ -59,6 +60,7 @@ export function ContractScreen({ route }: StaticScreenProps<{ contractId: string
               onPress={() => navigation.navigate('ContractForm', { mode: 'renew', contract })}
             />
           )}
+          <RecordHistory entityId={contract.id} />
           <DeleteContractButton contract={contract} />
         </>
       )}

@@ -22,6 +22,19 @@ describe('Contracts', () => {
     expect(await screen.findByText('19 days left')).toBeOnTheScreen();
   });
 
+  it('shows an edit in the history', async () => {
+    await openContracts();
+    await pressControl(/^Lift contract/);
+    await pressControl('Edit contract');
+    await fillField('Title', 'Lift AMC');
+
+    await pressControl('Save');
+
+    expect(
+      await screen.findByLabelText('Name changed from Lift contract to Lift AMC'),
+    ).toBeOnTheScreen();
+  });
+
   it('keeps an ended contract on Admin home', async () => {
     const admin = await createAdmin(server);
     await createContract(admin, { endDate: '2027-01-09' });

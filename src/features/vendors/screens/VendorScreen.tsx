@@ -12,6 +12,7 @@ import { DeleteRecordButton } from '../../../shared/ui/components/DeleteRecordBu
 import { DetailRow } from '../../../shared/ui/components/DetailRow';
 import { Notice } from '../../../shared/ui/components/Notice';
 import { RecordScreen } from '../../../shared/ui/layout/RecordScreen';
+import { RecordHistory } from '../../audit';
 import { VendorExpensesSection } from '../components/VendorExpensesSection';
 import { VendorRow } from '../components/VendorRow';
 import { useVendorQuery } from '../hooks/queries';
@@ -36,7 +37,8 @@ export function VendorScreen({ route }: StaticScreenProps<{ vendorId: string }>)
   const { t } = useTranslation('vendors');
   const navigation = useNavigation();
   const query = useVendorQuery(route.params.vendorId);
-  const canEdit = useBuilding().role === 'admin' && !query.data?.archived;
+  const isAdmin = useBuilding().role === 'admin';
+  const canEdit = isAdmin && !query.data?.archived;
 
   return (
     <RecordScreen
@@ -58,6 +60,7 @@ export function VendorScreen({ route }: StaticScreenProps<{ vendorId: string }>)
             ) : null}
           </RowGroup>
           <VendorExpensesSection vendorId={vendor.id} />
+          {isAdmin && <RecordHistory entityId={vendor.id} />}
           {canEdit && <RemoveVendorButton vendor={vendor} />}
         </>
       )}

@@ -67,7 +67,7 @@ export const STALE_RESOURCES_BY_EVENT = {
   statementImported: [...LEDGER_RESOURCES, 'expenses', 'income'],
   waterChanged: [...LEDGER_RESOURCES, 'water'],
   claimsChanged: [...LEDGER_RESOURCES],
-  contractsChanged: ['adminHome', 'contracts', 'vendors'],
+  contractsChanged: ['adminHome', 'auditEntries', 'contracts', 'vendors'],
   duesChanged: [...LEDGER_RESOURCES, 'rates'],
   expensesChanged: [...LEDGER_RESOURCES, 'expenses', 'requests', 'vendors', 'water'],
   flatsChanged: [...LEDGER_RESOURCES, ...MEMBER_RESOURCES, 'blocks', 'rates', 'water'],
@@ -79,7 +79,7 @@ export const STALE_RESOURCES_BY_EVENT = {
   requestsChanged: [...LEDGER_RESOURCES, 'expenses', 'requests', 'vendors'],
   settingsChanged: [...LEDGER_RESOURCES, 'buildings', 'rates', 'settings'],
   splitsChanged: ['splits'],
-  vendorsChanged: ['contracts', 'expenses', 'requests', 'vendors'],
+  vendorsChanged: ['auditEntries', 'contracts', 'expenses', 'requests', 'vendors'],
 } satisfies Record<string, CachedResource[]>;
 
 export type BusinessEvent = keyof typeof STALE_RESOURCES_BY_EVENT;

@@ -21,6 +21,8 @@ export const ENTITY_LABELS: Record<AuditEntry['entity'], string> = {
   settings: 'Settings',
   flat: 'Flat',
   membership: 'Member',
+  contract: 'Contract',
+  vendor: 'Vendor',
 };
 
 const ENUM_LABELS: Record<string, string> = {
@@ -70,6 +72,10 @@ const FIELDS = {
   lateFeeEnabled: ['Late fee charged', 'flag'],
   lateFee: ['Late fee', 'amount'],
   hasMeters: ['Water meters', 'flag'],
+  startDate: ['Start date', 'date'],
+  endDate: ['End date', 'date'],
+  remindDaysBefore: ['Days before the end to remind', 'text'],
+  trade: ['Trade', 'text'],
 } satisfies Record<string, [label: string, type: keyof typeof VALUE_FORMATTERS]>;
 
 type FieldKey = keyof typeof FIELDS;
@@ -111,6 +117,12 @@ export function describeChange({ action, before, after }: AuditEntry): string {
   });
   if (before?.fileId !== after?.fileId) {
     lines.push(after?.fileId ? 'New bill attached' : 'Bill removed');
+  }
+  if (before?.documentId !== after?.documentId) {
+    lines.push(after?.documentId ? 'New document attached' : 'Document removed');
+  }
+  if (after?.hasPhoneChanged) {
+    lines.push('Phone number changed');
   }
   return lines.join('\n');
 }

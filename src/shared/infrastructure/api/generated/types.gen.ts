@@ -41,7 +41,7 @@ export type LatestAnnouncementInput = {
     announcement: AnnouncementSummaryInput | null;
 };
 
-export type AuditEntityInput = 'payment' | 'expense' | 'income' | 'due' | 'rate' | 'levy' | 'reading' | 'water_bill' | 'settings' | 'flat' | 'membership';
+export type AuditEntityInput = 'payment' | 'expense' | 'income' | 'due' | 'rate' | 'levy' | 'reading' | 'water_bill' | 'settings' | 'flat' | 'membership' | 'contract' | 'vendor';
 
 export type AuditSnapshotInput = {
     [key: string]: string | number | boolean | null;
@@ -1603,7 +1603,7 @@ export type LatestAnnouncement = {
     announcement: AnnouncementSummary | null;
 };
 
-export type AuditEntity = 'payment' | 'expense' | 'income' | 'due' | 'rate' | 'levy' | 'reading' | 'water_bill' | 'settings' | 'flat' | 'membership';
+export type AuditEntity = 'payment' | 'expense' | 'income' | 'due' | 'rate' | 'levy' | 'reading' | 'water_bill' | 'settings' | 'flat' | 'membership' | 'contract' | 'vendor';
 
 export type AuditSnapshot = {
     [key: string]: string | number | boolean | null;
