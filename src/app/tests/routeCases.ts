@@ -127,6 +127,7 @@ async function buildMoneyCases({ api, query }: DemoUser): Promise<RouteCases> {
   const levy = await getFirstItem(api.listLevies({ query }));
   const rate = await getFirstItem(api.listFlatRates({ query }));
   const balance = await getFirstItem(api.listOpeningBalances({ query }));
+  const group = await getFirstItem(api.listAuditGroups({ query: { ...query, entity: 'payment' } }));
 
   return {
     Collections: { expectedText: 'A-101' },
@@ -147,6 +148,7 @@ async function buildMoneyCases({ api, query }: DemoUser): Promise<RouteCases> {
     OpeningBalances: { expectedText: balance.flatLabel },
     EditOpeningBalance: { params: { flat: balance }, expectedText: balance.flatLabel },
     AuditLog: { expectedText: 'K. Srinivas' },
+    AuditGroup: { params: { group }, expectedText: group.newestEntry.flatLabel! },
     BankStatement: { expectedText: 'Choose a file' },
     Reports: { expectedText: 'Opening balance' },
   };
