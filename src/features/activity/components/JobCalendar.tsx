@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getMonthOfDate, type CalendarDate } from '../../../shared/domain/calendar';
 import type { JobDay } from '../../../shared/infrastructure/api/generated';
 import { Text } from '../../../shared/ui/components/Text';
@@ -10,6 +10,8 @@ import { CalendarDay } from './CalendarDay';
 
 const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
 const CELL_CLASS = 'w-[14.28%]';
+/** Below this window width, seven 44-point days fit only if the card extends into the gutters. */
+const MIN_INSET_WIDTH = 360;
 
 interface JobCalendarProps {
   days: JobDay[];
@@ -20,12 +22,13 @@ interface JobCalendarProps {
 export function JobCalendar({ days, selectedDate, onSelect }: JobCalendarProps): ReactElement {
   const { t } = useTranslation('activity');
   const today = useToday();
+  const insetClass = useWindowDimensions().width < MIN_INSET_WIDTH ? '-mx-4' : 'px-1';
 
   return (
     <View
       role="radiogroup"
       aria-label={t('calendar')}
-      className="flex-row flex-wrap rounded-2xl border border-border bg-card p-1.5"
+      className={`flex-row flex-wrap rounded-2xl border border-border bg-card py-1.5 ${insetClass}`}
     >
       {WEEKDAYS.map(weekday => (
         <Text

@@ -7,6 +7,7 @@ import type { CaretakerFlat } from '../../../shared/infrastructure/api/generated
 import { Chip } from '../../../shared/ui/components/Chip';
 import { usePullToRefresh } from '../../../shared/ui/hooks/usePullToRefresh';
 import { FlatTile } from './FlatTile';
+import { OfflineNote } from './OfflineNote';
 
 const COLUMN_COUNT = 3;
 
@@ -42,6 +43,7 @@ export function FlatGrid({ flats, header, readingMonth, onSelect }: FlatGridProp
       )}
       ListHeaderComponent={
         <View className="gap-3 px-1 pb-2">
+          <OfflineNote />
           {header}
           {blockNames.length > 1 && (
             <ScrollView

@@ -31,7 +31,7 @@ export function FlatsBoundary({ children }: { children: ReactElement }): ReactEl
     <ScrollContent>
       <PictureMessage
         illustration={BuildingIllustration}
-        title={t('flats.emptyTitle')}
+        title={error ? t('common:loadFailed') : t('flats.emptyTitle')}
         message={error ? getErrorMessage(error) : t('flats.emptyMessage')}
       />
       <LargeButton label={t('common:retry')} icon={RefreshCw} variant="plain" onPress={refetch} />

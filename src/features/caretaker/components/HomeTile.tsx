@@ -7,6 +7,8 @@ const MIN_ILLUSTRATION_WIDTH = 64;
 const MAX_ILLUSTRATION_WIDTH = 132;
 /** The height that Home needs besides its two rows of illustrations. */
 const RESERVED_HEIGHT = 500;
+/** Keeps a tile without a count aligned with its neighbour. */
+const EMPTY_LINE = '\u00a0';
 
 interface HomeTileProps {
   label: string;
@@ -18,7 +20,7 @@ interface HomeTileProps {
 
 export function HomeTile({
   label,
-  count,
+  count = EMPTY_LINE,
   illustration: Picture,
   colorClass,
   onPress,
@@ -37,7 +39,7 @@ export function HomeTile({
       <Text size="tile" weight="bold" className="text-center" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
-      <Text size="large" weight="medium" color="muted-foreground" className="min-h-[25px]">
+      <Text size="large" weight="medium" color="muted-foreground" maxFontSizeMultiplier={1.2}>
         {count}
       </Text>
     </Pressable>

@@ -55,7 +55,12 @@ export function ReadingDisplay({
             {text}
           </Text>
         ) : (
-          <Text size="large" color="muted-foreground" className="text-center">
+          <Text
+            size="large"
+            color="muted-foreground"
+            className="text-center"
+            maxFontSizeMultiplier={1.3}
+          >
             {t('meter.prompt')}
           </Text>
         )}

@@ -43,11 +43,16 @@ export function SyncBanner(): ReactElement {
         className="min-h-14 flex-row items-center justify-center gap-3 rounded-2xl px-4 py-1"
       >
         <Icon source={icon} size={26} color={tone} />
-        <Text size="large" color={tone} className={entryCount > 0 ? 'flex-1' : 'shrink'}>
+        <Text
+          maxFontSizeMultiplier={1.3}
+          size="large"
+          color={tone}
+          className={entryCount > 0 ? 'flex-1' : 'shrink'}
+        >
           {t(`sync.${status}`)}
         </Text>
         {entryCount > 0 && (
-          <Text size="large" weight="bold" color={tone}>
+          <Text maxFontSizeMultiplier={1.3} size="large" weight="bold" color={tone}>
             {entryCount}
           </Text>
         )}

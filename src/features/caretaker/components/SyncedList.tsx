@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CardList } from '../../../shared/ui/layout/CardList';
 import { useSnapshotRefresh } from '../hooks/useSnapshotRefresh';
+import { OfflineNote } from './OfflineNote';
 import { PictureMessage, type PictureMessageProps } from './PictureMessage';
 import { SyncBanner } from './SyncBanner';
 
@@ -26,8 +27,9 @@ export function SyncedList<Item extends { id: string }>({
       getKey={item => item.id}
       renderRow={renderRow}
       header={
-        <View className="pb-3">
+        <View className="gap-2 pb-3">
           <SyncBanner />
+          <OfflineNote />
         </View>
       }
       emptyState={<PictureMessage {...emptyMessage} />}

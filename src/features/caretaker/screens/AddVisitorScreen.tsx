@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LIMITS } from '../../../shared/infrastructure/api/generated/constants.gen';
+import { Chip } from '../../../shared/ui/components/Chip';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { CaretakerHeader } from '../components/CaretakerHeader';
 import { CheckTile } from '../components/CheckTile';
 import { PURPOSE_ILLUSTRATIONS, PURPOSES } from '../components/illustrations';
 import { LargeButton } from '../components/LargeButton';
-import { SuggestionField } from '../components/SuggestionField';
+import { LargeField } from '../components/LargeField';
 import { TileGrid } from '../components/TileGrid';
 import { useVisitorForm } from '../hooks/useVisitorForm';
 
@@ -50,14 +51,29 @@ export function AddVisitorScreen({
             ))}
           </TileGrid>
         </View>
-        <SuggestionField
+        <LargeField
           label={t('visitors.name')}
           value={form.name}
           maxLength={LIMITS.maxNameLength}
-          suggestionsLabel={t('visitors.recentNames')}
-          suggestions={form.suggestedNames}
           onChange={form.setName}
         />
+        {form.suggestedNames.length > 0 && (
+          <View
+            role="radiogroup"
+            aria-label={t('visitors.recentNames')}
+            className="flex-row flex-wrap gap-2"
+          >
+            {form.suggestedNames.map(name => (
+              <Chip
+                key={name}
+                size="extraLarge"
+                label={name}
+                isSelected={name === form.name}
+                onPress={() => form.setName(name === form.name ? '' : name)}
+              />
+            ))}
+          </View>
+        )}
       </ScrollContent>
     </Screen>
   );

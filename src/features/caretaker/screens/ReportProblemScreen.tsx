@@ -7,22 +7,19 @@ import { LIMITS } from '../../../shared/infrastructure/api/generated/constants.g
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { CaretakerHeader } from '../components/CaretakerHeader';
+import { CommonProblems } from '../components/CommonProblems';
 import { LargeButton } from '../components/LargeButton';
+import { LargeField } from '../components/LargeField';
 import { LargeRow } from '../components/LargeRow';
 import { ProblemPhotoField } from '../components/ProblemPhotoField';
-import { SuggestionField } from '../components/SuggestionField';
 import { useCaretakerView } from '../hooks/useCaretakerView';
 import { useProblemForm } from '../hooks/useProblemForm';
-
-const COMMON_PROBLEMS = ['leak', 'lift', 'light', 'motor'] as const;
 
 export function ReportProblemScreen(): ReactElement {
   const { t } = useTranslation('caretaker');
   const navigation = useNavigation();
   const { problems } = useCaretakerView();
   const form = useProblemForm();
-  const suggestions: string[] = COMMON_PROBLEMS.map(name => t(`problem.suggestions.${name}`));
-  const hasTypedNote = form.note !== '' && !suggestions.includes(form.note);
 
   return (
     <Screen
@@ -46,15 +43,14 @@ export function ReportProblemScreen(): ReactElement {
           />
         )}
         <ProblemPhotoField form={form} />
-        <SuggestionField
+        <LargeField
           isMultiline
           label={t('problem.note')}
           value={form.note}
           maxLength={LIMITS.maxNoteLength}
-          suggestionsLabel={t('problem.commonProblems')}
-          suggestions={hasTypedNote ? [] : suggestions}
           onChange={form.setNote}
         />
+        <CommonProblems note={form.note} onSelect={form.setNote} />
       </ScrollContent>
     </Screen>
   );

@@ -44,6 +44,14 @@ describe('caretaker mode without a connection', () => {
     );
   });
 
+  it('says when the list of flats was last updated', async () => {
+    await openOfflineHome();
+
+    await pressControl(/Visitors/);
+
+    expect(await screen.findByText(/^Last updated 9:4\d am$/)).toBeOnTheScreen();
+  });
+
   it('resets the jobs on the next day and keeps the earlier tick queued', async () => {
     const { device } = await openOfflineHome();
     await tickSweeping();

@@ -69,7 +69,13 @@ export function MyWaterScreen({
           onChange={setSelectedFlatId}
         />
       )}
-      {flat ? <FlatShares flatId={flat.id} /> : <NoSharesState />}
+      {flat ? (
+        <FlatShares flatId={flat.id} />
+      ) : (
+        <ScrollContent>
+          <NoSharesState />
+        </ScrollContent>
+      )}
     </Screen>
   );
 }

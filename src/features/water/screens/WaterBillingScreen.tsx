@@ -8,6 +8,7 @@ import { MonthSelector } from '../../../shared/ui/components/MonthSelector';
 import { useIsOnline } from '../../../shared/ui/hooks/useIsOnline';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
+import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
 import type { QueryState } from '../../../shared/ui/states/QueryState';
 import { useLastUpdatedText } from '../../../shared/ui/states/useLastUpdatedText';
@@ -90,7 +91,11 @@ export function WaterBillingScreen({
         />
       ) : (
         <QueryBoundary query={query} skeleton={{ hasSummary: true, rowCount: 5 }}>
-          {() => <NoFlatsState />}
+          {() => (
+            <ScrollContent canRefresh>
+              <NoFlatsState />
+            </ScrollContent>
+          )}
         </QueryBoundary>
       )}
     </Screen>

@@ -35,7 +35,7 @@ export const water = {
   firstBill: {
     title: 'Start with the meter readings',
     message:
-      "A bill needs two readings of each flat: {{previousMonth}} and {{month}}. Your caretaker can enter each month's from their phone. If you have no {{previousMonth}} readings, tap “By meter” above and split this bill equally.",
+      "A bill needs two readings of each flat: {{previousMonth}} and {{month}}. If you have none for {{previousMonth}}, take {{month}}'s now and bill by meter from the next month.",
   },
   blocked: {
     title_one: 'Fix {{count}} reading before posting',

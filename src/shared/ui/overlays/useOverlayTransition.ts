@@ -8,9 +8,9 @@ const EXIT_TIMING = { toValue: 0, duration: 160, easing: Easing.in(Easing.quad) 
  * Returns a value that animates to 1 while `isVisible` and to 0 otherwise, and calls `onHidden` at 0.
  * With reduced motion it changes at once.
  */
-export function useOverlayTransition(isVisible: boolean, onHidden: () => void): Animated.Value {
+export function useOverlayTransition(isVisible: boolean, onHidden?: () => void): Animated.Value {
   const [progress] = useState(() => new Animated.Value(0));
-  const notifyHidden = useEffectEvent(onHidden);
+  const notifyHidden = useEffectEvent(() => onHidden?.());
 
   useEffect(() => {
     const timing = isVisible ? ENTER_TIMING : EXIT_TIMING;
