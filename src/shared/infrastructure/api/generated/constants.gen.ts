@@ -28,8 +28,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-<<<<<<< Updated upstream
-export const API_SCHEMA_HASH = '3195cb8a7ec81160';
-=======
 export const API_SCHEMA_HASH = '8cefec86ff8d071a';
->>>>>>> Stashed changes
