@@ -28,4 +28,4 @@ export const LIMITS = {
   "joinCodeLength": 8
 } as const;
 
-export const API_SCHEMA_HASH = '8cefec86ff8d071a';
+export const API_SCHEMA_HASH = '2d62dc8fea1eabfe';
