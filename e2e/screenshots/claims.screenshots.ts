@@ -1,5 +1,6 @@
 import { DEMO_LOGINS } from '../../server/dev/seed/logins';
 import { test } from '../support/fixtures';
+import { waitForToastToClose } from '../support/membershipFlows';
 import type { PreviewPage } from '../support/PreviewPage';
 
 /** The preview derives `AppState` from the visibility of its document. */
@@ -35,6 +36,9 @@ test('paying and claims', async ({ app: resident, openSecondApp }) => {
     await resident.pressControl(claims.prompt.confirm);
     await resident.getText(home.youOwe).scrollIntoViewIfNeeded();
     await resident.captureScreen('resident-home-claimed', claims.notice.pending);
+    await resident.pressControl(claims.withdraw.action);
+    await resident.captureScreen('claim-withdraw', claims.withdraw.title);
+    await resident.pressControl(common.cancel);
   });
 
   const admin = await openSecondApp();
@@ -72,13 +76,65 @@ test('paying and claims', async ({ app: resident, openSecondApp }) => {
   });
 });
 
+test('claims that repeat a payment, or that cannot be confirmed', async ({
+  app,
+  openSecondApp,
+}) => {
+  const { claims, common, home, payments } = app.text;
+  const resident = await openSecondApp();
+  await resident.openDemoBuilding('tenant');
+  await resident.pressControl(home.statement);
+  await resident.captureScreen('statement-tenant', app.text.dues.statement.hint);
+  await resident.pressControl(claims.pay.title);
+  await resident.getText(claims.pay.claimStep).waitFor();
+  await resident.page.context().setOffline(true);
+  await resident.captureScreen('pay-offline', claims.pay.offline);
+  await resident.page.context().setOffline(false);
+  await resident.pressControl(claims.pay.submit);
+  await resident.getText(claims.pay.submitted).waitFor();
+  await resident.pressControl(claims.pay.title);
+  await resident.captureScreen('pay-nothing-left', claims.pay.nothingPayable.title);
+  await resident.page.reload();
+
+  await app.openDemoBuilding('admin');
+  await app.pressControl(home.collected);
+  await app.pressControl('A-201');
+  await app.captureScreen('record-payment-claimed', payments.record.pendingClaim);
+  await app.pressControl(payments.record.action);
+  await waitForToastToClose(app, payments.record.recorded);
+  await app.openTab('Home');
+  await app.pressControl(home.claimsToConfirm);
+  await app
+    .getText(claims.warnings.isPaidSince)
+    .or(app.getText(claims.warnings.hasMatchingReceipt))
+    .waitFor();
+  await app.captureScreen('claims-recorded', claims.markedPaid);
+  await app.pressControl(common.selectAll);
+  await app.page.context().setOffline(true);
+  await app.captureScreen('claims-offline', claims.offline);
+  await app.page.context().setOffline(false);
+  await app.pressControl(claims.confirm);
+  await app.captureScreen('claims-doubtful', claims.doubtful.title);
+
+  await resident.pressControl(claims.withdraw.action);
+  await resident.getText(claims.withdraw.title).waitFor();
+  await resident.pressControl(claims.withdraw.action);
+  await resident.getText(claims.withdraw.withdrawn).waitFor();
+  await app.pressControl(claims.doubtful.confirm);
+  await app.captureScreen('claims-partial', claims.partialAdvice);
+});
+
 test('a building without a UPI ID', async ({ app }) => {
-  const { claims, navigation } = app.text;
+  const { claims, common, navigation } = app.text;
   await app.signIn(DEMO_LOGINS.admin.phone);
   await app.pressControl('Sai Enclave');
   await app.captureScreen('admin-home-no-upi-id', claims.upiId.add);
   await app.pressControl(claims.upiId.add);
   await app.captureScreen('upi-id', claims.upiId.consequence);
+  await app.fillField(claims.upiId.label, 'saienclave');
+  await app.pressControl(common.save);
+  await app.captureScreen('upi-id-invalid', claims.upiId.invalid);
+  await app.fillField(claims.upiId.label, '');
   await app.goBack();
 
   await app.openTab('More');

@@ -1,7 +1,8 @@
 import { test } from '../support/fixtures';
+import { waitForToastToClose } from '../support/membershipFlows';
 
 test('settings', async ({ app }) => {
-  const { common, dues, navigation, settings } = app.text;
+  const { claims, common, dues, navigation, settings } = app.text;
   await app.openDemoBuilding('admin');
   await app.openTab('More');
   await app.pressControl(navigation.menu.Settings);
@@ -30,6 +31,12 @@ test('settings', async ({ app }) => {
   await app.goBack();
   await app.pressControl(common.discard.confirm);
 
+  await app.page.getByRole('button', { name: 'lakeview@examplebank' }).click();
+  await app.pressControl(claims.upiId.remove);
+  await app.captureScreen('upi-id-remove', claims.upiId.removeTitle);
+  await app.pressControl(common.cancel);
+  await app.goBack();
+
   await app.pressControl(dues.opening.title);
   await app.captureScreen('opening-balances', dues.opening.totalArrears);
   await app.pressControl('A-301');
@@ -47,6 +54,7 @@ test('settings', async ({ app }) => {
 
   await app.fillField(dues.rates.amount, '3,200');
   await app.pressControl(common.save);
+  await waitForToastToClose(app, dues.rates.saved_other);
   await app.captureScreen('flat-rates-scheduled', dues.rates.hint);
   await app.page.getByRole('checkbox', { name: /A-503/ }).click();
   await app.pressControl(dues.rates.action_one);
@@ -61,12 +69,23 @@ test('overdue flats, statement and levies', async ({ app }) => {
   await app.captureScreen('overdue', 'B-401');
   await app.pressControl(dues.reminders.send);
   await app.captureScreen('overdue-remind', dues.reminders.confirmMessage);
-  await app.pressControl(common.cancel);
+  await app.pressControl(dues.reminders.send);
+  await app.captureScreen('overdue-reminded', dues.overdue.reminded);
+  await app.getText(dues.reminders.sent_other).waitFor({ state: 'hidden' });
 
   await app.pressControl('A-104');
   await app.captureScreen('statement', dues.statement.adminHint);
   await app.page.getByRole('button', { name: '₹100.00' }).click();
   await app.captureScreen('due-edit', dues.edit.waive);
+  await app.pressControl(dues.edit.waive, 'switch');
+  await app.pressControl(common.save);
+  await waitForToastToClose(app, dues.edit.waived);
+  await app.page.getByRole('button', { name: '₹100.00' }).click();
+  await app.captureScreen('due-waived', app.text.audit.actions.waive);
+  await app.goBack();
+  await app.page.route('**/api/dues?*', route => route.fulfill({ json: { items: [] } }));
+  await app.page.getByRole('button', { name: '₹100.00' }).click();
+  await app.captureScreen('due-removed', dues.edit.removedTitle);
   await app.goBack();
   await app.goBack();
   await app.goBack();

@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures';
 
-test('payments', async ({ app }) => {
+test('payments', async ({ app, openSecondApp }) => {
   const { audit, common, payments } = app.text;
   await app.openDemoBuilding('admin');
   await app.openTab('Collections');
@@ -11,6 +11,11 @@ test('payments', async ({ app }) => {
   await app.captureScreen('record-payment-late-fee', payments.lateFee.hint);
   await app.pressControl(common.close);
 
+  await app.fillField(payments.amount, '12.345');
+  await app.pressControl(payments.record.title);
+  await app.captureScreen('record-payment-invalid', common.validation.amountInvalid);
+
+  await app.fillField(payments.amount, '3,000');
   await app.fillField(payments.reference, '700912340087');
   await app.pressControl(payments.record.action);
   await app.captureScreen('record-payment-duplicate', payments.duplicate.title);
@@ -21,6 +26,8 @@ test('payments', async ({ app }) => {
 
   await app.pressControl('A-101');
   await app.captureScreen('record-payment-nothing-due', payments.record.receipts);
+  await app.pressControl(payments.record.addAdvance);
+  await app.captureScreen('record-payment-advance', payments.method);
   await app.goBack();
 
   await app.pressControl('A-103');
@@ -32,7 +39,19 @@ test('payments', async ({ app }) => {
 
   await app.pressControl(payments.edit.title);
   await app.captureScreen('payment-edit', common.save);
-  await app.goBack();
+
+  const secondApp = await openSecondApp();
+  await secondApp.openDemoBuilding('admin');
+  await secondApp.pressControl('A-103');
+  await secondApp.pressControl(payments.edit.title);
+  await secondApp.pressControl(payments.methods.bank, 'radio');
+  await secondApp.pressControl(common.save);
+  await secondApp.getText(payments.edit.saved).waitFor();
+  await app.fillField(payments.amount, '1,100');
+  await app.pressControl(common.save);
+  await app.captureScreen('payment-edit-conflict', common.conflict.title);
+  await app.pressControl(common.save);
+  await app.getText(payments.edit.saved).waitFor();
 
   await app.pressControl(payments.delete.title);
   await app.pressControl(payments.delete.reasons.duplicate);

@@ -55,6 +55,10 @@ export async function listAuditGroups(
   const filter = inArray(auditEntries.id, entryIds);
   const entries = await selectNewestEntries(executor, filter, entryIds.length);
 
-  const groups = totals.map((group, index) => ({ ...group, newestEntry: entries[index]! }));
+  const groups = entries.flatMap(newestEntry =>
+    totals
+      .filter(group => group.newestEntryId === newestEntry.id)
+      .map(group => ({ ...group, newestEntry })),
+  );
   return buildPage(groups, query.limit, group => group.oldestEntryId);
 }
