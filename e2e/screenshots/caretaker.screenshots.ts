@@ -173,11 +173,21 @@ test.describe('a new building', () => {
     await app.pickFile(problem.choosePhoto, UNSUPPORTED_PHOTO_PATH);
     await app.getControl(problem.removePhoto).waitFor();
     await app.pressControl(problem.send);
-    await app.captureScreen('caretaker-problems-empty', problem.emptyTitle);
+    await app.captureScreen('caretaker-problems-rejected', problem.states.rejected);
     await app.goBack();
     await app.captureScreen('caretaker-home-rejected', sync.rejected);
     await app.pressControl(caretaker.account.title);
     await app.pressControl(app.text.navigation.menu.LeaveBuilding);
     await app.captureScreen('caretaker-leave-unsent', caretaker.account.leaveWithUnsent);
+    await app.pressControl(common.cancel);
+
+    await app.pressControl(home.problem);
+    await app.pressControl(problem.listTitle);
+    await app.pressControl(sync.rejected);
+    await app.pressControl(common.delete);
+    await app.getText(caretaker.queue.deleteMessage).waitFor();
+    await app.pressControl(common.delete);
+    await app.goBack();
+    await app.captureScreen('caretaker-problems-empty', problem.emptyTitle);
   });
 });

@@ -1,5 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Send from 'lucide-react-native/icons/send';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -14,6 +15,7 @@ import type { ProblemView } from '../domain/buildCaretakerView';
 
 const APPEARANCES = {
   queued: { tone: 'warning', icon: CloudOff },
+  rejected: { tone: 'destructive', icon: CloudAlert },
   open: { tone: 'accent', icon: Send },
   in_progress: { tone: 'warning', icon: Wrench },
   done: { tone: 'success', icon: CircleCheck },

@@ -10,7 +10,7 @@ import type {
 import type { QueueEntry } from './queueEntry';
 
 export interface ProblemView extends Omit<CaretakerProblem, 'state'> {
-  state: CaretakerProblem['state'] | 'queued';
+  state: CaretakerProblem['state'] | 'queued' | 'rejected';
 }
 
 export interface CaretakerView extends Omit<CaretakerSnapshot, 'generatedAt' | 'problems'> {
@@ -18,6 +18,8 @@ export interface CaretakerView extends Omit<CaretakerSnapshot, 'generatedAt' | '
   today: CalendarDate;
   problems: ProblemView[];
 }
+
+const PROBLEM_STATES = { pending: 'queued', sent: 'open', rejected: 'rejected' } as const;
 
 const EMPTY_SNAPSHOT: CaretakerSnapshot = {
   generatedAt: new Date(0).toISOString(),
@@ -70,7 +72,7 @@ function listQueuedVisitors(flats: CaretakerFlat[], items: SyncItem[]): Caretake
 function listQueuedProblems(entries: QueueEntry[]): ProblemView[] {
   return entries
     .flatMap(({ item, status }): ProblemView[] => {
-      const state = status === 'sent' ? 'open' : 'queued';
+      const state = PROBLEM_STATES[status];
       return item.type === 'problem'
         ? [{ id: item.clientId, title: item.note, state, createdAt: item.capturedAt }]
         : [];
@@ -87,8 +89,7 @@ export function buildCaretakerView(
   const { generatedAt, ...snapshot } = storedSnapshot ?? EMPTY_SNAPSHOT;
   const isToday = (instant: string): boolean => getCalendarDate(instant) === deviceDate;
   const snapshotDate = getCalendarDate(generatedAt);
-  const acceptedEntries = entries.filter(entry => entry.status !== 'rejected');
-  const items = acceptedEntries.map(entry => entry.item);
+  const items = entries.filter(entry => entry.status !== 'rejected').map(entry => entry.item);
   const queuedVisitors = listQueuedVisitors(snapshot.flats, items);
   const namedVisitors = queuedVisitors.flatMap(({ name, purpose }) =>
     name ? { name, purpose } : [],
@@ -104,6 +105,6 @@ export function buildCaretakerView(
     visitors: [...queuedVisitors, ...snapshot.visitors].filter(visitor => isToday(visitor.at)),
     recentVisitors: [...namedVisitors, ...snapshot.recentVisitors],
     flats: applyReadings(snapshot.flats, items),
-    problems: [...listQueuedProblems(acceptedEntries), ...snapshot.problems],
+    problems: [...listQueuedProblems(entries), ...snapshot.problems],
   };
 }

@@ -170,6 +170,7 @@ describe('Report problem', () => {
     await fillField('What is wrong?', 'Gate is broken');
     await pressControl('Send');
 
+    expect(await screen.findByText('Not sent')).toBeOnTheScreen();
     await pressControl(/Could not be sent/);
     await pressControl('Send without photo');
 

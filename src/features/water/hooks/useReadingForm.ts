@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useBuilding } from '../../../shared/application/buildingContext';
@@ -62,11 +63,21 @@ function useReadingMutation(
 export function useReadingForm({ month, flat }: ReadingParams): ReadingForm {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: buildReadingValues(flat) });
-  const isReplaced = useWatch({ control: form.control, name: 'isReplaced' });
+  const [isReplaced, previousReading, newMeterFirst] = useWatch({
+    control: form.control,
+    name: ['isReplaced', 'previousReading', 'newMeterFirst'],
+  });
   const flats = useWaterMonthQuery(month).data?.flats ?? [];
   const nextFlat = flat.reading === null ? findNextUnreadFlat(flats, flat.flatId) : undefined;
   const mutation = useReadingMutation({ month, flat }, nextFlat);
   const isBaselineEdited = form.formState.dirtyFields.previousReading === true;
+
+  // The minimum of `reading` depends on these fields, so its error can outlive its cause.
+  useEffect(() => {
+    if (form.getFieldState('reading').invalid) {
+      form.trigger('reading');
+    }
+  }, [form, isReplaced, previousReading, newMeterFirst]);
 
   function isFieldOptional(fieldName: ReadingFieldName): boolean {
     const canSaveOneValue = flat.previousReading === null || isBaselineEdited;

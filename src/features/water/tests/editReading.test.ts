@@ -42,6 +42,17 @@ describe('Edit reading', () => {
     expect(await screen.findByText('25 units')).toBeOnTheScreen();
   });
 
+  it('clears the error of a lower reading when the meter is marked as replaced', async () => {
+    await openWaterBilling(await createWaterAdmin(server, [-85, 30]));
+    await pressControl('Fix: A-101');
+    await pressControl('Save');
+    await screen.findByText(/lower than the reading before it/);
+
+    await pressControl('Meter was replaced', 'switch');
+
+    expect(screen.queryByText(/lower than the reading before it/)).not.toBeOnTheScreen();
+  });
+
   it('ignores the replacement fields once they are switched off', async () => {
     await openWaterBilling(await createWaterAdmin(server, [-85, 30]));
     await pressControl('Fix: A-101');

@@ -121,6 +121,7 @@ export const caretaker = {
     emptyMessage: 'Problems that you report appear here.',
     states: {
       queued: 'Waiting for signal',
+      rejected: 'Not sent',
       open: 'Sent to the committee',
       in_progress: 'Work has started',
       done: 'Fixed',

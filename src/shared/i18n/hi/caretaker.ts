@@ -119,6 +119,7 @@ export const caretaker = {
     emptyMessage: 'आपकी बताई समस्याएँ यहाँ दिखेंगी।',
     states: {
       queued: 'सिग्नल का इंतज़ार',
+      rejected: 'भेजी नहीं गई',
       open: 'कमेटी को भेज दी',
       in_progress: 'काम शुरू हो गया',
       done: 'ठीक हो गई',

@@ -118,6 +118,7 @@ export const caretaker = {
     emptyMessage: 'మీరు తెలిపిన సమస్యలు ఇక్కడ కనిపిస్తాయి.',
     states: {
       queued: 'సిగ్నల్ కోసం ఆగింది',
+      rejected: 'పంపలేదు',
       open: 'కమిటీకి చేరింది',
       in_progress: 'పని మొదలైంది',
       done: 'బాగైంది',
