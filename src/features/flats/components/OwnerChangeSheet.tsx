@@ -22,21 +22,25 @@ export function OwnerChangeSheet({ onSelect, onClose }: OwnerChangeSheetProps): 
 
   return (
     <Sheet title={t('ownerChange.title')} onClose={onClose}>
-      <Text size="row" color="muted-foreground" className="mb-2">
-        {t('ownerChange.message')}
-      </Text>
-      <Button
-        variant="secondary"
-        icon={KeyRound}
-        label={t('ownerChange.newOwner')}
-        onPress={() => selectChange('new_owner')}
-      />
-      <Button
-        variant="secondary"
-        icon={Pencil}
-        label={t('ownerChange.correctedNumber')}
-        onPress={() => selectChange('corrected_number')}
-      />
+      {slideOut => (
+        <>
+          <Text size="row" color="muted-foreground" className="mb-2">
+            {t('ownerChange.message')}
+          </Text>
+          <Button
+            variant="secondary"
+            icon={KeyRound}
+            label={t('ownerChange.newOwner')}
+            onPress={() => slideOut(() => selectChange('new_owner'))}
+          />
+          <Button
+            variant="secondary"
+            icon={Pencil}
+            label={t('ownerChange.correctedNumber')}
+            onPress={() => slideOut(() => selectChange('corrected_number'))}
+          />
+        </>
+      )}
     </Sheet>
   );
 }

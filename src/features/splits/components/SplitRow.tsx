@@ -45,7 +45,7 @@ export function SplitRow({ split }: { split: Split }): ReactElement {
       onPress={() => navigation.navigate('Split', { splitId: split.id })}
       className="px-4 py-3 active:bg-muted"
     >
-      <WrappingRow trailing={shareSummary}>
+      <WrappingRow minTextWidth={72} trailing={shareSummary}>
         <Text size="row" weight="medium">
           {split.title}
         </Text>
