@@ -32,7 +32,7 @@ describe('visitors', () => {
 
   it.each([
     ['hi', 'शाम 6:30'],
-    ['te', '6:30 సాయంత్రం'],
+    ['te', 'సాయంత్రం 6:30'],
   ])('states the time in language %s as %s', async (language, expectedTime) => {
     const building = await createStaffedBuilding(context);
     const owner = await addTestMember(building, 'owner');

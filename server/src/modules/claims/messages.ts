@@ -33,7 +33,7 @@ export function buildConfirmationMessage({
         body: `${rupees} for ${flatLabel}. Your receipt is ready.`,
       },
       hi: { title: 'भुगतान की पुष्टि हो गई', body: `${flatLabel} के ${rupees}। आपकी रसीद तैयार है।` },
-      te: { title: 'చెల్లింపు నిర్ధారణ అయింది', body: `${flatLabel} కు ${rupees}. మీ రసీదు సిద్ధంగా ఉంది.` },
+      te: { title: 'చెల్లింపు నిర్ధారణ అయింది', body: `${flatLabel}కు ${rupees}. మీ రసీదు సిద్ధంగా ఉంది.` },
     },
   };
 }
@@ -58,7 +58,7 @@ export function buildRejectionMessage(
       },
       te: {
         title: 'చెల్లింపు నిర్ధారణ కాలేదు',
-        body: `${flatLabel} కు ${rupees}. ${reason ?? 'దయచేసి కమిటీని అడగండి.'}`,
+        body: `${flatLabel}కు ${rupees}. ${reason ?? 'దయచేసి కమిటీని అడగండి.'}`,
       },
     },
   };

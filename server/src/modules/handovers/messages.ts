@@ -13,7 +13,7 @@ export function buildHandoverMessage(successorName: string | null): Message {
         body: `बिल्डिंग का हिसाब अब ${successorName ?? 'नए एडमिन'} के पास है।`,
       },
       te: {
-        title: 'లెక్కల బాధ్యత బదిలీ అయింది',
+        title: 'లెక్కలు అప్పగించారు',
         body: `బిల్డింగ్ లెక్కలను ఇకపై ${successorName ?? 'కొత్త అడ్మిన్'} చూసుకుంటారు.`,
       },
     },

@@ -19,7 +19,7 @@ export function buildLateFeeMessage(
     },
     te: {
       title: 'లేట్ ఫీజు పడింది',
-      body: `${flat.label} కు ${rupees}. ${formatMonth(month, 'te')} బకాయి గడువులోగా చెల్లించలేదు.`,
+      body: `${flat.label}కు ${rupees}. ${formatMonth(month, 'te')} బకాయి గడువులోగా చెల్లించలేదు.`,
     },
   });
 }

@@ -35,12 +35,12 @@ export function buildLevyMessage(
       body: `${rupees} for ${label}. ${deadline.en}`,
     },
     hi: {
-      title: `नया शुल्क: ${name}`,
+      title: `नया चार्ज: ${name}`,
       body: `${label} के ${rupees}। ${deadline.hi}`,
     },
     te: {
       title: `కొత్త ఛార్జీ: ${name}`,
-      body: `${label} కు ${rupees}. ${deadline.te}`,
+      body: `${label}కు ${rupees}. ${deadline.te}`,
     },
   });
 }
@@ -55,7 +55,7 @@ export function buildCancellationMessage(
       body: `Anything ${flatLabel} paid for it now counts toward other dues.`,
     },
     hi: {
-      title: `शुल्क रद्द: ${name}`,
+      title: `चार्ज रद्द: ${name}`,
       body: `${flatLabel} ने इसके लिए जो दिया था, वह दूसरे बकाये में गिना जाएगा।`,
     },
     te: { title: `ఛార్జీ రద్దు: ${name}`, body: `దీనికి ${flatLabel} చెల్లించినది ఇతర బకాయిలకు జమ అవుతుంది.` },

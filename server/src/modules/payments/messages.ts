@@ -23,7 +23,7 @@ export function buildPaymentMessage(
     texts: {
       en: { title: titles.en, body: `${rupees} for ${flatLabel}. Receipt ${receiptNumber}.` },
       hi: { title: titles.hi, body: `${flatLabel} के ${rupees}। रसीद ${receiptNumber}।` },
-      te: { title: titles.te, body: `${flatLabel} కు ${rupees}. రసీదు ${receiptNumber}.` },
+      te: { title: titles.te, body: `${flatLabel}కు ${rupees}. రసీదు ${receiptNumber}.` },
     },
   };
 }

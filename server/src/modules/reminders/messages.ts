@@ -13,6 +13,6 @@ export function buildReminderMessage({
   return buildDuesMessage(flatId, {
     en: { title: 'Payment reminder', body: `${rupees} is due for ${flatLabel}.` },
     hi: { title: 'भुगतान का रिमाइंडर', body: `${flatLabel} के ${rupees} बाकी हैं।` },
-    te: { title: 'చెల్లింపు రిమైండర్', body: `${flatLabel} కు ${rupees} చెల్లించాలి.` },
+    te: { title: 'చెల్లింపు రిమైండర్', body: `${flatLabel}కు ${rupees} చెల్లించాలి.` },
   });
 }

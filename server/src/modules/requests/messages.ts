@@ -16,7 +16,7 @@ const UPDATE_TITLES = {
   open: { en: 'Request reopened', hi: 'शिकायत फिर से खोली गई', te: 'ఫిర్యాదు మళ్లీ తెరిచారు' },
   in_progress: { en: 'Work has started', hi: 'काम शुरू हो गया', te: 'పని మొదలైంది' },
   done: { en: 'Work is done', hi: 'काम पूरा हो गया', te: 'పని పూర్తయింది' },
-  closed: { en: 'Request closed', hi: 'शिकायत बंद की गई', te: 'ఫిర్యాదు ముగించారు' },
+  closed: { en: 'Request closed', hi: 'शिकायत बंद की गई', te: 'ఫిర్యాదు క్లోజ్ చేశారు' },
   updated: {
     en: 'Update on your request',
     hi: 'आपकी शिकायत पर नई जानकारी',

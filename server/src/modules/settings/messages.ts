@@ -14,7 +14,7 @@ export function buildUpiIdMessage(upiId: string | null): Message {
       },
       te: {
         title: 'బిల్డింగ్ UPI ID మారింది',
-        body: upiId ? `ఇకపై ${upiId} కు చెల్లించండి.` : 'పాత UPI ID కి చెల్లించవద్దు.',
+        body: upiId ? `ఇకపై ${upiId}కు చెల్లించండి.` : 'పాత UPI ID కి చెల్లించవద్దు.',
       },
     },
   };

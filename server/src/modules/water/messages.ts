@@ -32,7 +32,7 @@ export function buildChargeMessages(bill: WaterBillDetail): FlatMessage[] {
     },
     te: {
       title: `${formatMonth(month, 'te')} నీటి బిల్లు`,
-      body: `${flatLabel} కు ${rupees}. ${formatDate(dueDate, 'te')} లోపు చెల్లించండి.`,
+      body: `${flatLabel}కు ${rupees}. ${formatDate(dueDate, 'te')} లోపు చెల్లించండి.`,
     },
   }));
 }
@@ -50,7 +50,7 @@ export function buildReversalMessages(bill: WaterBillDetail): FlatMessage[] {
     },
     te: {
       title: `${formatMonth(month, 'te')} నీటి బిల్లు రద్దయింది`,
-      body: `${flatLabel} కు ${rupees} ఇక కట్టనక్కర్లేదు. ఇప్పటికే కట్టినది మీ ఇతర బకాయిలకు జమ అవుతుంది.`,
+      body: `${flatLabel}కు ${rupees} ఇక కట్టనక్కర్లేదు. ఇప్పటికే కట్టినది మీ ఇతర బకాయిలకు జమ అవుతుంది.`,
     },
   }));
 }

@@ -139,7 +139,7 @@ describe('Settings', () => {
     const { api, query, flats } = await openSetting('Opening balances');
     await pressControl('A-101');
 
-    await pressControl('Paid ahead', 'radio');
+    await pressControl('Advance', 'radio');
     await fillField('Amount', '2500');
     await pressControl('Save');
     await screen.findByText('Opening balance saved for A-101');

@@ -99,7 +99,7 @@ export const audit = {
     waived: 'Waived',
     archived: 'Archived',
     openingAdvance: 'Opening advance',
-    oldMeterFinal: "Old meter's last reading",
+    oldMeterFinal: "Old meter's final reading",
     newMeterFirst: "New meter's first reading",
     upiId: 'UPI ID',
     dueAmount: 'Monthly due',

@@ -1,3 +1,4 @@
+import type { ApiErrorCode } from '../../infrastructure/api/ApiError';
 import { caretaker } from './caretaker';
 import { imports } from './imports';
 import { reports } from './reports';
@@ -56,4 +57,4 @@ export const errors = {
   ...members.errors,
   ...requests.errors,
   ...splits.errors,
-};
+} satisfies Record<ApiErrorCode, string>;

@@ -95,7 +95,7 @@ export const imports = {
   },
   statement: {
     title: 'Bank statement',
-    emptyTitle: 'Tick off your statement',
+    emptyTitle: 'Match your statement',
     emptyMessage:
       'Download it from your bank as Excel or CSV. We match each line to a flat or an expense, and record nothing until you confirm.',
     changeFile: 'Choose another file',

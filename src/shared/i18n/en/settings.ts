@@ -12,7 +12,7 @@ export const settings = {
   },
   summaries: {
     rates: 'For flats that pay a different amount',
-    openingBalances: 'What flats owed or had paid ahead',
+    openingBalances: 'What flats owed or had paid in advance',
     noUpiId: 'Add one so that residents can pay',
     caretakerCode: 'Invite or remove a caretaker',
     Members: 'Owners, tenants and admins',

@@ -63,7 +63,7 @@ export const water = {
     title: '{{flatLabel}} meter',
     reading: '{{month}} reading',
     baseline:
-      "Use is this month's reading minus last month's. You can save one now and add the other later.",
+      "The water used is this month's reading minus last month's. You can save one now and add the other later.",
     leak: 'This flat used {{units}}, and usually uses {{usualUnits}}. Check the reading, then the taps and flush tanks.',
     frozen: 'Already in a posted bill. Reverse that bill to change it.',
     replaced: 'Meter was replaced',

@@ -8,13 +8,13 @@ export const announcements = {
   edited: 'बदला गया: {{time}}',
   empty: {
     title: 'अभी कोई नोटिस नहीं',
-    adminMessage: 'पानी की कटौती, बैठक या त्योहार की खबर सबको एक साथ दें।',
+    adminMessage: 'पानी की कटौती, मीटिंग या त्योहार की खबर सबको एक साथ दें।',
     residentMessage: 'कमेटी के नोटिस डालते ही आपको सूचना मिलेगी।',
   },
   fields: {
-    title: 'शीर्षक',
+    title: 'विषय',
     titlePlaceholder: 'रविवार सुबह पानी नहीं आएगा',
-    body: 'संदेश',
+    body: 'मैसेज',
     bodyPlaceholder: 'क्या होगा, कब होगा और लोगों को क्या करना है',
   },
   post: {

@@ -25,7 +25,7 @@ export const buildings = {
     joinWithCode: 'कोड से जुड़ें',
   },
   create: {
-    title: 'बिल्डिंग बनाएँ',
+    title: 'नई बिल्डिंग',
     description: 'फ़्लैट और मासिक मेंटेनेंस तय करें',
     steps: {
       details: 'नाम और रकम',
@@ -40,7 +40,7 @@ export const buildings = {
     corpusOpeningHint: '{{date}} को बैंक और नकद में बिल्डिंग का कुल पैसा।',
     skipFlats: 'फ़्लैट बाद में जोड़ें',
     created: '{{name}} तैयार है',
-    enterFlats: 'मंज़िलों से फ़्लैट बनाएँ',
+    enterFlats: 'मंज़िलवार फ़्लैट लिखें',
   },
   setup: {
     title: 'सेटअप पूरा करें',
@@ -50,6 +50,6 @@ export const buildings = {
     caretaker: 'केयरटेकर को जोड़ें',
     caretakerHint: 'अगर हों। वे काम, आने वाले लोग और मीटर दर्ज करते हैं।',
     rules: 'मेंटेनेंस के नियम देखें',
-    rulesHint: 'आख़िरी तारीख, लेट फ़ीस और फ़्लैटों का पुराना बकाया',
+    rulesHint: 'आखिरी तारीख, लेट फ़ीस और फ़्लैटों का पुराना बकाया',
   },
 };

@@ -1,10 +1,10 @@
 export const collections = {
   title: 'वसूली',
-  status: 'स्थिति',
+  status: 'स्टेटस',
   statuses: {
     all: 'सभी',
     pending: 'बाकी',
-    partial: 'आंशिक',
+    partial: 'अधूरा',
     paid: 'जमा',
     notBilled: 'बिल नहीं',
   },

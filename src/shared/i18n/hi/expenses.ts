@@ -2,7 +2,7 @@ export const expenses = {
   errors: {
     expense_deleted: 'यह खर्च हटाया जा चुका है।',
     expense_already_repeated: 'यह खर्च पहले ही जोड़ा जा चुका है।',
-    income_deleted: 'यह आमदनी हटाई जा चुकी है।',
+    income_deleted: 'यह आय हटाई जा चुकी है।',
     contract_dates_invalid: 'आखिरी तारीख शुरू की तारीख से पहले नहीं हो सकती।',
     contract_already_renewed: 'यह कॉन्ट्रैक्ट पहले ही रिन्यू हो चुका है।',
   },
@@ -11,7 +11,7 @@ export const expenses = {
   add: 'खर्च जोड़ें',
   edit: 'खर्च बदलें',
   saved: '{{date}} का {{amount}} खर्च सेव हुआ',
-  offline: 'इंटरनेट नहीं है। खर्च जोड़ने के लिए कनेक्ट करें।',
+  offline: 'इंटरनेट नहीं है। खर्च जोड़ने के लिए इंटरनेट चालू करें।',
   spentIn: '{{month}} का खर्च',
   expenseCount_one: '{{count}} खर्च',
   expenseCount_other: '{{count}} खर्च',

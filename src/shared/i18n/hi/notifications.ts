@@ -3,7 +3,7 @@ export const notifications = {
   channelName: 'बिल्डिंग की सूचनाएँ',
   unread: '{{unreadCount}} नई',
   new: 'नई',
-  markAllRead: 'सभी पढ़ ली गईं',
+  markAllRead: 'सब पढ़ लिया',
   emptyTitle: 'कुछ नया नहीं',
   emptyMessage: 'आपकी बिल्डिंग की सूचनाएँ यहाँ दिखेंगी।',
   denied: 'इस फ़ोन पर अलर्ट बंद हैं। सूचनाएँ यहाँ दिखती रहेंगी।',

@@ -3,7 +3,7 @@ export const payments = {
   amount: 'रकम',
   month: 'किस महीने का',
   method: 'तरीका',
-  date: 'तारीख़',
+  date: 'तारीख',
   reference: 'रेफ़रेंस',
   referencePlaceholder: 'UPI या चेक नंबर',
   receipt: 'रसीद {{receiptNumber}}',
@@ -22,7 +22,7 @@ export const payments = {
     water: '{{month}} का पानी',
     late_fee: '{{month}} की लेट फ़ीस',
     opening_balance: 'पुराना बकाया',
-    levy: '{{month}} का विशेष शुल्क',
+    levy: '{{month}} का स्पेशल चार्ज',
   },
   record: {
     title: 'भुगतान दर्ज करें',
@@ -37,7 +37,7 @@ export const payments = {
     latestPayment: 'पिछला भुगतान',
     viewReceipt: 'पिछली रसीद देखें',
     addAdvance: 'एडवांस दर्ज करें',
-    statementHint: 'हर शुल्क और भुगतान, बाकी रकम के साथ',
+    statementHint: 'हर चार्ज और भुगतान, बाकी रकम के साथ',
     receipts: 'रसीदें',
   },
   effect: {

@@ -4,7 +4,7 @@ export const requests = {
   },
   request: 'शिकायत',
   subtitle: 'मरम्मत और परेशानियाँ',
-  state: 'स्थिति',
+  state: 'स्टेटस',
   states: {
     open: 'खुली',
     in_progress: 'काम चालू',
@@ -25,7 +25,7 @@ export const requests = {
     in_progress: '{{name}} ने काम शुरू कराया',
     done: '{{name}} ने काम पूरा बताया',
     closed: '{{name}} ने बंद की',
-    vendor: 'कारीगर: {{vendorName}}',
+    vendor: 'वेंडर: {{vendorName}}',
     cost: 'लागत: {{amount}}',
   },
   raise: {
@@ -43,7 +43,7 @@ export const requests = {
     note: 'नोट',
     noteHints: {
       resident: 'यह फ़्लैट में रहने वालों को दिखेगा।',
-      caretaker: 'केयरटेकर को सिर्फ़ स्थिति दिखेगी।',
+      caretaker: 'केयरटेकर को सिर्फ़ स्टेटस दिखेगा।',
     },
     saved: 'शिकायत अपडेट हो गई',
   },
@@ -51,7 +51,7 @@ export const requests = {
     label: 'लागत',
     linked: 'लागत, खर्चों में दर्ज',
     unlinked: 'लागत, खर्चों में दर्ज नहीं',
-    linkedHint: 'लागत या कारीगर बदलने पर उसका खर्च भी बदलेगा।',
+    linkedHint: 'लागत या वेंडर बदलने पर उसका खर्च भी बदलेगा।',
   },
   expense: {
     create: 'खर्चों में जोड़ें',
@@ -78,8 +78,8 @@ export const requests = {
       message: 'काम शुरू होने पर खुली शिकायत को अपडेट करें।',
     },
     done: {
-      title: 'कोई पूरी शिकायत नहीं',
-      message: 'काम हो जाने पर शिकायत को पूरा करें और लागत लिखें।',
+      title: 'अभी कोई काम पूरा नहीं हुआ',
+      message: 'काम हो जाने पर शिकायत में “पूरी” चुनें और लागत लिखें।',
     },
     closed: {
       title: 'कोई बंद शिकायत नहीं',

@@ -7,7 +7,7 @@ export const auth = {
   retry: 'మళ్లీ ప్రయత్నించండి',
   verifyTitle: 'కోడ్ నమోదు చేయండి',
   codeSent: 'ఈ నంబర్‌కు SMS పంపాం',
-  changeNumber: 'మార్చు',
+  changeNumber: 'మార్పు',
   codeLabel: '6 అంకెల కోడ్',
   codeHint: 'కోడ్ 5 నిమిషాలు పనిచేస్తుంది.',
   codeIncomplete: '6 అంకెలూ నమోదు చేయండి.',

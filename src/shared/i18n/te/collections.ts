@@ -1,6 +1,6 @@
 export const collections = {
   title: 'వసూళ్లు',
-  status: 'స్థితి',
+  status: 'స్టేటస్',
   statuses: {
     all: 'అన్నీ',
     pending: 'బాకీ',
@@ -9,7 +9,7 @@ export const collections = {
     notBilled: 'బిల్లు లేదు',
   },
   toCollect: '{{amount}} రావాలి',
-  partlyPaid: '{{total}} లో {{paid}} కట్టారు',
+  partlyPaid: '{{total}}లో {{paid}} కట్టారు',
   olderDues: '{{amount}} పాత బకాయి',
   selectFlat: '{{flatLabel}} ఎంచుకోండి',
   selected_one: '{{count}} ఫ్లాట్ ఎంపిక',
@@ -20,7 +20,7 @@ export const collections = {
     action: 'ఈ నెలకు వెళ్లండి',
   },
   quickCollect: {
-    title: 'త్వరిత వసూలు',
+    title: 'క్విక్ వసూలు',
     total_one: '{{count}} ఫ్లాట్ నుంచి మొత్తం',
     total_other: '{{count}} ఫ్లాట్ల నుంచి మొత్తం',
     receipts: 'ఒక్కో ఫ్లాట్‌కు ఒక రసీదు',

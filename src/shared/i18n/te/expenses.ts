@@ -16,7 +16,7 @@ export const expenses = {
   expenseCount_one: '{{count}} ఖర్చు',
   expenseCount_other: '{{count}} ఖర్చులు',
   searchPlaceholder: 'పేరు లేదా మొత్తం',
-  filter: 'చూపించు',
+  filter: 'చూపండి',
   all: 'అన్నీ',
   deleted: 'తొలగించినవి',
   deletedStatus: 'తొలగించారు',
@@ -31,14 +31,14 @@ export const expenses = {
   },
   vendor: 'ఎవరికి',
   paidBy: 'చెల్లించిన విధానం',
-  note: 'వివరం',
+  note: 'నోట్',
   notePlaceholder: 'దేని కోసం?',
   bill: 'బిల్లు ఫోటో',
   billHint: 'ఈ ఖర్చు, దాని బిల్లు నివాసులకు కనిపిస్తాయి.',
   empty: {
     title: 'ఇంకా ఖర్చులు లేవు',
     adminMessage: '{{month}} కోసం మీరు చేర్చే జీతాలు, కరెంట్, రిపేర్లు ఇక్కడ కనిపిస్తాయి.',
-    residentMessage: '{{month}} లో కమిటీ చేసే ఖర్చులు బిల్లులతో ఇక్కడ కనిపిస్తాయి.',
+    residentMessage: '{{month}}‌లో కమిటీ చేసే ఖర్చులు బిల్లులతో ఇక్కడ కనిపిస్తాయి.',
   },
   delete: {
     action: 'ఖర్చు తొలగించండి',
@@ -48,7 +48,7 @@ export const expenses = {
   },
   repeat: {
     title: 'గత నెలవే మళ్లీ',
-    total: '{{month}} లో చేర్చేది',
+    total: '{{month}}‌లో చేర్చేది',
     source: '{{month}} ఖర్చులు',
     change: '{{title}} మార్చండి',
     alreadyAdded: 'చేర్చారు',
@@ -61,7 +61,7 @@ export const expenses = {
     noneSelected: 'చేర్చాల్సిన ఖర్చులకు టిక్ పెట్టండి.',
     partialMessage: 'మిగతావి చేర్చే ముందు ఈ నెల ఖర్చులు చూడండి.',
     emptyTitle: 'మళ్లీ చేర్చడానికి ఏమీ లేదు',
-    emptyMessage: '{{month}} లో ఖర్చులు లేవు. ఈ నెలవి ఒకసారి చేరిస్తే, వచ్చే నెల మళ్లీ వాడుకోవచ్చు.',
+    emptyMessage: '{{month}}‌లో ఖర్చులు లేవు. ఈ నెలవి ఒకసారి చేరిస్తే, వచ్చే నెల మళ్లీ వాడుకోవచ్చు.',
   },
   requestSources: {
     resident: 'నివాసి చేసిన ఫిర్యాదు',

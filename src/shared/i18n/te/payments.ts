@@ -27,7 +27,7 @@ export const payments = {
   record: {
     title: 'చెల్లింపు నమోదు',
     action: '{{amount}} నమోదు చేయండి',
-    recorded: '{{flatLabel}} కు {{amount}} నమోదైంది. రసీదు {{receiptNumber}}.',
+    recorded: '{{flatLabel}}కు {{amount}} నమోదైంది. రసీదు {{receiptNumber}}.',
     pendingClaim: 'ఇది అదే డబ్బు అయితే, క్లెయిమ్‌ను నిర్ధారించండి.',
     viewClaim: 'చూడండి',
     totalDue: 'మొత్తం బకాయి',

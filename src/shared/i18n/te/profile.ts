@@ -5,7 +5,7 @@ export const profile = {
   name: 'మీ పేరు',
   email: 'ఈమెయిల్',
   emailInvalid: 'ఈమెయిల్‌ను name@example.com లా రాయండి.',
-  showPhone: 'నా నంబర్ పొరుగువారికి చూపించు',
+  showPhone: 'నా నంబర్ పొరుగువారికి చూపండి',
   showPhoneHint: 'కమిటీకి ఇది ఎప్పుడూ కనిపిస్తుంది.',
   saved: 'ప్రొఫైల్ సేవ్ అయింది',
 };

@@ -9,7 +9,7 @@ export const reports = {
   kind: 'రిపోర్టు',
   kinds: {
     monthly: 'నెలవారీ',
-    yearly: 'వార్షిక',
+    yearly: 'ఏడాది',
   },
   wholeBuilding: 'మొత్తం బిల్డింగ్',
   balanceOn: '{{date}} నాటి నిల్వ',
@@ -21,7 +21,7 @@ export const reports = {
   shareStatement: 'స్టేట్‌మెంట్ పంపండి',
   collection: {
     title: 'వసూళ్లు',
-    paidFlats: '{{flatCount}} ఫ్లాట్లలో {{paidCount}} చెల్లించాయి',
+    paidFlats: '{{flatCount}} ఫ్లాట్లలో {{paidCount}} కట్టారు',
     due: 'నెలకు రావలసినది',
     collected: 'వసూలైనది',
     outstanding: 'ఫ్లాట్ల బకాయిలు',
@@ -31,7 +31,7 @@ export const reports = {
   noActivity: 'ఈ కాలంలో ఆదాయం, ఖర్చు లేవు. ఫ్లాట్ల బకాయిలు PDF లో ఉంటాయి.',
   incomeKinds: {
     maintenance: 'మెయింటెనెన్స్',
-    water: 'నీరు',
+    water: 'నీళ్లు',
     late_fee: 'లేట్ ఫీజు',
     opening_balance: 'పాత బకాయి',
     levy: 'ప్రత్యేక వసూళ్లు',
