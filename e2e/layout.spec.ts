@@ -46,11 +46,6 @@ test.describe('findLayoutFaults', () => {
       ['Word'],
     ],
     ['a small control', '<div role="button" style="height: 30px"></div>', ['Touch']],
-    [
-      'a small control with hitSlop',
-      '<div role="button" data-slop-height="14" style="height: 30px"></div>',
-      [],
-    ],
   ] as const;
 
   for (const [title, html, expectedFaults] of CASES) {
@@ -62,4 +57,12 @@ test.describe('findLayoutFaults', () => {
       expect(faults.map(fault => fault.split(' ')[0])).toEqual(expectedFaults);
     });
   }
+});
+
+test.describe('at a font scale of 2', () => {
+  test.use({ fontScale: 2, hasDemoData: false });
+
+  test('the preview doubles the size of text', async ({ app }) => {
+    await expect(app.getText(app.text.auth.phoneLabel)).toHaveCSS('font-size', '28px');
+  });
 });

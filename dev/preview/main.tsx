@@ -15,9 +15,15 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { browserDependencies } from './browserDependencies';
 import { DemoPanel } from './DemoPanel';
+import { emulateFontScale } from './emulateFontScale';
 
 function renderInto(elementId: string, content: ReactElement): void {
   createRoot(document.getElementById(elementId) as HTMLElement).render(content);
+}
+
+const fontScale = Number(new URLSearchParams(location.search).get('fontScale'));
+if (fontScale > 1) {
+  emulateFontScale(fontScale);
 }
 
 renderInto('app', <App dependencies={browserDependencies} />);

@@ -99,3 +99,9 @@ textarea {
     letter-spacing: 4px;
   }
 }
+
+/* See emulateFontScale.ts. */
+[style*='--scaled-font-size'] {
+  font-size: var(--scaled-font-size) !important;
+  line-height: var(--scaled-line-height) !important;
+}

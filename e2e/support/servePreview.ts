@@ -9,11 +9,6 @@ export default async function servePreview() {
   const config = {
     configFile: path.join(__dirname, '../../dev/preview/vite.config.mts'),
     logLevel: 'error',
-    resolve: {
-      alias: [
-        { find: /^react-native$/, replacement: path.join(__dirname, 'reactNativeAdapter.ts') },
-      ],
-    },
     build: { outDir: outputDirectory },
     preview: { host: '127.0.0.1', port: 0, proxy: {} },
   } as const;
