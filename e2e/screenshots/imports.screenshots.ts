@@ -55,6 +55,7 @@ test("flat list import, and a new building's handover and report", async ({ app 
   await app.pickFile(imports.chooseFile, `${FIXTURE_DIRECTORY}/flats-clean.csv`);
   await app.captureScreen('import-flats-unchanged', imports.flats.upToDate);
   await app.pressControl(common.done);
+  await app.getControl(imports.flats.shortTitle).waitFor();
   await app.goBack();
 
   await app.pressControl(handover.title);

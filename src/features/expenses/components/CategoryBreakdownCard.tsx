@@ -52,6 +52,7 @@ export function CategoryBreakdownCard({
           <WrappingRow
             key={category}
             accessible
+            className="justify-end"
             minTextWidth={MIN_LEGEND_WIDTH}
             trailing={<Text weight="medium">{formatAmount(amount)}</Text>}
           >

@@ -2,12 +2,14 @@ import List from 'lucide-react-native/icons/list';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Dropdown } from '../../../shared/ui/components/Dropdown';
 import type { Option } from '../../../shared/ui/components/options';
 import { SearchInput } from '../../../shared/ui/components/SearchInput';
+import { WrappingRow } from '../../../shared/ui/components/WrappingRow';
 import type { ExpenseFilter, ExpensesViewModel } from '../hooks/useExpensesScreen';
 import { useCategoryOptions } from './useCategoryOptions';
+
+const MIN_SEARCH_WIDTH = 160;
 
 export function ExpenseFilterBar({
   isAdmin,
@@ -26,15 +28,18 @@ export function ExpenseFilterBar({
   }
 
   return (
-    <View className="flex-row gap-2 px-5 pb-3">
-      <View className="flex-1">
-        <SearchInput
-          placeholder={t('searchPlaceholder')}
-          value={searchText}
-          onChange={setSearchText}
-        />
-      </View>
-      <Dropdown label={t('filter')} options={options} value={filter} onChange={setFilter} />
-    </View>
+    <WrappingRow
+      className="px-5 pb-3"
+      minTextWidth={MIN_SEARCH_WIDTH}
+      trailing={
+        <Dropdown label={t('filter')} options={options} value={filter} onChange={setFilter} />
+      }
+    >
+      <SearchInput
+        placeholder={t('searchPlaceholder')}
+        value={searchText}
+        onChange={setSearchText}
+      />
+    </WrappingRow>
   );
 }
