@@ -77,7 +77,7 @@ export const caretaker = {
     next: 'Next: {{flatLabel}}',
     previous: 'Last reading {{previousReading}}',
     noPrevious: 'No last reading',
-    prompt: "Type the meter's number",
+    prompt: 'Type the reading',
     typedReading: 'Reading {{reading}}',
     decimalPoint: 'Decimal point',
     backspace: 'Erase last digit',

@@ -76,13 +76,13 @@ export const caretaker = {
     next: 'अगला: {{flatLabel}}',
     previous: 'पिछली रीडिंग {{previousReading}}',
     noPrevious: 'पिछली रीडिंग नहीं है',
-    prompt: 'मीटर का नंबर लिखें',
+    prompt: 'रीडिंग लिखें',
     typedReading: 'रीडिंग {{reading}}',
     decimalPoint: 'दशमलव',
-    backspace: 'आख़िरी अंक मिटाएँ',
+    backspace: 'आखिरी अंक मिटाएँ',
     warnings: {
       belowPrevious: 'पिछली बार से कम है',
-      aboveUsual: 'हमेशा से बहुत ज़्यादा है',
+      aboveUsual: 'हर बार से बहुत ज़्यादा है',
     },
     checkAgain: 'पिछली बार {{previousReading}} थी। आपने {{reading}} लिखा है। मीटर एक बार फिर देखें।',
     confirm: 'सही है',
@@ -101,7 +101,7 @@ export const caretaker = {
     removePhoto: 'फ़ोटो हटाएँ',
     pickFailures: {
       denied:
-        'Nilayam को कैमरा या फ़ोटो की अनुमति नहीं है। बिना फ़ोटो भेज सकते हैं, या सेटिंग में कैमरा और फ़ोटो की अनुमति दें।',
+        'निलयम को कैमरा या फ़ोटो की अनुमति नहीं है। बिना फ़ोटो भेज सकते हैं, या सेटिंग में कैमरा और फ़ोटो की अनुमति दें।',
       failed: 'फ़ोटो नहीं आई। फिर कोशिश करें, या बिना फ़ोटो भेजें।',
     },
     note: 'क्या खराबी है?',

@@ -19,7 +19,7 @@ export const flats = {
   archived: 'आर्काइव',
   statement: 'बकाया और बैलेंस',
   payments: 'भुगतान',
-  edit: 'फ़्लैट बदलें',
+  edit: 'जानकारी बदलें',
   restore: 'फ़्लैट वापस लाएँ',
   empty: {
     title: 'अपने फ़्लैट जोड़ें',
@@ -38,7 +38,7 @@ export const flats = {
     existingBlocksHint: 'आपके ब्लॉक: {{names}}। इनमें से कोई या नया नाम लिखें।',
     mode: 'फ़्लैट',
     modes: {
-      floors: 'मंज़िलों से',
+      floors: 'मंज़िलवार',
       list: 'सूची लिखें',
     },
     floorCount: 'मंज़िलें',

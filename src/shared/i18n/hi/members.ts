@@ -8,8 +8,8 @@ export const members = {
     invitee_is_owner: 'मालिक अपने ही किरायेदार नहीं बन सकते। किरायेदार का नंबर डालें।',
   },
   title: 'सदस्य',
-  joinedCount_one: '{{count}} में से {{joinedCount}} फ़्लैट जुड़ा',
-  joinedCount_other: '{{count}} में से {{joinedCount}} फ़्लैट जुड़े',
+  joinedCount_one: '{{count}} फ़्लैट में से जुड़े: {{joinedCount}}',
+  joinedCount_other: '{{count}} फ़्लैटों में से जुड़े: {{joinedCount}}',
   searchPlaceholder: 'नाम या फ़्लैट',
   removeLabel: '{{name}} को हटाएँ',
   sections: {
@@ -32,7 +32,7 @@ export const members = {
   },
   allJoined: {
     title: 'सभी फ़्लैट जुड़ गए',
-    message: 'आपकी सूचनाएँ और रिमाइंडर अब हर घर तक पहुँचते हैं।',
+    message: 'आपके नोटिस और रिमाइंडर अब हर घर तक पहुँचते हैं।',
   },
   household: {
     title: '{{flatLabel}} के सदस्य',
@@ -122,7 +122,8 @@ export const members = {
     removeMember: {
       action: 'बिल्डिंग से हटाएँ',
       title: '{{name}} को हटाएँ?',
-      message: 'इनकी पहुँच, सूचनाएँ और बचे हुए कोड तुरंत बंद हो जाएँगे। बिल्डिंग का रिकॉर्ड वैसा ही रहेगा।',
+      message:
+        'इन्हें बिल्डिंग दिखना तुरंत बंद होगा, सूचनाएँ रुक जाएँगी और बचे हुए कोड नहीं चलेंगे। बिल्डिंग का रिकॉर्ड वैसा ही रहेगा।',
       done: '{{name}} को हटा दिया',
     },
     removeFromFlat: {
@@ -150,7 +151,7 @@ export const members = {
     selectFlat: 'किस फ़्लैट के लिए?',
     emptyTitle: 'अभी कोई किरायेदार नहीं',
     emptyMessage:
-      'फ़्लैट किराये पर दिया है? किरायेदार को बुलाएँ ताकि वे बकाया भर सकें, सूचनाएँ पढ़ सकें और शिकायत कर सकें।',
+      'फ़्लैट किराये पर दिया है? किरायेदार को बुलाएँ ताकि वे बकाया भर सकें, नोटिस पढ़ सकें और शिकायत कर सकें।',
   },
   replaceOwner: {
     title: 'मालिक बदलें',

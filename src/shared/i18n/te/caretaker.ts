@@ -8,7 +8,7 @@ export const caretaker = {
   home: {
     greeting: 'నమస్తే, {{name}}',
     jobs: 'పనులు',
-    visitors: 'సందర్శకులు',
+    visitors: 'విజిటర్లు',
     meter: 'మీటర్',
     problem: 'సమస్య',
   },
@@ -19,8 +19,8 @@ export const caretaker = {
     deleteWithUnsent: 'పంపనివి: {{unsentCount}}. ఖాతా తొలగిస్తే ఈ పని తొలగిపోతుంది.',
   },
   sync: {
-    sent: 'అన్నీ పంపబడ్డాయి',
-    pending: 'ఫోన్‌లో సేవ్ అయ్యింది',
+    sent: 'అన్నీ వెళ్లాయి',
+    pending: 'ఫోన్‌లో సేవ్ అయింది',
     rejected: 'పంపడం కుదరలేదు',
   },
   queue: {
@@ -76,7 +76,7 @@ export const caretaker = {
     next: 'తర్వాత: {{flatLabel}}',
     previous: 'గత రీడింగ్ {{previousReading}}',
     noPrevious: 'గత రీడింగ్ లేదు',
-    prompt: 'మీటర్ అంకెలు నొక్కండి',
+    prompt: 'రీడింగ్ నొక్కండి',
     typedReading: 'రీడింగ్ {{reading}}',
     decimalPoint: 'చుక్క',
     backspace: 'చివరి అంకె తుడిచేయండి',
@@ -100,7 +100,7 @@ export const caretaker = {
     photo: 'సమస్య ఫోటో',
     removePhoto: 'ఫోటో తీసేయండి',
     pickFailures: {
-      denied: 'నిలయంకు కెమెరా లేదా ఫోటోల అనుమతి లేదు. ఫోటో లేకుండా పంపవచ్చు, లేదా సెట్టింగ్స్‌లో కెమెరా, ఫోటోలకు అనుమతి ఇవ్వండి.',
+      denied: 'నిలయానికి కెమెరా లేదా ఫోటోల అనుమతి లేదు. ఫోటో లేకుండా పంపవచ్చు, లేదా సెట్టింగ్స్‌లో కెమెరా, ఫోటోలకు అనుమతి ఇవ్వండి.',
       failed: 'ఫోటో రాలేదు. మళ్లీ ప్రయత్నించండి, లేదా ఫోటో లేకుండా పంపండి.',
     },
     note: 'సమస్య ఏమిటి?',
@@ -122,7 +122,7 @@ export const caretaker = {
       open: 'కమిటీకి చేరింది',
       in_progress: 'పని మొదలైంది',
       done: 'బాగైంది',
-      closed: 'ముగించారు',
+      closed: 'క్లోజ్',
     },
   },
 };
