@@ -108,6 +108,18 @@ describe('advance column', () => {
     ]);
   });
 
+  it.each(['-2500', '2500 Cr'])('is not subtracted again from a net balance of %s', balance => {
+    expect(readBalances(`Flat,Advance,Balance\n101,2500,${balance}\n102,1000,4000`)).toEqual([
+      -250_000, 400_000,
+    ]);
+  });
+
+  it('leaves the opening balance blank if it is 0', () => {
+    expect(readFlats('Flat,Advance\n101,0').rows).toMatchObject([
+      { cells: { openingBalance: '' } },
+    ]);
+  });
+
   it('can have a minus sign on every advance', () => {
     expect(readBalances('Flat,Advance\n101,-2500\n102,0')).toEqual([-250_000, 0]);
   });
@@ -132,6 +144,7 @@ describe('rows', () => {
     'Prepared by,Anita Rao',
     ',Prepared by Anita Rao',
     'Treasurer,Secretary',
+    'Signature:,Anita Rao',
     'Date:,12/01/2027',
     ',Note: pay by the 10th,',
     ',Page 1 of 2',
@@ -143,8 +156,23 @@ describe('rows', () => {
     expect(readLabels('Flat\n101.0\n102.00\n1.01')).toEqual(['101', '102', '1.01']);
   });
 
-  it('keeps a flat whose row starts with a committee post', () => {
-    expect(readLabels('Post,Flat\nTreasurer,101')).toEqual(['101']);
+  it.each([
+    ['Post,Flat\nTreasurer,101', '101'],
+    ['Post,Flat\nTreasurer,GA', 'GA'],
+    ['Post,Flat\nSecretary,12-A-1001', '12-A-1001'],
+    ['Owner,Flat\nSignature Homes,Penthouse', 'Penthouse'],
+    ['Remarks,Flat\nNote: vacant,GB', 'GB'],
+    ['Villa,Owner\nSignature 4,Rao', 'Signature 4'],
+    ['Flat,Owner,Mobile\n101,योग,90000 00101', '101'],
+  ])('keeps the flat in %j, which resembles a footer', (text, expectedLabel) => {
+    expect(readLabels(text)).toEqual([expectedLabel]);
+  });
+
+  it('reports a committee member with a phone number and no flat', () => {
+    expect(readFlats('Post,Flat,Mobile\n,101,\nTreasurer,,9000000102').rows).toMatchObject([
+      { errors: [] },
+      { errors: [{ code: 'flat_missing' }] },
+    ]);
   });
 
   it('keeps a last flat that has a name instead of a number', () => {

@@ -23,6 +23,13 @@ function readMarkedBalance(row: TableRow, columnIndex: number | undefined): stri
   return isCredit && parseAmount(text)?.direction === null ? `${text} Cr` : text;
 }
 
+/** A row with an advance and a balance in credit shows that the balances already include the advances. */
+function hasNetBalance(row: TableRow, columns: BalanceColumns): boolean {
+  const balance = parseAmount(readMarkedBalance(row, columns.openingBalance));
+  const advance = parseAmount(getCell(row, columns.advance));
+  return Boolean(balance && advance?.paise && getSignedPaise(balance, 'debit') < 0);
+}
+
 /**
  * The reader returns the text of a row's opening balance minus its advance. If either cell is not
  * an amount, it returns that cell's text, so that the row is reported as invalid.
@@ -31,6 +38,10 @@ export function createOpeningBalanceReader(
   rows: TableRow[],
   columns: BalanceColumns,
 ): (row: TableRow) => string {
+  if (rows.some(row => hasNetBalance(row, columns))) {
+    return row => readMarkedBalance(row, columns.openingBalance);
+  }
+
   // Some lists write every advance with a minus sign.
   const isAdvanceNegative = rows.every(
     row => (parseAmount(getCell(row, columns.advance))?.paise ?? 0) <= 0,
@@ -39,12 +50,13 @@ export function createOpeningBalanceReader(
   return row => {
     const balanceText = readMarkedBalance(row, columns.openingBalance);
     const advanceText = getCell(row, columns.advance);
-    if (isBlankCell(advanceText)) {
+    const advance = parseAmount(advanceText);
+    // A blank balance stays blank, so that it keeps the stored value.
+    if (isBlankCell(advanceText) || advance?.paise === 0) {
       return balanceText;
     }
 
     const balance = parseAmount(isBlankCell(balanceText) ? '0' : balanceText);
-    const advance = parseAmount(advanceText);
     if (!balance || !advance) {
       return balance ? advanceText : balanceText;
     }
