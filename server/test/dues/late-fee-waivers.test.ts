@@ -95,6 +95,18 @@ describe('automatic waiver', () => {
     expect(await listLateFees()).toMatchObject([{ month: '2027-01', waived: true }]);
   });
 
+  it('stays when a later levy takes the advance that caused it', async () => {
+    await recordPayment(building, { amount: 210_000 });
+    await runJobsOn(context, '2027-02-05');
+    await recordPayment(building, { month: '2027-02', amount: 400_000, paidOn: '2027-01-09' });
+    await runJobsOn(context, '2027-02-06');
+    await createLevy(building, { amount: 300_000, dueDate: '2027-02-28' });
+
+    await changeDue(building, 'maintenance', { amount: 200_000 });
+
+    expect(await listLateFees()).toMatchObject([{ month: '2027-01', waived: true }]);
+  });
+
   it('covers two months when their exact dues were paid in advance', async () => {
     await runJobsOn(context, '2027-02-12');
 

@@ -15,14 +15,18 @@ function buildAssessedAmount({ flatId, month }: Assessment): SQL {
   )`;
 }
 
-/** A payment for `month` counts in full; any other, less what it paid for its own or an earlier month. */
+/**
+ * A payment for `month` counts in full. Any other counts less what it paid for an earlier month, and
+ * for the dues that its own month had when it was recorded.
+ */
 function buildPaidAmount({ flatId, month, assessedOn }: Assessment): SQL {
   return sql`(
     select coalesce(sum(case when payments.month = ${month} then payments.amount else advance_amount + (
       select coalesce(sum(allocations.amount), 0)
       from allocations join dues as covered on covered.id = allocations.due_id
       where allocations.payment_id = payments.id
-        and covered.month >= ${month} and covered.month <> payments.month
+        and covered.month >= ${month}
+        and (covered.month <> payments.month or covered.created_at > payments.created_at)
     ) end), 0)
     from payments
     where payments.flat_id = ${flatId} and not deleted
