@@ -7,12 +7,19 @@ import {
   signOut,
   submitWelcomeForm,
 } from './support/membershipFlows';
+import type { PreviewPage } from './support/PreviewPage';
 
 const OWNER_PHONE = '9123456701';
 const TENANT_PHONE = '9123456702';
 const CARETAKER_PHONE = '9123456703';
 
 test.use({ hasDemoData: false });
+
+async function expectToastBelowHeader(app: PreviewPage) {
+  const toastBox = await app.page.getByRole('status').last().boundingBox();
+  const backButtonBox = await app.getControl('Back').boundingBox();
+  expect(toastBox!.y).toBeGreaterThanOrEqual(backButtonBox!.y + backButtonBox!.height);
+}
 
 test("an owner, a tenant and a caretaker join through a new treasurer's checklist", async ({
   app: treasurer,
@@ -35,6 +42,7 @@ test("an owner, a tenant and a caretaker join through a new treasurer's checklis
     await treasurer.pressControl('Invite the owners');
     await treasurer.pressControl('Invite the owner of 102');
     const invite = await shareInvite(treasurer, 'owner', OWNER_PHONE);
+    await expectToastBelowHeader(treasurer);
     await treasurer.goBack();
     await joinWithInvite(invitee, OWNER_PHONE, invite);
     await submitWelcomeForm(invitee, 'Meera Nair');

@@ -44,6 +44,7 @@ function useConfirmMutation(
 
   return useApiMutation({
     event: 'claimsChanged',
+    awaitedResource: 'claims',
     sendRequest: (claims: Claim[], headers) =>
       api.confirmClaims({ query, headers, body: { claimIds: claims.map(claim => claim.id) } }),
     onSuccess: ({ results }, claims) => {

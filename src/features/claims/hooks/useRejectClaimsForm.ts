@@ -31,6 +31,7 @@ export function useRejectClaimsForm(claims: Claim[]): RejectClaimsFormModel {
 
   const mutation = useApiMutation({
     event: 'claimsChanged',
+    awaitedResource: 'claims',
     sendRequest: ({ reason }: RejectionValues, headers) =>
       api.rejectClaims({ query, headers, body: { claimIds, reason: trimToNull(reason) } }),
     onSuccess: ({ results }) => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   fillField,
   openTab,
@@ -44,6 +44,24 @@ describe('Claims', () => {
 
     expect(await screen.findByText('2 claims confirmed for ₹2,000.00')).toBeOnTheScreen();
     expect(await screen.findByText('No claims to confirm')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { labels: ['Confirm'], message: /^1 claim confirmed/ },
+    { labels: ['Reject', 'Wrong amount', 'Reject claim'], message: /^Claim rejected/ },
+  ])('reports $labels.0 once the list has refetched', async ({ labels, message }) => {
+    const { network } = (await selectNewClaims(['UTR1'])).admin.device;
+    network.injectFault('hold', /GET \/claims/);
+    network.requestLog.length = 0;
+    for (const label of labels) {
+      await pressControl(label);
+    }
+    await waitFor(() => expect(network.requestLog).toContain('GET /claims/pending'));
+    expect(screen.queryByText(message)).toBeNull();
+
+    network.clearFault();
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
   it('lists a refused claim with its reason and keeps it pending', async () => {

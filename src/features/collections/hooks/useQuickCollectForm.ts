@@ -43,6 +43,7 @@ export function useQuickCollectForm({ month, flats }: QuickCollectParams): Quick
 
   const mutation = useApiMutation({
     event: 'paymentsChanged',
+    awaitedResource: 'collections',
     sendRequest: (values: QuickCollectValues, headers) =>
       api.collectPayments({ query, headers, body: { ...values, month, items } }),
     onSuccess: ({ results }) => {

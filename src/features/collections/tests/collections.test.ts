@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   fillField,
   openTab,
@@ -119,6 +119,17 @@ describe('Collections states', () => {
 });
 
 describe('Quick collect', () => {
+  async function collectAllWithHeldRefetch() {
+    const { network } = (await openCollections(await createAdmin(server))).device;
+    await pressControl('Select all');
+    await pressControl('Quick collect');
+    network.injectFault('hold', /GET \/collections/);
+    network.requestLog.length = 0;
+    await pressControl('Record ₹6,000.00');
+    await waitFor(() => expect(network.requestLog).toContain('GET /collections'));
+    return network;
+  }
+
   it('records 2 flats with the fifth tap from Home', async () => {
     await openCollections(await createAdmin(server));
     await pressControl('Select A-101', 'checkbox');
@@ -128,6 +139,21 @@ describe('Quick collect', () => {
     await pressControl('Record ₹4,000.00');
 
     expect(await screen.findAllByText('Paid')).toHaveLength(2);
+  });
+
+  it('reports success once the list has refetched', async () => {
+    const network = await collectAllWithHeldRefetch();
+    expect(screen.queryByText(/recorded for 3 flats/)).toBeNull();
+
+    network.clearFault();
+
+    expect(await screen.findByText(/recorded for 3 flats/)).toBeOnTheScreen();
+  });
+
+  it('reports success after a timeout if the list does not refetch', async () => {
+    await collectAllWithHeldRefetch();
+
+    expect(await screen.findByText(/recorded for 3 flats/)).toBeOnTheScreen();
   });
 
   it("selects a partly paid flat's remaining balance", async () => {

@@ -2,8 +2,9 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { v4 as generateUuid } from 'uuid';
 import { convertToApiError, type ApiError, type ApiErrorCode } from '../api/ApiError';
-import type { BusinessEvent } from './cacheKeys';
+import type { BusinessEvent, CachedResource } from './cacheKeys';
 import { invalidateForEvent } from './invalidateForEvent';
+import { waitForRefetch } from './waitForRefetch';
 
 export type IdempotencyHeaders = { 'idempotency-key': string };
 
@@ -12,6 +13,8 @@ type ErrorHandler<Input> = (error: ApiError, input: Input) => void;
 export interface ApiMutationOptions<Input, Result> {
   sendRequest: (input: Input, headers: IdempotencyHeaders) => Promise<{ data: Result }>;
   event?: BusinessEvent;
+  /** Refetched before `onSuccess`, so that a list does not offer the changed rows again. */
+  awaitedResource?: CachedResource;
   /** Awaited before `version_conflict` is reported, so that a retry sends the latest version. */
   reloadRecord?: () => Promise<void>;
   /** The mutation stays pending until a returned promise settles. */
@@ -38,6 +41,7 @@ export interface ApiMutation<Input> extends MutationStatus {
 export function useApiMutation<Input = void, Result = unknown>({
   sendRequest,
   event,
+  awaitedResource,
   reloadRecord,
   onSuccess,
   onError,
@@ -64,10 +68,13 @@ export function useApiMutation<Input = void, Result = unknown>({
         throw failure;
       }
     },
-    onSuccess: ({ data }, input) => {
+    onSuccess: async ({ data }, input) => {
       attempt.idempotencyKey = '';
-      attempt.hasSucceeded = true;
       refetchStaleQueries();
+      if (awaitedResource) {
+        await waitForRefetch(queryClient, awaitedResource);
+      }
+      attempt.hasSucceeded = true;
       return onSuccess?.(data, input);
     },
     onError: (failure, input) => {

@@ -10,6 +10,8 @@ import { useOverlayTransition } from './useOverlayTransition';
 const TOAST_ICONS = { success: CircleCheck, error: CircleAlert };
 const DISPLAY_DURATION_MS = 4_000;
 const HIDDEN_OFFSET = -24;
+/** Clears the screen's header, whose buttons must stay visible. */
+const TOP_OFFSET = 76;
 
 export type ToastKind = keyof typeof TOAST_ICONS;
 
@@ -32,8 +34,8 @@ export function Toast({ message, kind, onHidden }: ToastProps): ReactElement {
 
   return (
     <View
-      className="pointer-events-none absolute left-3 right-3 top-2.5"
-      style={{ marginTop: insets.top }}
+      className="pointer-events-none absolute left-3 right-3"
+      style={{ top: insets.top + TOP_OFFSET }}
     >
       <Animated.View style={{ opacity: progress, transform: [{ translateY }] }}>
         <View
