@@ -179,13 +179,13 @@ describe('safe areas', () => {
     expect(getBottomSpace(/^Record/)).toBeGreaterThanOrEqual(BOTTOM_INSET);
   });
 
-  it('keep a toast under the status bar', async () => {
+  it('keep a toast above the home indicator', async () => {
     await openPaymentForm();
 
     await pressControl(/^Record ₹/);
 
     const toast = await screen.findByText(/Receipt 1/);
-    expect(sumAncestorStyle(toast, 'marginTop')).toBeGreaterThanOrEqual(TOP_INSET);
+    expect(sumAncestorStyle(toast, 'marginBottom')).toBeGreaterThanOrEqual(BOTTOM_INSET);
   });
 });
 
@@ -198,6 +198,17 @@ describe('the keyboard', () => {
     await setKeyboard(KEYBOARD);
 
     expect(getBottomSpace(/^Record/) - initialSpace).toBe(KEYBOARD_OVERLAP - BOTTOM_INSET);
+  });
+
+  it('lifts a toast by its height', async () => {
+    await openPaymentForm();
+    await pressControl(/^Record ₹/);
+    const toast = await screen.findByText(/Receipt 1/);
+    const initialMargin = sumAncestorStyle(toast, 'marginBottom');
+
+    await setKeyboard(KEYBOARD);
+
+    expect(sumAncestorStyle(toast, 'marginBottom') - initialMargin).toBe(KEYBOARD.height);
   });
 
   it('lifts a sheet by the height that it covers', async () => {

@@ -5,13 +5,14 @@ import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { useOverlayTransition } from './useOverlayTransition';
 
 const TOAST_ICONS = { success: CircleCheck, error: CircleAlert };
 const DISPLAY_DURATION_MS = 4_000;
-const HIDDEN_OFFSET = -24;
-/** Clears the screen's header, whose buttons must stay visible. */
-const TOP_OFFSET = 76;
+const HIDDEN_OFFSET = 24;
+/** Clears the tab bar together with a floating button or a footer. */
+const BOTTOM_OFFSET = 148;
 
 export type ToastKind = keyof typeof TOAST_ICONS;
 
@@ -23,6 +24,7 @@ interface ToastProps {
 
 export function Toast({ message, kind, onHidden }: ToastProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const [isVisible, setIsVisible] = useState(true);
   const progress = useOverlayTransition(isVisible, onHidden);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [HIDDEN_OFFSET, 0] });
@@ -34,8 +36,8 @@ export function Toast({ message, kind, onHidden }: ToastProps): ReactElement {
 
   return (
     <View
-      className="pointer-events-none absolute left-3 right-3"
-      style={{ top: insets.top + TOP_OFFSET }}
+      className="pointer-events-none absolute bottom-0 left-3 right-3"
+      style={{ marginBottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET }}
     >
       <Animated.View style={{ opacity: progress, transform: [{ translateY }] }}>
         <View
