@@ -2,6 +2,7 @@ import type { Route } from '@playwright/test';
 import { TEST_PHOTO_PATH } from '../../dev/testing/testFiles';
 import { DEMO_LOGINS } from '../../server/dev/seed/logins';
 import { test } from '../support/fixtures';
+import { refuseNextWrite } from '../support/refuseNextWrite';
 
 test('announcements and requests of an admin', async ({ app }) => {
   const { announcements, common, navigation, requests } = app.text;
@@ -15,6 +16,9 @@ test('announcements and requests of an admin', async ({ app }) => {
   await app.pressControl(requests.states.done, 'radio');
   await app.fillField(requests.cost.label, '1,500');
   await app.captureScreen('request-update', requests.expense.create);
+  await refuseNextWrite(app, /api\/requests\/[\da-f-]{36}/);
+  await app.pressControl(common.save);
+  await app.captureScreen('request-conflict', common.conflict.title);
   await app.goBack();
   await app.pressControl(common.discard.confirm);
   await app.goBack();
@@ -33,10 +37,7 @@ test('announcements and requests of an admin', async ({ app }) => {
   await app.pressControl(announcements.edit.title);
   await app.captureScreen('announcement-edit', announcements.edit.hint);
 
-  const json = { code: 'version_conflict', message: 'Announcement has a later version' };
-  await app.page.route(/api\/announcements\//, route => route.fulfill({ status: 409, json }), {
-    times: 1,
-  });
+  await refuseNextWrite(app, /api\/announcements\//);
   await app.fillField(announcements.fields.title, 'Parking rules from February');
   await app.pressControl(common.save);
   await app.captureScreen('announcement-conflict', common.conflict.title);
@@ -56,8 +57,19 @@ test('notices, requests and splits of a resident', async ({ app }) => {
   await app.page.route(announcementUrl, route => route.abort());
   await (await heldRoute).abort();
   await app.captureScreen('announcement-error', common.loadFailed);
+  await app.goBack();
+  for (const [name, status, code, title] of [
+    ['announcement-not-found', 404, 'not_found', common.notFound.title],
+    ['announcement-forbidden', 403, 'forbidden', common.forbidden.title],
+  ] as const) {
+    const json = { code, message: `Announcement request failed with status ${status}` };
+    await app.page.route(announcementUrl, route => route.fulfill({ status, json }));
+    await app.pressControl('Parking rules');
+    await app.captureScreen(name, title);
+    await app.goBack();
+  }
   await app.page.unrouteAll();
-  await app.pressControl(common.retry);
+  await app.pressControl('Parking rules');
   await app.captureScreen('announcement-resident', common.share);
   await app.goBack();
 
@@ -105,6 +117,14 @@ test('empty announcements, requests and splits', async ({ app }) => {
   await app.pressControl('Sai Enclave');
   await app.openTab('Requests');
   await app.captureScreen('requests-empty', requests.empty.open.title);
+  for (const [name, state] of [
+    ['requests-empty-in-progress', 'in_progress'],
+    ['requests-empty-done', 'done'],
+    ['requests-empty-closed', 'closed'],
+  ] as const) {
+    await app.pressControl(requests.states[state], 'radio');
+    await app.captureScreen(name, requests.empty[state].title);
+  }
 
   await app.openTab('More');
   await app.pressControl(navigation.menu.Announcements);
@@ -114,4 +134,11 @@ test('empty announcements, requests and splits', async ({ app }) => {
   await app.captureScreen('splits-empty', splits.empty.all.title);
   await app.pressControl(splits.filters.pending, 'radio');
   await app.captureScreen('splits-settled', splits.empty.pending.title);
+  await app.goBack();
+
+  // A null item makes the list throw while it renders.
+  const json = { items: [null], nextCursor: null };
+  await app.page.route('**/api/vendors?*', route => route.fulfill({ json }));
+  await app.pressControl(navigation.menu.Vendors);
+  await app.captureScreen('render-error', navigation.recovery.title);
 });

@@ -42,7 +42,7 @@ async function captureFormerOwner(app: PreviewPage) {
   await app.goBack();
 }
 
-async function captureRoles(app: PreviewPage) {
+async function captureRoles(app: PreviewPage, secondApp: PreviewPage) {
   const { members } = app.text;
   const { removeMember } = members.changes;
   await app.pressControl(members.sections.committee, 'tab');
@@ -58,7 +58,18 @@ async function captureRoles(app: PreviewPage) {
   await app.pressControl('Ramesh');
   await app.pressControl(removeMember.action);
   await app.captureScreen('member-remove', removeMember.message);
-  await app.pressControl(app.text.common.cancel);
+
+  await secondApp.openDemoBuilding('admin');
+  await openMenuItem(secondApp, 'Members');
+  await secondApp.pressControl(members.sections.caretakers, 'tab');
+  await secondApp.pressControl('Ramesh');
+  await secondApp.pressControl(removeMember.action);
+  await secondApp.getText(removeMember.message).waitFor();
+  await secondApp.pressControl(removeMember.action);
+  await secondApp.getText(removeMember.done).waitFor();
+  await app.pressControl(removeMember.action);
+  await waitForToastToClose(app, app.text.errors.not_found);
+  await app.captureScreen('member-removed', members.member.removedTitle);
   await app.goBack();
 }
 
@@ -82,7 +93,7 @@ async function captureSoldFlat(app: PreviewPage) {
   await app.captureScreen('flat-sold', app.text.members.unlisted.hint);
 }
 
-test('members and tenants', async ({ app }) => {
+test('members and tenants', async ({ app, openSecondApp }) => {
   test.slow();
   await app.openDemoBuilding('admin');
   await openMenuItem(app, 'MyTenant');
@@ -92,7 +103,7 @@ test('members and tenants', async ({ app }) => {
   await openMenuItem(app, 'Members');
   await captureHouseholds(app);
   await captureFormerOwner(app);
-  await captureRoles(app);
+  await captureRoles(app, await openSecondApp());
   await app.goBack();
 
   await openMenuItem(app, 'Flats');

@@ -8,6 +8,9 @@ import {
   waitForToastToClose,
 } from '../support/membershipFlows';
 import type { PreviewPage } from '../support/PreviewPage';
+import { refuseNextWrite } from '../support/refuseNextWrite';
+
+const MAX_CODE_ATTEMPTS = 5;
 
 test.use({ hasDemoData: false });
 
@@ -33,8 +36,18 @@ test('sign-in', async ({ app }) => {
   await app.fillField(auth.codeLabel, '482');
   await app.captureScreen('sign-in-code', auth.codeHint);
 
-  await app.fillField(auth.codeLabel, code === '000000' ? '111111' : '000000');
+  const wrongCode = code === '000000' ? '111111' : '000000';
+  await app.fillField(auth.codeLabel, wrongCode);
   await app.captureScreen('sign-in-code-refused', errors.sms_code_invalid);
+
+  for (let attemptCount = 1; attemptCount < MAX_CODE_ATTEMPTS; attemptCount++) {
+    const response = app.page.waitForResponse(/sms\/verify/);
+    await app.fillField(auth.codeLabel, '');
+    await app.fillField(auth.codeLabel, wrongCode);
+    await (await response).finished();
+    await app.getText(errors.sms_code_invalid).or(app.getText(errors.phone_locked)).waitFor();
+  }
+  await app.captureScreen('sign-in-locked', errors.phone_locked);
 });
 
 async function captureFirstInvites(app: PreviewPage) {
@@ -58,7 +71,7 @@ async function captureFirstInvites(app: PreviewPage) {
 }
 
 test('building creation', async ({ app }) => {
-  const { buildings, common, errors, flats, profile } = app.text;
+  const { buildings, common, errors, flats, members, profile } = app.text;
   await app.signIn('9000000999');
   await app.captureScreen('join', buildings.join.hint);
 
@@ -90,6 +103,10 @@ test('building creation', async ({ app }) => {
   await app.pressControl(common.done);
   await app.captureScreen('create-building-list-invalid', flats.listErrors.rangeReversed);
   await app.pressControl(common.close);
+  await app.captureScreen('create-building-list-discard', common.discard.title);
+  await app.pressControl(common.discard.confirm);
+  await app.pressControl('103');
+  await app.pressControl(flats.preview.markOwnFlat);
 
   await app.pressControl(buildings.create.title);
   await waitForToastToClose(app, buildings.create.created);
@@ -99,6 +116,11 @@ test('building creation', async ({ app }) => {
   await app.pressControl(common.continue);
   await app.captureScreen('admin-home-new-building', buildings.setup.title);
   await captureFirstInvites(app);
+
+  await app.page.reload();
+  await openMenuItem(app, 'MyTenant');
+  await app.pressControl(members.invite.title.tenant);
+  await app.captureScreen('my-tenant-flat-picker', members.tenants.selectFlat);
 });
 
 async function captureFirstFlats(app: PreviewPage) {
@@ -168,6 +190,26 @@ test('building without flats', async ({ app }) => {
   await captureFirstFlats(app);
 });
 
+async function captureResidentWithoutFlat(admin: PreviewPage) {
+  const { members, requests } = admin.text;
+  const { grantAdmin, stepDown } = members.changes;
+  await admin.page.reload();
+  await openMenuItem(admin, 'Members');
+  await admin.pressControl(members.sections.committee, 'tab');
+  await admin.pressControl(members.committee.add);
+  await admin.pressControl('Meera Nair');
+  await admin.pressControl(grantAdmin.action);
+  await waitForToastToClose(admin, grantAdmin.done);
+
+  await admin.pressControl('Anita Rao');
+  await admin.pressControl(stepDown.action);
+  await admin.captureScreen('member-step-down', stepDown.title);
+  await admin.pressControl(stepDown.action);
+  await waitForToastToClose(admin, stepDown.done);
+  await admin.openTab('Requests');
+  await admin.captureScreen('requests-no-flat', requests.empty.noFlat.title);
+}
+
 test('first screens of a new resident', async ({ app: admin, openSecondApp }) => {
   const { account, announcements, buildings, contacts, errors, members, requests, splits } =
     admin.text;
@@ -199,6 +241,14 @@ test('first screens of a new resident', async ({ app: admin, openSecondApp }) =>
   await owner.pressControl(splits.form.save);
   await waitForToastToClose(owner, splits.form.saved);
   await owner.pressControl('Sweets');
+  await owner.pressControl(splits.edit);
+  await owner.fillField(splits.form.total, '600');
+  await owner.pressControl(splits.form.choosePeople);
+  await refuseNextWrite(owner, /api\/splits\/[\da-f-]{36}/);
+  await owner.pressControl(splits.form.save);
+  await owner.captureScreen('split-conflict', owner.text.common.conflict.title);
+  await owner.pressControl(splits.form.save);
+  await waitForToastToClose(owner, splits.form.saved);
   await owner.pressControl(splits.delete.action);
   await owner.captureScreen('split-delete', splits.delete.title);
 
@@ -208,4 +258,5 @@ test('first screens of a new resident', async ({ app: admin, openSecondApp }) =>
   await admin.pressControl(account.deleteAccount.confirm);
   await admin.getText(errors.handover_required).scrollIntoViewIfNeeded();
   await admin.captureScreen('account-delete-refused', errors.handover_required);
+  await captureResidentWithoutFlat(admin);
 });

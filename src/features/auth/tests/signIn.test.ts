@@ -8,7 +8,7 @@ import {
 } from '../../../../dev/testing/appDriver';
 import { createTestDevice } from '../../../../dev/testing/createTestDevice';
 import { readSmsCode, setServerClock, setUpTestServer } from '../../../../dev/testing/testServer';
-import { createAdmin, generatePhone } from '../../../../dev/testing/testUsers';
+import { createAdmin, generatePhone, type TestAdmin } from '../../../../dev/testing/testUsers';
 
 const server = setUpTestServer();
 
@@ -21,8 +21,7 @@ async function openCodeScreen(phone = generatePhone()) {
   return { device, code: await readSmsCode(server, phone) };
 }
 
-async function signOutAdmin() {
-  const admin = await createAdmin(server);
+async function signOutAdmin(admin: TestAdmin) {
   await renderApp(admin.device);
   await screen.findByText('Collected this month');
   await openTab('More');
@@ -107,15 +106,27 @@ describe('Sign in', () => {
 
 describe('Sign out', () => {
   it('erases the tokens and the cache', async () => {
-    const { device } = await signOutAdmin();
+    const { device } = await signOutAdmin(await createAdmin(server));
 
     expect(await device.storage.getItem('session')).toBeNull();
     expect(await device.secretStorage.getSecret('refreshToken')).toBeNull();
     expect(await device.cacheStorage.getAllKeys()).toEqual([]);
   });
 
+  it('erases the tokens when the keychain cannot be read', async () => {
+    const admin = await createAdmin(server);
+    const { secretStorage, storage } = admin.device;
+    const readSecret = secretStorage.getSecret;
+    secretStorage.getSecret = () => Promise.reject(new Error('Keychain decryption failed'));
+
+    await signOutAdmin(admin);
+
+    expect(await storage.getItem('session')).toBeNull();
+    expect(await readSecret('refreshToken')).toBeNull();
+  });
+
   it('revokes the session on the server', async () => {
-    const { device } = await signOutAdmin();
+    const { device } = await signOutAdmin(await createAdmin(server));
 
     await waitFor(() => expect(device.network.requestLog).toContain('POST /auth/sign-out'));
   });

@@ -56,7 +56,7 @@ export function FlatGrid({ flats, header, readingMonth, onSelect }: FlatGridProp
               {[null, ...blockNames].map(name => (
                 <Chip
                   key={name ?? ''}
-                  size="extraLarge"
+                  isLarge
                   label={name ? formatBlockName(name) : t('flats.allBlocks')}
                   isSelected={name === blockName}
                   onPress={() => setSelectedName(name)}

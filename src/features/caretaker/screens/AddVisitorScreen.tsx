@@ -66,7 +66,7 @@ export function AddVisitorScreen({
             {form.suggestedNames.map(name => (
               <Chip
                 key={name}
-                size="extraLarge"
+                isLarge
                 label={name}
                 isSelected={name === form.name}
                 onPress={() => form.setName(name === form.name ? '' : name)}

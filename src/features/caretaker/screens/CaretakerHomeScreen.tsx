@@ -45,7 +45,7 @@ export function CaretakerHomeScreen(): ReactElement {
   return (
     <Screen header={header}>
       <ScrollContent canRefresh>
-        <LanguageSelector size="extraLarge" />
+        <LanguageSelector />
         <HomeTiles />
         <SyncBanner />
       </ScrollContent>

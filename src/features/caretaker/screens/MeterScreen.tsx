@@ -23,7 +23,6 @@ function MonthProgress({ model }: { model: MeterScreenModel }): ReactElement {
     <>
       {model.monthOptions.length > 1 ? (
         <SegmentedControl
-          size="extraLarge"
           label={t('month')}
           options={model.monthOptions}
           value={model.month}

@@ -32,7 +32,7 @@ export function DraftBlockSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isDirty={form.formState.isDirty} onClose={onClose}>
       {slideOut => (
         <>
           <FlatListField control={form.control} name="flatList" />

@@ -23,22 +23,26 @@ export function ColumnQuestionSheet({
 
   return (
     <Sheet title={t('flats.question', { field: t(`flats.fields.${field}`) })} onClose={onClose}>
-      <RowGroup>
-        {options.map(({ columnIndex, title, samples }) => (
-          <ListRow
-            key={columnIndex}
-            title={title || t('flats.column', { number: columnIndex + 1 })}
-            subtitle={joinDetails(...samples)}
-            onPress={() => onChoose(field, columnIndex)}
-          />
-        ))}
-      </RowGroup>
-      {field !== 'number' && (
-        <Button
-          variant="secondary"
-          label={t('flats.noColumn')}
-          onPress={() => onChoose(field, NO_COLUMN)}
-        />
+      {slideOut => (
+        <>
+          <RowGroup>
+            {options.map(({ columnIndex, title, samples }) => (
+              <ListRow
+                key={columnIndex}
+                title={title || t('flats.column', { number: columnIndex + 1 })}
+                subtitle={joinDetails(...samples)}
+                onPress={() => slideOut(() => onChoose(field, columnIndex))}
+              />
+            ))}
+          </RowGroup>
+          {field !== 'number' && (
+            <Button
+              variant="secondary"
+              label={t('flats.noColumn')}
+              onPress={() => slideOut(() => onChoose(field, NO_COLUMN))}
+            />
+          )}
+        </>
       )}
     </Sheet>
   );

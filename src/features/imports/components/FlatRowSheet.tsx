@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { FlatField, FlatListRow } from '../../../shared/infrastructure/api/generated';
@@ -36,10 +36,13 @@ export function FlatRowSheet({
       ),
     [row, getErrorMessage],
   );
-  const { control, handleSubmit } = useForm<RowValues>({
-    defaultValues: { ...row.cells, isOwnFlat: draft.isOwnFlat(row) },
-    errors,
-  });
+  const savedValues: RowValues = { ...row.cells, isOwnFlat: draft.isOwnFlat(row) };
+  const { control, handleSubmit } = useForm({ defaultValues: savedValues, errors });
+  // `formState.isDirty` would stay true after saving a row that is still invalid.
+  const isDirty = Object.entries(useWatch({ control })).some(
+    ([name, value]) => value !== savedValues[name as keyof RowValues],
+  );
+  const closeSheet = (): void => draft.setEditedRow(undefined);
 
   function getFieldProps(name: FlatField): TextFieldProps<RowValues> {
     return {
@@ -52,33 +55,47 @@ export function FlatRowSheet({
   }
 
   return (
-    <Sheet title={t('row', { row: row.rowNumber })} onClose={() => draft.setEditedRow(undefined)}>
-      <View className="flex-row flex-wrap gap-3">
-        <View className="grow" style={{ flexBasis: MIN_FIELD_WIDTH * fontScale }}>
-          <TextField {...getFieldProps('blockName')} />
-        </View>
-        <View className="grow" style={{ flexBasis: MIN_FIELD_WIDTH * fontScale }}>
-          <TextField {...getFieldProps('number')} />
-        </View>
-      </View>
-      <TextField {...getFieldProps('ownerName')} autoCapitalize="words" />
-      <TextField {...getFieldProps('ownerPhone')} keyboardType="phone-pad" />
-      <TextField {...getFieldProps('dueAmount')} keyboardType="decimal-pad" />
-      <TextField
-        {...getFieldProps('openingBalance')}
-        keyboardType="numbers-and-punctuation"
-        hint={t('flats.balanceHint')}
-      />
-      {draft.canMarkOwnFlat && (
-        <SwitchField control={control} name="isOwnFlat" label={t('flats:preview.markOwnFlat')} />
+    <Sheet title={t('row', { row: row.rowNumber })} isDirty={isDirty} onClose={closeSheet}>
+      {slideOut => (
+        <>
+          <View className="flex-row flex-wrap gap-3">
+            <View className="grow" style={{ flexBasis: MIN_FIELD_WIDTH * fontScale }}>
+              <TextField {...getFieldProps('blockName')} />
+            </View>
+            <View className="grow" style={{ flexBasis: MIN_FIELD_WIDTH * fontScale }}>
+              <TextField {...getFieldProps('number')} />
+            </View>
+          </View>
+          <TextField {...getFieldProps('ownerName')} autoCapitalize="words" />
+          <TextField {...getFieldProps('ownerPhone')} keyboardType="phone-pad" />
+          <TextField {...getFieldProps('dueAmount')} keyboardType="decimal-pad" />
+          <TextField
+            {...getFieldProps('openingBalance')}
+            keyboardType="numbers-and-punctuation"
+            hint={t('flats.balanceHint')}
+          />
+          {draft.canMarkOwnFlat && (
+            <SwitchField
+              control={control}
+              name="isOwnFlat"
+              label={t('flats:preview.markOwnFlat')}
+            />
+          )}
+          <ErrorNotice error={draft.editMutation.error} />
+          <Button
+            label={t('common:done')}
+            isLoading={draft.editMutation.isPending}
+            onPress={handleSubmit(values =>
+              draft.saveEditedRow(values, () => slideOut(closeSheet)),
+            )}
+          />
+          <TextButton
+            color="destructive"
+            label={t('flats.skipRow')}
+            onPress={() => draft.removeEditedRow(() => slideOut(closeSheet))}
+          />
+        </>
       )}
-      <ErrorNotice error={draft.editMutation.error} />
-      <Button
-        label={t('common:done')}
-        isLoading={draft.editMutation.isPending}
-        onPress={handleSubmit(draft.saveEditedRow)}
-      />
-      <TextButton color="destructive" label={t('flats.skipRow')} onPress={draft.removeEditedRow} />
     </Sheet>
   );
 }

@@ -16,6 +16,12 @@ const EMPTY_PREVIEW: FlatListPreview = {
 
 export type RowValues = FlatListRow['cells'] & { isOwnFlat: boolean };
 
+interface RowEdit {
+  rows: FlatListRow[];
+  /** Called once the edited row is valid or removed. */
+  onResolved: () => void;
+}
+
 /** The rows of a flat list while the admin reviews and corrects them. */
 export interface FlatListDraft extends FlatListPreview {
   invalidRows: FlatListRow[];
@@ -27,38 +33,43 @@ export interface FlatListDraft extends FlatListPreview {
   listNewFlats: () => NewFlat[];
   loadPreview: (preview: FlatListPreview) => void;
   setEditedRow: (row: FlatListRow | undefined) => void;
-  saveEditedRow: (values: RowValues) => void;
-  removeEditedRow: () => void;
+  saveEditedRow: (values: RowValues, onResolved: () => void) => void;
+  removeEditedRow: (onResolved: () => void) => void;
 }
 
 export function useFlatListDraft(buildingId?: string): FlatListDraft {
   const checkRows = useCheckRows(buildingId);
   const [preview, setPreview] = useState(EMPTY_PREVIEW);
-  const [editedRowNumber, setEditedRowNumber] = useState<number>();
+  const [openedRow, setOpenedRow] = useState<FlatListRow>();
   const [ownRowNumbers, setOwnRowNumbers] = useState<number[]>([]);
-  const isEdited = (row: FlatListRow): boolean => row.rowNumber === editedRowNumber;
+  const isEdited = (row: FlatListRow): boolean => row.rowNumber === openedRow?.rowNumber;
   const isOwnFlat = (row: FlatListRow): boolean => ownRowNumbers.includes(row.rowNumber);
 
   const editMutation = useApiMutation({
-    sendRequest: async (rows: FlatListRow[]) => ({ data: await checkRows(rows) }),
-    onSuccess: rows => {
+    sendRequest: async ({ rows }: RowEdit) => ({ data: await checkRows(rows) }),
+    onSuccess: (rows, { onResolved }) => {
       setPreview({ ...preview, rows });
       if (rows.find(isEdited)?.status !== 'invalid') {
-        setEditedRowNumber(undefined);
+        onResolved();
       }
     },
   });
 
-  function saveEditedRow({ isOwnFlat: isMarked, ...cells }: RowValues): void {
+  function saveEditedRow(
+    { isOwnFlat: isMarked, ...cells }: RowValues,
+    onResolved: () => void,
+  ): void {
     const ownRows = preview.rows.filter(row => (isEdited(row) ? isMarked : isOwnFlat(row)));
     setOwnRowNumbers(ownRows.map(row => row.rowNumber));
-    editMutation.submitInput(preview.rows.map(row => (isEdited(row) ? { ...row, cells } : row)));
+    const rows = preview.rows.map(row => (isEdited(row) ? { ...row, cells } : row));
+    editMutation.submitInput({ rows, onResolved });
   }
 
   return {
     ...preview,
     invalidRows: preview.rows.filter(row => row.status === 'invalid'),
-    editedRow: preview.rows.find(isEdited),
+    // A removed row stays in its sheet during the exit animation.
+    editedRow: preview.rows.find(isEdited) ?? openedRow,
     editMutation,
     canMarkOwnFlat: !buildingId,
     isOwnFlat,
@@ -69,9 +80,10 @@ export function useFlatListDraft(buildingId?: string): FlatListDraft {
     },
     setEditedRow: row => {
       editMutation.clearError();
-      setEditedRowNumber(row?.rowNumber);
+      setOpenedRow(row);
     },
     saveEditedRow,
-    removeEditedRow: () => editMutation.submitInput(preview.rows.filter(row => !isEdited(row))),
+    removeEditedRow: onResolved =>
+      editMutation.submitInput({ rows: preview.rows.filter(row => !isEdited(row)), onResolved }),
   };
 }

@@ -28,7 +28,7 @@ function LateFeeSheet({
   }
 
   return (
-    <Sheet title={t('lateFee.title')} onClose={onClose}>
+    <Sheet title={t('lateFee.title')} isDirty={form.formState.isDirty} onClose={onClose}>
       {slideOut => (
         <>
           <AmountField

@@ -9,6 +9,7 @@ import { sortByPriority } from '../domain/flatReadings';
 
 export interface WaterBillingForm {
   control: Control<{ totalCost: string }>;
+  isDirty: boolean;
   blockedFlats: FlatReading[];
   visibleFlats: FlatReading[];
   searchText: string;
@@ -27,7 +28,7 @@ export function useWaterBillingForm({
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [searchText, setSearchText] = useState('');
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     values: { totalCost: expenseAmount > 0 ? formatRupees(expenseAmount) : '' },
     resetOptions: { keepDirtyValues: true },
   });
@@ -36,6 +37,7 @@ export function useWaterBillingForm({
 
   return {
     control,
+    isDirty: formState.dirtyFields.totalCost === true,
     blockedFlats,
     visibleFlats: sortByPriority(meteredFlats).filter(flat =>
       matchesSearch(searchText, [flat.flatLabel]),

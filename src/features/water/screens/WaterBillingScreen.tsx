@@ -5,10 +5,13 @@ import type { Month } from '../../../shared/domain/calendar';
 import type { WaterMonth } from '../../../shared/infrastructure/api/generated';
 import { Button } from '../../../shared/ui/components/Button';
 import { MonthSelector } from '../../../shared/ui/components/MonthSelector';
+import { useLeaveGuard } from '../../../shared/ui/forms/useLeaveGuard';
 import { useIsOnline } from '../../../shared/ui/hooks/useIsOnline';
 import { Screen } from '../../../shared/ui/layout/Screen';
 import { ScreenHeader } from '../../../shared/ui/layout/ScreenHeader';
 import { ScrollContent } from '../../../shared/ui/layout/ScrollContent';
+import { useConfirmation } from '../../../shared/ui/overlays/ConfirmationProvider';
+import { useDiscardQuestion } from '../../../shared/ui/overlays/useDiscardQuestion';
 import { QueryBoundary } from '../../../shared/ui/states/QueryBoundary';
 import type { QueryState } from '../../../shared/ui/states/QueryState';
 import { useLastUpdatedText } from '../../../shared/ui/states/useLastUpdatedText';
@@ -22,16 +25,27 @@ import { useWaterBillingForm } from '../hooks/useWaterBillingForm';
 interface MonthHeaderProps {
   query: QueryState<WaterMonth>;
   month: Month | undefined;
+  /** Set while a typed cost would be lost by changing the month. */
+  isDirty?: boolean;
 }
 
-function MonthHeader({ query, month }: MonthHeaderProps): ReactElement {
+function MonthHeader({ query, month, isDirty }: MonthHeaderProps): ReactElement {
   const { t } = useTranslation('water');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const lastUpdated = useLastUpdatedText(query);
+  const requestConfirmation = useConfirmation();
+  const discardQuestion = useDiscardQuestion();
 
   function changeMonth(selectedMonth: Month): void {
-    navigation.dispatch(CommonActions.setParams({ month: selectedMonth }));
+    const openMonth = (): void =>
+      navigation.dispatch(CommonActions.setParams({ month: selectedMonth }));
+
+    if (isDirty && selectedMonth !== month) {
+      requestConfirmation({ ...discardQuestion, onConfirm: openMonth });
+    } else {
+      openMonth();
+    }
   }
 
   return (
@@ -52,10 +66,11 @@ function UnpostedMonth({
 }): ReactElement {
   const { t } = useTranslation('water');
   const form = useWaterBillingForm(waterMonth);
+  useLeaveGuard({ isDirty: form.isDirty });
 
   return (
     <Screen
-      header={<MonthHeader query={query} month={waterMonth.month} />}
+      header={<MonthHeader query={query} month={waterMonth.month} isDirty={form.isDirty} />}
       footer={
         <Button
           label={t('preview.title')}

@@ -45,6 +45,27 @@ describe('Water billing', () => {
     expect(screen.getByLabelText('Tanker cost')).toHaveDisplayValue('4000');
   });
 
+  it('asks before going back discards a typed cost', async () => {
+    await openWaterBilling(await createWaterAdmin(server));
+    await fillField('Tanker cost', '4000');
+
+    await pressControl('Back');
+    await pressControl('Keep editing');
+
+    expect(screen.getByLabelText('Tanker cost')).toHaveDisplayValue('4000');
+  });
+
+  it('asks before a change of month discards a typed cost', async () => {
+    await openWaterBilling(await createWaterAdmin(server));
+    await fillField('Tanker cost', '4000');
+
+    await pressControl('Month: Dec 2026');
+    await pressControl('January 2027', 'radio');
+    await pressControl('Discard');
+
+    expect(await screen.findByRole('button', { name: 'Month: Jan 2027' })).toBeOnTheScreen();
+  });
+
   it('posts the charges to the chosen month', async () => {
     await openWaterBilling(await createWaterAdmin(server));
     await openPreview();

@@ -7,7 +7,7 @@ import type { ChoiceProps } from './options';
 import { Text } from './Text';
 import { TouchTarget } from './TouchTarget';
 
-/** A compact filter that is displayed beside a search input. */
+/** A compact filter. Its parent must wrap, because a long label takes a row of its own. */
 export function Dropdown<Value>(props: ChoiceProps<Value>): ReactElement {
   const sheet = useDisclosure();
   const selectedLabel = props.options.find(option => option.value === props.value)?.label;
@@ -18,9 +18,9 @@ export function Dropdown<Value>(props: ChoiceProps<Value>): ReactElement {
         role="button"
         aria-label={`${props.label}: ${selectedLabel}`}
         onPress={sheet.open}
-        className="max-w-[45%] flex-row items-center gap-1 rounded-xl border border-border bg-card px-3.5"
+        className="max-w-full flex-row items-center gap-1 rounded-xl border border-border bg-card px-3.5"
       >
-        <Text weight="medium" numberOfLines={1} className="shrink">
+        <Text weight="medium" className="shrink">
           {selectedLabel}
         </Text>
         <Icon source={ChevronDown} size={16} />

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { Language } from '../../infrastructure/api/generated';
-import type { ChipSize } from './Chip';
 import type { Option } from './options';
 import { SegmentedControl } from './SegmentedControl';
 
@@ -13,7 +12,7 @@ const LANGUAGE_OPTIONS: Option<Language>[] = [
   { value: 'en', label: 'English' },
 ];
 
-export function LanguageSelector({ size }: { size?: ChipSize }): ReactElement {
+export function LanguageSelector(): ReactElement {
   const { t } = useTranslation();
   const [language, setLanguage] = useLanguage();
 
@@ -21,7 +20,6 @@ export function LanguageSelector({ size }: { size?: ChipSize }): ReactElement {
     <SegmentedControl
       label={t('language')}
       options={LANGUAGE_OPTIONS}
-      size={size}
       value={language}
       onChange={setLanguage}
     />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Chip, type ChipSize } from './Chip';
+import { Chip } from './Chip';
 import type { ChoiceProps } from './options';
 
 /** Segments have equal widths. With enlarged text they fit their labels and wrap instead. */
@@ -9,8 +9,7 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
-  size = 'large',
-}: ChoiceProps<Value> & { size?: ChipSize }): ReactElement {
+}: ChoiceProps<Value>): ReactElement {
   const widthClass = useWindowDimensions().fontScale > 1 ? 'max-w-full grow' : 'flex-1';
 
   return (
@@ -18,7 +17,7 @@ export function SegmentedControl<Value>({
       {options.map(option => (
         <View key={option.label} className={widthClass}>
           <Chip
-            size={size}
+            isLarge
             label={option.label}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}

@@ -2,10 +2,12 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { MutationStatus } from '../../infrastructure/query/useApiMutation';
 import { useConfirmation } from '../overlays/ConfirmationProvider';
+import { useDiscardQuestion } from '../overlays/useDiscardQuestion';
 
 export interface LeaveGuardOptions {
   isDirty: boolean;
-  mutation: MutationStatus;
+  /** Omitted when the screen passes its input to another screen instead of saving it. */
+  mutation?: MutationStatus;
   /** Set on the later steps of a multi-step form, where going back stays on the screen. */
   onStepBack?: () => void;
 }
@@ -18,20 +20,21 @@ export function useLeaveGuard({ isDirty, mutation, onStepBack }: LeaveGuardOptio
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
+  const discardQuestion = useDiscardQuestion();
 
-  const isOutcomeUnknown = mutation.error?.code === 'server_unreachable';
-  const isAlreadySaved = mutation.error?.code === 'idempotency_key_reused';
+  const isOutcomeUnknown = mutation?.error?.code === 'server_unreachable';
+  const isAlreadySaved = mutation?.error?.code === 'idempotency_key_reused';
   const shouldIntercept =
-    isDirty || isOutcomeUnknown || mutation.isPending || onStepBack !== undefined;
+    isDirty || isOutcomeUnknown || mutation?.isPending || onStepBack !== undefined;
 
   usePreventRemove(shouldIntercept && !isAlreadySaved, ({ data }) => {
     const leaveScreen = (): void => navigation.dispatch(data.action);
 
-    if (mutation.hasSucceeded()) {
+    if (mutation?.hasSucceeded()) {
       leaveScreen();
       return;
     }
-    if (mutation.isPending) {
+    if (mutation?.isPending) {
       return;
     }
     if (onStepBack && BACK_ACTION_TYPES.includes(data.action.type)) {
@@ -39,11 +42,12 @@ export function useLeaveGuard({ isDirty, mutation, onStepBack }: LeaveGuardOptio
       return;
     }
     requestConfirmation({
-      title: isOutcomeUnknown ? t('unconfirmed.title') : t('discard.title'),
-      message: isOutcomeUnknown ? t('unconfirmed.message') : t('discard.message'),
-      confirmLabel: isOutcomeUnknown ? t('unconfirmed.confirm') : t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      isDestructive: true,
+      ...discardQuestion,
+      ...(isOutcomeUnknown && {
+        title: t('unconfirmed.title'),
+        message: t('unconfirmed.message'),
+        confirmLabel: t('unconfirmed.confirm'),
+      }),
       onConfirm: leaveScreen,
     });
   });

@@ -1,9 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { AccessibilityInfo, Animated, Platform } from 'react-native';
+import { AccessibilityInfo, Animated, Modal, Platform, TextInput } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createMemoryStorage } from '../../../../dev/fakes/createMemoryStorage';
+import { pressAndroidBack } from '../../../../dev/testing/phoneDriver';
 import { createI18n } from '../../i18n/createI18n';
 import { Button } from '../components/Button';
 import { ConfirmationProvider, useConfirmation } from '../overlays/ConfirmationProvider';
@@ -139,6 +140,62 @@ describe('with reduced motion', () => {
 
     expect(screen.queryByText('Saved')).toBeNull();
     expect(listAnimationTargets()).toEqual([]);
+  });
+});
+
+describe('a sheet with unsaved input', () => {
+  const onClose = jest.fn();
+
+  function renderDirtySheet() {
+    return renderInProviders(
+      <Sheet isDirty title="Row 2" onClose={onClose}>
+        <TextInput aria-label="Owner" defaultValue="Anita" />
+      </Sheet>,
+    );
+  }
+
+  function pressBackdrop() {
+    return act(async () => fireEvent.press(screen.UNSAFE_getAllByProps({ tabIndex: -1 })[0]));
+  }
+
+  function requestSystemClose() {
+    return Platform.OS === 'android'
+      ? pressAndroidBack()
+      : act(async () => fireEvent(screen.getByRole('heading'), 'accessibilityEscape'));
+  }
+
+  it.each([
+    ['the close button', () => pressButton('Close')],
+    ['the backdrop', pressBackdrop],
+    ['Android back or the VoiceOver escape gesture', requestSystemClose],
+  ])('asks in the same modal when closed with %s', async (_trigger, closeSheet) => {
+    await renderDirtySheet();
+
+    await closeSheet();
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Owner')).toBeNull();
+    expect(screen.UNSAFE_getAllByType(Modal).length).toBe(1);
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it.each(['Keep editing', 'Close'])('returns to the input on %s', async label => {
+    await renderDirtySheet();
+    await pressButton('Close');
+
+    await pressButton(label);
+
+    expect(screen.getByLabelText('Owner')).toHaveDisplayValue('Anita');
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('closes on Discard', async () => {
+    await renderDirtySheet();
+    await pressButton('Close');
+
+    await pressButton('Discard');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
   });
 });
 
