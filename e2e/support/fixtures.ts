@@ -17,10 +17,19 @@ interface PreviewFixtures {
   openSecondApp: () => Promise<PreviewPage>;
 }
 
+/** Playwright passes a request to the context twice if the page's last route is removed meanwhile. */
+function ignoreRepeatedHandling(error: Error) {
+  if (!error.message.includes('Route is already handled')) {
+    throw error;
+  }
+}
+
 export function routeApiRequests(context: BrowserContext, server: TestServer) {
   const apiUrl = `${process.env.PREVIEW_URL}api`;
   return context.route(`${apiUrl}/**`, route =>
-    route.continue({ url: route.request().url().replace(apiUrl, server.url) }),
+    route
+      .continue({ url: route.request().url().replace(apiUrl, server.url) })
+      .catch(ignoreRepeatedHandling),
   );
 }
 

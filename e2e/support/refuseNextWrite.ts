@@ -1,9 +1,6 @@
 import type { PreviewPage } from './PreviewPage';
 
-/**
- * Answers the next write to `url` with a version conflict. The route stays registered: with
- * `times: 1`, its removal races with the refetch that follows, and Playwright throws.
- */
+/** Answers the next write to `url` with a version conflict. */
 export function refuseNextWrite(app: PreviewPage, url: RegExp) {
   const json = { code: 'version_conflict', message: 'The record has a later version' };
   let hasRefused = false;
