@@ -22,7 +22,7 @@ test.beforeEach(async ({ app }) => {
   await app.pickFile(imports.chooseFile, `${FIXTURE_DIRECTORY}/flats-typed.xlsx`);
   await app.captureScreen('import-new-building', imports.flats.ownFlatHint);
 
-  await app.pressControl(buildings.create.title);
+  await app.pressControl(buildings.create.action);
   await app.fillField(profile.name, 'Anita Rao');
   await app.pressControl(common.continue);
   await app.openTab('More');

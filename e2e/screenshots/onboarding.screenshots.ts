@@ -108,7 +108,7 @@ test('building creation', async ({ app }) => {
   await app.pressControl('103');
   await app.pressControl(flats.preview.markOwnFlat);
 
-  await app.pressControl(buildings.create.title);
+  await app.pressControl(buildings.create.action);
   await waitForToastToClose(app, buildings.create.created);
   await app.fillField(profile.name, 'Anita Rao');
   await app.captureScreen('welcome', profile.welcomeTitle);
@@ -159,7 +159,7 @@ test('building without flats', async ({ app }) => {
   await app.pressControl(common.continue);
   await app.pressControl(buildings.create.skipFlats);
   await app.captureScreen('create-building-no-flats', flats.preview.emptyTitle);
-  await app.pressControl(buildings.create.title);
+  await app.pressControl(buildings.create.action);
   await waitForToastToClose(app, buildings.create.created);
   await submitWelcomeForm(app, 'Anita Rao');
   await app.captureScreen('admin-home-empty', flats.empty.title);

@@ -30,7 +30,7 @@ export async function createBuilding(app: PreviewPage, name: string, flatList?: 
     await app.fillField(flats.layout.flatList, flatList);
   }
   await app.pressControl(flatList ? common.continue : buildings.create.skipFlats);
-  await app.pressControl(buildings.create.title);
+  await app.pressControl(buildings.create.action);
 }
 
 /** Submits the open invite form. Returns the message that a phone passes to its share sheet. */

@@ -81,7 +81,7 @@ export function useCreateBuildingScreen(): CreateBuildingViewModel {
     layout: flatImport?.submitSource ?? (() => draft.applyLayout(step.goForward)),
     preview: flatImport?.fixAction?.openFirstRow ?? createBuilding,
   };
-  const previewLabel = flatImport?.fixAction?.label ?? t('create.title');
+  const previewLabel = flatImport?.fixAction?.label ?? t('create.action');
 
   return {
     control: form.control,

@@ -26,6 +26,7 @@ export const buildings = {
   },
   create: {
     title: 'Create building',
+    action: 'Create building',
     description: 'Set up your flats and monthly dues',
     steps: {
       details: 'Name and money',

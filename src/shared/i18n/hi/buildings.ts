@@ -26,6 +26,7 @@ export const buildings = {
   },
   create: {
     title: 'नई बिल्डिंग',
+    action: 'बिल्डिंग बनाएँ',
     description: 'फ़्लैट और मासिक मेंटेनेंस तय करें',
     steps: {
       details: 'नाम और रकम',

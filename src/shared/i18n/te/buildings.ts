@@ -26,6 +26,7 @@ export const buildings = {
   },
   create: {
     title: 'కొత్త బిల్డింగ్',
+    action: 'బిల్డింగ్ చేర్చండి',
     description: 'ఫ్లాట్లు, నెలవారీ మెయింటెనెన్స్ పెట్టండి',
     steps: {
       details: 'పేరు, మొత్తాలు',
