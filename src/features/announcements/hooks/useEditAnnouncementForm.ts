@@ -24,6 +24,7 @@ export function useEditAnnouncementForm(announcement: Announcement): FormModel<A
 
   const mutation = useApiMutation({
     event: 'announcementsChanged',
+    awaitedResource: 'announcements',
     reloadRecord,
     sendRequest: ({ title, body }: AnnouncementValues, headers) =>
       api.updateAnnouncement({

@@ -31,6 +31,7 @@ export function useContractForm(params: ContractFormParams): FormModel<ContractV
 
   const mutation = useApiMutation({
     event: 'contractsChanged',
+    awaitedResource: 'contracts',
     reloadRecord,
     sendRequest: (values: ContractValues, headers) => {
       const body = buildContractBody(values);

@@ -31,6 +31,7 @@ export function useExpenseForm(
 
   const mutation = useApiMutation({
     event: 'expensesChanged',
+    awaitedResource: 'expenses',
     reloadRecord,
     sendRequest: (values: ExpenseValues, headers) => {
       const body = buildExpenseBody(values);

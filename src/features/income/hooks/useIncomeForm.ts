@@ -35,6 +35,7 @@ export function useIncomeForm(entry?: IncomeEntry): FormModel<IncomeValues> {
 
   const mutation = useApiMutation({
     event: 'incomeChanged',
+    awaitedResource: 'income',
     reloadRecord,
     sendRequest: (values: IncomeValues, headers) => {
       const body = buildIncomeBody(values);

@@ -24,6 +24,7 @@ export function useEditPaymentForm(payment: PaymentDetail): FormModel<PaymentVal
   });
 
   const mutation = usePaymentMutation({
+    awaitedResource: 'payment',
     reloadRecord,
     sendRequest: (values, headers) =>
       api.updatePayment({

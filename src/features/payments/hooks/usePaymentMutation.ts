@@ -13,7 +13,7 @@ import type { PaymentValues } from '../domain/paymentValues';
 export function usePaymentMutation(
   options: Pick<
     ApiMutationOptions<PaymentValues, Payment>,
-    'sendRequest' | 'reloadRecord' | 'onSuccess'
+    'sendRequest' | 'awaitedResource' | 'reloadRecord' | 'onSuccess'
   >,
 ): ApiMutation<PaymentValues> {
   const { t } = useTranslation('payments');

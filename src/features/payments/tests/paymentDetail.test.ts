@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressControl, renderApp } from '../../../../dev/testing/appDriver';
 import { setUpTestServer } from '../../../../dev/testing/testServer';
 import { createAdmin, recordPayment } from '../../../../dev/testing/testUsers';
@@ -30,6 +30,19 @@ describe('Payment detail', () => {
 
     expect(await screen.findByText('Anita Rao changed the amount')).toBeOnTheScreen();
     expect(screen.getByLabelText('Amount changed from ₹2,000.00 to ₹1,200.00')).toBeOnTheScreen();
+  });
+
+  it('keeps the edit form open until the payment has refetched', async () => {
+    const { device, id } = await openPayment();
+    await pressControl('Edit payment');
+    await fillField('Amount', '1200');
+    device.network.injectFault('hold', /GET \/payments\//);
+    device.network.requestLog.length = 0;
+
+    await pressControl('Save');
+
+    await waitFor(() => expect(device.network.requestLog).toContain(`GET /payments/${id}`));
+    expect(screen.getByLabelText('Amount')).toBeOnTheScreen();
   });
 
   it('reports an edit that another admin made first', async () => {

@@ -30,6 +30,7 @@ export function useUpdateRequestForm(request: MaintenanceRequest): UpdateRequest
 
   const mutation = useApiMutation({
     event: 'requestsChanged',
+    awaitedResource: 'requests',
     reloadRecord,
     sendRequest: (values: UpdateValues, headers) =>
       api.updateRequest({

@@ -21,6 +21,7 @@ export function useSaveSplitMutation({
 
   return useApiMutation({
     event: 'splitsChanged',
+    awaitedResource: 'splits',
     reloadRecord,
     sendRequest: (body: CreateSplitData['body'], headers) =>
       split

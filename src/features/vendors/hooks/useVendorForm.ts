@@ -52,6 +52,7 @@ export function useVendorForm({ vendor, resultRouteKey }: VendorFormParams): Ven
 
   const mutation = useApiMutation({
     event: 'vendorsChanged',
+    awaitedResource: 'vendors',
     reloadRecord,
     sendRequest: (values: VendorValues, headers) => {
       const body = { ...values, phone: isPhoneEmpty(values.phone) ? null : values.phone };

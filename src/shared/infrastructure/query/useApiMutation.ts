@@ -13,7 +13,7 @@ type ErrorHandler<Input> = (error: ApiError, input: Input) => void;
 export interface ApiMutationOptions<Input, Result> {
   sendRequest: (input: Input, headers: IdempotencyHeaders) => Promise<{ data: Result }>;
   event?: BusinessEvent;
-  /** Refetched before `onSuccess`, so that a list does not offer the changed rows again. */
+  /** Refetched before `onSuccess`, so that the previous screen offers no outdated row or version. */
   awaitedResource?: CachedResource;
   /** Awaited before `version_conflict` is reported, so that a retry sends the latest version. */
   reloadRecord?: () => Promise<void>;
