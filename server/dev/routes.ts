@@ -2,7 +2,6 @@ import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { NotFoundError } from '../src/common/errors.ts';
 import { createListSchema, idSchema, noContentSchema, phoneSchema } from '../src/common/schemas.ts';
-import { deliverNotifications } from '../src/jobs/deliver-notifications.ts';
 import { runScheduledJobs } from '../src/jobs/scheduled-jobs.ts';
 import type { DevDependencies } from './dependencies.ts';
 import { DEMO_LOGINS } from './seed/logins.ts';
@@ -65,9 +64,7 @@ export const devRoutes: FastifyPluginCallbackZod<{ dependencies: DevDependencies
     },
     async (request, reply) => {
       dependencies.clock.setNow(request.body.now);
-      const jobContext = { ...dependencies, logger: request.log };
-      await runScheduledJobs(jobContext);
-      await deliverNotifications(jobContext);
+      await runScheduledJobs({ ...dependencies, logger: request.log });
       return reply.code(204).send();
     },
   );

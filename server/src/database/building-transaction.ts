@@ -12,6 +12,8 @@ export interface WriteContext<ActorId extends string | null = string | null> {
   building: BuildingRow;
   actorId: ActorId;
   now: Instant;
+  /** The caller delivers the transaction's notifications, so they need no delivery job. */
+  isDeliveryDeferred?: boolean;
 }
 
 export type UserWriteContext = WriteContext<string>;

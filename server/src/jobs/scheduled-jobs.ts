@@ -1,5 +1,6 @@
 import { deleteExpiredRows } from './delete-expired-rows.ts';
 import { deleteUnattachedFiles } from './delete-unattached-files.ts';
+import { deliverNotifications } from './deliver-notifications.ts';
 import { issueLateFees } from './issue-late-fees.ts';
 import { issueMonthlyDues } from './issue-monthly-dues.ts';
 import type { JobContext } from './job.ts';
@@ -12,6 +13,7 @@ const SCHEDULED_JOBS = [
   issueLateFees,
   sendDueReminders,
   sendContractReminders,
+  deliverNotifications,
   deleteExpiredRows,
   deleteUnattachedFiles,
 ];

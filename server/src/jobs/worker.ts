@@ -26,16 +26,15 @@ function createTask(
     });
 }
 
-/** These jobs also replace those of an interrupted runner, which stay locked for four hours. */
-async function enqueueStartupJobs({ database }: JobContext): Promise<void> {
-  await database.execute(sql`
-    select graphile_worker.add_job('run_scheduled_jobs', job_key => 'startup'),
-      graphile_worker.add_job(${DELIVERY_TASK_NAME})
-  `);
+/** This job also replaces those of an interrupted runner, which stay locked for four hours. */
+async function enqueueStartupJob({ database }: JobContext): Promise<void> {
+  await database.execute(
+    sql`select graphile_worker.add_job('run_scheduled_jobs', job_key => 'startup')`,
+  );
 }
 
 async function startRunner(context: JobContext): Promise<Runner> {
-  await enqueueStartupJobs(context);
+  await enqueueStartupJob(context);
   return run({
     pgPool: context.database.$client,
     concurrency: WORKER_CONCURRENCY,

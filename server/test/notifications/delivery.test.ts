@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { PushListener } from '../../src/gateways/push-listener.ts';
+import { runScheduledJobs } from '../../src/jobs/scheduled-jobs.ts';
 import { startWorker } from '../../src/jobs/worker.ts';
 import { addTestMember, createTestBuilding, listItems } from '../support/buildings.ts';
 import { setUpTestContext } from '../support/context.ts';
@@ -25,7 +26,21 @@ async function subscribeToPushes(userId: string) {
   return onPush;
 }
 
+function countQueuedJobs() {
+  return context.database.$count(sql`graphile_worker.jobs`);
+}
+
 describe('delivery job', () => {
+  it('is enqueued by a write that notifies', async () => {
+    const building = await createTestBuilding(context);
+    await addTestMember(building, 'owner');
+    const previousJobCount = await countQueuedJobs();
+
+    await recordPayment(building);
+
+    expect(await countQueuedJobs()).toBe(previousJobCount + 1);
+  });
+
   it('is run by the worker', async () => {
     const { userId } = await createNotifiedOwner();
 
@@ -66,6 +81,32 @@ describe('delivery job', () => {
     await runDeliveryJob(context);
 
     expect(context.pushGateway.listPushes(userId)).toHaveLength(1);
+  });
+});
+
+describe('scheduled run', () => {
+  async function runReminderDay() {
+    context.clock.setNow('2027-02-05T09:00:00+05:30');
+    await runScheduledJobs({ ...context, logger: context.app.log });
+  }
+
+  it('delivers its reminders', async () => {
+    const owner = await addTestMember(await createTestBuilding(context), 'owner');
+
+    await runReminderDay();
+
+    expect(context.pushGateway.listPushes(owner.identity.userId)).toMatchObject([
+      { title: 'Payment reminder' },
+    ]);
+  });
+
+  it('enqueues no delivery job for a reminded building', async () => {
+    await addTestMember(await createTestBuilding(context), 'owner');
+    const expectedJobCount = await countQueuedJobs();
+
+    await runReminderDay();
+
+    expect(await countQueuedJobs()).toBe(expectedJobCount);
   });
 });
 

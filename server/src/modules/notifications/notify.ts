@@ -17,7 +17,7 @@ export const DELIVERY_TASK_NAME = 'deliver_notifications';
  * and enqueues their delivery in the same transaction. Returns the number of rows.
  */
 async function insertNotifications(
-  { transaction, building, actorId, now }: WriteContext,
+  { transaction, building, actorId, now, isDeliveryDeferred }: WriteContext,
   messages: Message[],
   recipientFilter: SQL,
 ): Promise<number> {
@@ -50,7 +50,7 @@ async function insertNotifications(
     order by index
   `);
 
-  if (rowCount) {
+  if (rowCount && !isDeliveryDeferred) {
     await transaction.execute(sql`select graphile_worker.add_job(${DELIVERY_TASK_NAME})`);
   }
   return rowCount ?? 0;
