@@ -1,6 +1,7 @@
 import { utils, write, type CellObject, type WorkSheet } from '@e965/xlsx';
+import { unzipSync, zipSync } from 'fflate';
 import { countDaysBetween, getDateInMonth } from '../../common/calendar.ts';
-import type { Column, ColumnType, Table } from '../reports/tables/table.ts';
+import type { CellValue, Column, ColumnType, Table } from '../reports/tables/table.ts';
 
 /** A spreadsheet stores a date as the number of days since this one, without a time zone. */
 const SPREADSHEET_EPOCH = '1899-12-30';
@@ -34,12 +35,19 @@ function calculateColumnWidth({ values }: Column): number {
   return Math.min(maxLength + 2, MAX_COLUMN_WIDTH);
 }
 
+/** Equal values share one cell, because most dates, amounts and names repeat. */
+function buildColumnCells({ type, values }: Column): (CellObject | undefined)[] {
+  const distinctValues = [...new Set(values)].filter(value => value !== null);
+  const cellsByValue = new Map<CellValue, CellObject>(
+    distinctValues.map(value => [value, CELL_BUILDERS[type](value)]),
+  );
+  return values.map(value => cellsByValue.get(value));
+}
+
 function buildWorksheet({ columns, rowCount }: Table): WorkSheet {
+  const columnCells = columns.map(buildColumnCells);
   const rows = Array.from({ length: rowCount }, (_, rowIndex) =>
-    columns.map(({ type, values }) => {
-      const value = values[rowIndex] ?? null;
-      return value === null ? null : CELL_BUILDERS[type](value);
-    }),
+    columnCells.map(cells => cells[rowIndex]),
   );
 
   const worksheet = utils.aoa_to_sheet([columns.map(column => column.label), ...rows], {
@@ -55,10 +63,8 @@ export default function renderWorkbook(tables: Table[]): Uint8Array {
   for (const table of tables) {
     utils.book_append_sheet(workbook, buildWorksheet(table), table.title);
   }
-  return write(workbook, {
-    type: 'buffer',
-    bookType: 'xlsx',
-    bookSST: true,
-    compression: true,
-  }) as Buffer;
+
+  // SheetJS's own `compression` gives a file more than twice as large.
+  const archive = write(workbook, { type: 'buffer', bookType: 'xlsx', bookSST: true }) as Buffer;
+  return zipSync(unzipSync(archive), { level: 3 });
 }
