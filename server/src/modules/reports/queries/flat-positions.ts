@@ -81,16 +81,21 @@ export async function listFlatPositions(
       join dues on dues.id = allocations.due_id and dues.month = ${month}
       where payments.building_id = ${buildingId} and paid_on > ${lastDate}
         and ${month} = any(covered_months)
+    ),
+    totals as (
+      select flat_id, coalesce(sum(due_amount), 0) as due_amount, sum(water_amount) as water_amount,
+        sum(paid_amount) as paid_amount, sum(balance) as balance
+      from terms
+      group by flat_id
+      having count(due_amount) > 0 or sum(balance) <> 0
     )
     select ${flatLabel} as "flatLabel", flats.owner_name as "ownerName",
-      coalesce(sum(due_amount), 0)::float8 as "dueAmount", sum(water_amount)::float8 as "waterAmount",
-      sum(paid_amount)::float8 as "paidAmount", sum(balance)::float8 as balance
-    from terms
-    join flats on flats.building_id = ${buildingId} and flats.id = terms.flat_id
+      totals.due_amount::float8 as "dueAmount", totals.water_amount::float8 as "waterAmount",
+      totals.paid_amount::float8 as "paidAmount", totals.balance::float8
+    from totals
+    join flats on flats.building_id = ${buildingId} and flats.id = totals.flat_id
     left join blocks on blocks.id = flats.block_id
     ${sql`where flats.block_id = ${blockId}`.if(blockId)}
-    group by flats.id, blocks.id
-    having count(due_amount) > 0 or sum(balance) <> 0
     order by ${flatOrder}
   `);
 
