@@ -1,4 +1,4 @@
-import { and, desc, eq, not, sql } from 'drizzle-orm';
+import { and, between, desc, eq, not, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { claims } from '../../database/schema/claims.ts';
 import { payments } from '../../database/schema/ledger.ts';
@@ -11,6 +11,7 @@ export async function findMatchingReceipts(
   executor: QueryExecutor,
   buildingId: string,
 ): Promise<Map<string, number | null>> {
+  const maxDifference = sql`${MAX_DATE_DIFFERENCE_DAYS}::integer`;
   const matchingPayment = executor
     .select({ receiptNumber: payments.receiptNumber })
     .from(payments)
@@ -18,7 +19,11 @@ export async function findMatchingReceipts(
       and(
         eq(payments.flatId, claims.flatId),
         eq(payments.amount, claims.amount),
-        sql`abs(${payments.paidOn} - ${claims.paidOn}) <= ${MAX_DATE_DIFFERENCE_DAYS}`,
+        between(
+          payments.paidOn,
+          sql`${claims.paidOn} - ${maxDifference}`,
+          sql`${claims.paidOn} + ${maxDifference}`,
+        ),
         not(payments.deleted),
       ),
     )
