@@ -2,6 +2,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import type { InjectOptions } from 'fastify';
 import type pg from 'pg';
 import { buildApp } from '../../../src/app.ts';
+import { KeyedMutex } from '../../../src/common/keyed-mutex.ts';
 import type { Database } from '../../../src/database/connection.ts';
 import { createPostgresPushGateway } from '../../../src/gateways/postgres-push-gateway.ts';
 import type { TestContext } from '../../support/context.ts';
@@ -29,7 +30,11 @@ const CREATE_WRITE_LOG = `
 
 /** Runs every query on `client`, with a savepoint in place of each transaction. */
 function createSavepointDatabase(client: pg.PoolClient, pool: pg.Pool): Database {
-  const database = drizzle({ client });
+  // Routes send queries concurrently, which one client must not receive.
+  const mutex = new KeyedMutex();
+  const query = (config: pg.QueryConfig, values?: unknown[]) =>
+    mutex.runExclusive('client', () => client.query(config, values));
+  const database = drizzle({ client: { query } as pg.PoolClient });
 
   async function runInSavepoint(runStatements: (executor: unknown) => Promise<unknown>) {
     await client.query('savepoint request');
