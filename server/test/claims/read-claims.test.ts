@@ -34,12 +34,14 @@ describe('GET /claims/pending', () => {
   });
 
   it.each([
-    ['2027-01-09', 1],
-    ['2027-01-08', null],
+    ['2027-01-04', null],
+    ['2027-01-05', 1],
+    ['2027-01-11', 1],
+    ['2027-01-12', null],
   ])('matches an equal payment dated %s as receipt %s', async (paidOn, matchingReceiptNumber) => {
     const building = await createBuildingWithOwner(context);
     await recordPayment(building, { paidOn, ref: 'UTR7' });
-    await submitClaim(building, { ref: 'UTR1' });
+    await submitClaim(building, { paidOn: '2027-01-08', ref: 'UTR1' });
 
     expect(await listPendingClaims(building.admin)).toMatchObject([{ matchingReceiptNumber }]);
   });
