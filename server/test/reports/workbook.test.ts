@@ -36,6 +36,18 @@ describe('GET /exports/books', () => {
     },
   );
 
+  it('keeps repeated and empty values in their rows', async () => {
+    const building = await createTestBuilding(context);
+    for (const note of ['Tanker', null, 'Tanker']) {
+      await createExpense(building, { note });
+    }
+
+    const { Expenses } = await readSheets(building);
+
+    const notes = [Expenses!.C2?.v, Expenses!.C3?.v, Expenses!.C4?.v];
+    expect(notes).toEqual(['Tanker', undefined, 'Tanker']);
+  });
+
   it("has each month's balances", async () => {
     const sheets = await readSheets(await createReportBuilding(context));
 
