@@ -15,3 +15,10 @@ export function groupBy<Item, Key>(
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((total, item) => total + getValue(item), 0);
 }
+
+/** The last chunk can be shorter than `chunkSize`. */
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, chunkIndex) =>
+    items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
+  );
+}

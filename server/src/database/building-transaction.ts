@@ -12,7 +12,7 @@ export interface WriteContext<ActorId extends string | null = string | null> {
   building: BuildingRow;
   actorId: ActorId;
   now: Instant;
-  /** The caller delivers the transaction's notifications, so they need no delivery job. */
+  /** The caller enqueues the delivery of the transaction's notifications after it commits. */
   isDeliveryDeferred?: boolean;
 }
 

@@ -13,6 +13,7 @@ const SCHEDULED_JOBS = [
   issueLateFees,
   sendDueReminders,
   sendContractReminders,
+  // Sends what a killed process wrote without enqueueing its delivery.
   deliverNotifications,
   deleteExpiredRows,
   deleteUnattachedFiles,

@@ -4,7 +4,7 @@ import { Logger, run, type Runner, type Task } from 'graphile-worker';
 import { once } from 'node:events';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import type { Dependencies } from '../dependencies.ts';
-import { DELIVERY_TASK_NAME } from '../modules/notifications/notify.ts';
+import { DELIVERY_TASK_NAME, enqueueDelivery } from '../modules/notifications/notify.ts';
 import { deliverNotifications } from './deliver-notifications.ts';
 import type { JobContext } from './job.ts';
 import { runScheduledJobs } from './scheduled-jobs.ts';
@@ -26,15 +26,16 @@ function createTask(
     });
 }
 
-/** This job also replaces those of an interrupted runner, which stay locked for four hours. */
-async function enqueueStartupJob({ database }: JobContext): Promise<void> {
+/** These jobs also replace those of an interrupted runner, which stay locked for four hours. */
+async function enqueueStartupJobs({ database }: JobContext): Promise<void> {
+  await enqueueDelivery(database);
   await database.execute(
     sql`select graphile_worker.add_job('run_scheduled_jobs', job_key => 'startup')`,
   );
 }
 
 async function startRunner(context: JobContext): Promise<Runner> {
-  await enqueueStartupJob(context);
+  await enqueueStartupJobs(context);
   return run({
     pgPool: context.database.$client,
     concurrency: WORKER_CONCURRENCY,

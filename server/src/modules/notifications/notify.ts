@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Language } from '../../common/formatting.ts';
 import type { WriteContext } from '../../database/building-transaction.ts';
+import type { QueryExecutor } from '../../database/connection.ts';
 import { buildVisiblePaymentFilter } from '../payments/visibility.ts';
 import type { Notification } from './schemas.ts';
 
@@ -12,9 +13,15 @@ export interface Message {
 
 export const DELIVERY_TASK_NAME = 'deliver_notifications';
 
+/** The job sends every notification that is undelivered when it runs. */
+export async function enqueueDelivery(executor: QueryExecutor): Promise<void> {
+  await executor.execute(sql`select graphile_worker.add_job(${DELIVERY_TASK_NAME})`);
+}
+
 /**
  * Inserts one row per message and active member that `recipientFilter` matches, except the actor,
- * and enqueues their delivery in the same transaction. Returns the number of rows.
+ * and enqueues their delivery in the same transaction unless `isDeliveryDeferred`. Returns the
+ * number of rows.
  */
 async function insertNotifications(
   { transaction, building, actorId, now, isDeliveryDeferred }: WriteContext,
@@ -51,7 +58,7 @@ async function insertNotifications(
   `);
 
   if (rowCount && !isDeliveryDeferred) {
-    await transaction.execute(sql`select graphile_worker.add_job(${DELIVERY_TASK_NAME})`);
+    await enqueueDelivery(transaction);
   }
   return rowCount ?? 0;
 }
