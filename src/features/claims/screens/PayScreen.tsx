@@ -39,6 +39,7 @@ function PayForm({ flat, upiId, launch }: PayFormProps): ReactElement {
 
   return (
     <FormScreen
+      hasOwnScrolling
       title={t('pay.title')}
       subtitle={joinDetails(flat.flatLabel, building.name)}
       form={form}
@@ -47,18 +48,20 @@ function PayForm({ flat, upiId, launch }: PayFormProps): ReactElement {
       submitVariant={payment && upiOptions.apps?.length !== 0 ? 'secondary' : 'primary'}
       offlineMessage={t('pay.offline')}
     >
-      <PayableAmountNotice form={form} />
-      <PayAmountCard form={form} />
-      <StepHeading number={1} title={payment ? t('pay.payStep') : t('pay.payStepWithoutId')} />
-      {payment ? <UpiOptions {...upiOptions} payment={payment} /> : <NoUpiIdNotice />}
-      <StepHeading number={2} title={t('pay.claimStep')} />
-      {/* The prompt contains the reference field, and a form value has one input at a time. */}
-      {paidPrompt.isOpen ? (
-        <PaidPromptSheet form={form} onClose={paidPrompt.close} onDismiss={dismissPrompt} />
-      ) : (
-        <ReferenceField control={form.control} />
-      )}
-      <BookDateField control={form.control} name="paidOn" label={t('pay.paidOn')} />
+      <ScrollContent scrollToTopKey={form.mutation.hasSucceeded() ? undefined : form.payableAmount}>
+        <PayableAmountNotice form={form} />
+        <PayAmountCard form={form} />
+        <StepHeading number={1} title={payment ? t('pay.payStep') : t('pay.payStepWithoutId')} />
+        {payment ? <UpiOptions {...upiOptions} payment={payment} /> : <NoUpiIdNotice />}
+        <StepHeading number={2} title={t('pay.claimStep')} />
+        {/* The prompt contains the reference field, and a form value has one input at a time. */}
+        {paidPrompt.isOpen ? (
+          <PaidPromptSheet form={form} onClose={paidPrompt.close} onDismiss={dismissPrompt} />
+        ) : (
+          <ReferenceField control={form.control} />
+        )}
+        <BookDateField control={form.control} name="paidOn" label={t('pay.paidOn')} />
+      </ScrollContent>
     </FormScreen>
   );
 }

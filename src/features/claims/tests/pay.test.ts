@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState, Platform, type AppStateStatus } from 'react-native';
+import { AppState, Platform, ScrollView, type AppStateStatus } from 'react-native';
 import {
   fillField,
   pressControl,
@@ -196,6 +196,17 @@ describe('a payment that is recorded while Pay is open', () => {
 
     await screen.findByText('Your dues have changed', { includeHiddenElements: true });
     expect(screen.getByText('Scan to pay ₹2,000.00')).toBeOnTheScreen();
+  });
+
+  it('scrolls to the warning', async () => {
+    const { admin } = await openPayAndPoll();
+    await pressControl('Copy');
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await recordPayment(admin, { amount: 50_000 });
+
+    await screen.findByText('Your dues have changed');
+    expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
   });
 
   it('keeps a typed amount', async () => {

@@ -22,7 +22,7 @@ interface FormScreenProps extends ScreenHeaderProps {
   /** Says which action needs a connection. */
   offlineMessage?: string;
   step?: FormStep;
-  /** Set when `children` is a list that scrolls by itself. */
+  /** Set when `children` is a list or a `ScrollContent`. */
   hasOwnScrolling?: boolean;
   children: ReactNode;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
@@ -8,15 +8,24 @@ interface ScrollContentProps {
   canRefresh?: boolean;
   /** Adds bottom padding, so that the last card scrolls clear of the button. */
   hasFloatingButton?: boolean;
+  /** Each change to a defined value scrolls to the top, without remounting `children`. */
+  scrollToTopKey?: number;
 }
 
 export function ScrollContent({
   children,
   canRefresh,
   hasFloatingButton,
+  scrollToTopKey,
 }: ScrollContentProps): ReactElement {
   const refreshControl = usePullToRefresh();
   const scrollProps = useScrollToFocusedInput();
+
+  useEffect(() => {
+    if (scrollToTopKey !== undefined) {
+      scrollProps.ref.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [scrollProps.ref, scrollToTopKey]);
 
   return (
     <ScrollView
