@@ -1,4 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Minus from 'lucide-react-native/icons/minus';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +12,7 @@ import { TextField } from '../../../shared/ui/forms/TextField';
 import { BulkResultsScreen } from '../../../shared/ui/layout/BulkResultsScreen';
 import { CardList } from '../../../shared/ui/layout/CardList';
 import { ClaimSummary } from '../components/ClaimSummary';
+import type { ClaimResultRow } from '../domain/buildResultRows';
 import { useRejectClaimsForm } from '../hooks/useRejectClaimsForm';
 
 const COMMON_REASONS = ['notReceived', 'wrongAmount', 'duplicate'] as const;
@@ -22,24 +25,40 @@ function renderClaimRow(claim: Claim): ReactElement {
   );
 }
 
+function RejectionResults({
+  title,
+  rows,
+}: {
+  title: string;
+  rows: ClaimResultRow[];
+}): ReactElement {
+  const { t } = useTranslation('claims');
+  const navigation = useNavigation();
+  const rejectedCount = rows.filter(row => !row.errorCode).length;
+
+  return (
+    <BulkResultsScreen
+      title={title}
+      summary={t('reject.partialSummary', { rejectedCount, totalCount: rows.length })}
+      advice={t('reject.partialAdvice')}
+      rows={rows}
+      savedStatus={{ tone: 'destructive', icon: X, label: t('states.rejected') }}
+      failedStatus={{ tone: 'neutral', icon: Minus, label: t('reject.skipped') }}
+      onDone={navigation.goBack}
+    />
+  );
+}
+
 export function RejectClaimsScreen({
   route,
 }: StaticScreenProps<{ claims: Claim[] }>): ReactElement {
   const { t } = useTranslation('claims');
-  const navigation = useNavigation();
   const { claims } = route.params;
   const form = useRejectClaimsForm(claims);
   const title = t('reject.title', { count: claims.length });
 
   if (form.resultRows) {
-    return (
-      <BulkResultsScreen
-        title={title}
-        advice={t('reject.partialAdvice')}
-        rows={form.resultRows}
-        onDone={navigation.goBack}
-      />
-    );
+    return <RejectionResults title={title} rows={form.resultRows} />;
   }
 
   const fields = (

@@ -101,6 +101,21 @@ describe('Claims', () => {
     expect(screen.getByText('Wrong amount')).toBeOnTheScreen();
   });
 
+  it('says which claims were rejected when one was withdrawn meanwhile', async () => {
+    const building = await selectNewClaims(['UTR1', 'UTR2']);
+    const { api, query } = building.owner;
+    await pressControl('Reject');
+    const [claim] = await listClaims(building);
+    await api.withdrawClaim({ query, path: { id: claim!.id } });
+
+    await pressControl('Reject 2 claims');
+
+    expect(await screen.findByText('1 of 2 rejected')).toBeOnTheScreen();
+    expect(screen.getByText('Rejected')).toBeOnTheScreen();
+    expect(screen.getByText('Skipped')).toBeOnTheScreen();
+    expect(screen.getByText('This claim was withdrawn.')).toBeOnTheScreen();
+  });
+
   it('disables confirming offline', async () => {
     const { admin } = await selectNewClaims(['UTR1']);
 

@@ -56,6 +56,8 @@ export const claims = {
     },
     rejected_one: 'Claim rejected',
     rejected_other: '{{count}} claims rejected',
+    skipped: 'Skipped',
+    partialSummary: '{{rejectedCount}} of {{totalCount}} rejected',
     partialAdvice: 'The others were no longer pending. Find them under Past.',
   },
   notice: {

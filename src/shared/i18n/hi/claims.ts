@@ -56,6 +56,8 @@ export const claims = {
     },
     rejected_one: 'दावा नामंज़ूर हुआ',
     rejected_other: '{{count}} दावे नामंज़ूर हुए',
+    skipped: 'छोड़ा गया',
+    partialSummary: '{{totalCount}} में से {{rejectedCount}} नामंज़ूर',
     partialAdvice: 'बाकी दावे पहले ही निपट चुके थे। उन्हें “पुराने” में देखें।',
   },
   notice: {

@@ -56,6 +56,8 @@ export const claims = {
     },
     rejected_one: 'క్లెయిమ్ తిరస్కరించారు',
     rejected_other: '{{count}} క్లెయిమ్‌లు తిరస్కరించారు',
+    skipped: 'వదిలేశాం',
+    partialSummary: '{{totalCount}}లో {{rejectedCount}} తిరస్కరించారు',
     partialAdvice: 'మిగతావి పెండింగ్‌లో లేవు. వాటిని “పాతవి” లో చూడండి.',
   },
   notice: {

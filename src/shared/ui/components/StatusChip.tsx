@@ -4,7 +4,7 @@ import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { ToneSurface } from './ToneSurface';
 
-interface StatusChipProps {
+export interface StatusChipProps {
   tone: Tone;
   icon: IconSource;
   label: string;

@@ -9,7 +9,7 @@ import type { ErrorCode } from '../../infrastructure/api/generated';
 import { Button } from '../components/Button';
 import { ListRow } from '../components/ListRow';
 import { Notice } from '../components/Notice';
-import { StatusChip } from '../components/StatusChip';
+import { StatusChip, type StatusChipProps } from '../components/StatusChip';
 import { CardList } from './CardList';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
@@ -26,6 +26,10 @@ interface BulkResultsScreenProps {
   /** Says what to do about the failures. */
   advice: string;
   rows: BulkResultRow[];
+  /** These three replace the defaults for an action that "saved" does not describe. */
+  summary?: string;
+  savedStatus?: StatusChipProps;
+  failedStatus?: StatusChipProps;
   onDone: () => void;
 }
 
@@ -34,6 +38,9 @@ export function BulkResultsScreen({
   title,
   advice,
   rows,
+  summary,
+  savedStatus,
+  failedStatus,
   onDone,
 }: BulkResultsScreenProps): ReactElement {
   const { t } = useTranslation();
@@ -46,13 +53,17 @@ export function BulkResultsScreen({
       <ListRow
         title={row.title}
         subtitle={getErrorMessage({ code: row.errorCode })}
-        trailing={<StatusChip tone="destructive" icon={X} label={t('bulk.failed')} />}
+        trailing={
+          <StatusChip tone="destructive" icon={X} label={t('bulk.failed')} {...failedStatus} />
+        }
       />
     ) : (
       <ListRow
         title={row.title}
         subtitle={row.subtitle}
-        trailing={<StatusChip tone="success" icon={Check} label={t('bulk.saved')} />}
+        trailing={
+          <StatusChip tone="success" icon={Check} label={t('bulk.saved')} {...savedStatus} />
+        }
       />
     );
   }
@@ -71,7 +82,10 @@ export function BulkResultsScreen({
             <Notice
               tone="warning"
               icon={TriangleAlert}
-              title={t('bulk.summary', { savedCount: savedRows.length, totalCount: rows.length })}
+              title={
+                summary ??
+                t('bulk.summary', { savedCount: savedRows.length, totalCount: rows.length })
+              }
               message={advice}
             />
           </View>
