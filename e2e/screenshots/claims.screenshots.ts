@@ -1,5 +1,5 @@
 import { DEMO_LOGINS } from '../../server/dev/seed/logins';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { waitForToastToClose } from '../support/membershipFlows';
 import type { PreviewPage } from '../support/PreviewPage';
 
@@ -11,6 +11,14 @@ async function returnFromUpiApp({ page }: PreviewPage) {
       document.dispatchEvent(new Event('visibilitychange'));
     }, visibilityState);
   }
+}
+
+async function withdrawClaim(resident: PreviewPage) {
+  const { withdraw } = resident.text.claims;
+  await resident.pressControl(withdraw.action);
+  await resident.getText(withdraw.title).waitFor();
+  await resident.pressControl(withdraw.action);
+  await resident.getText(withdraw.withdrawn).waitFor();
 }
 
 test('paying and claims', async ({ app: resident, openSecondApp }) => {
@@ -116,12 +124,46 @@ test('claims that repeat a payment, or that cannot be confirmed', async ({
   await app.pressControl(claims.confirm);
   await app.captureScreen('claims-doubtful', claims.doubtful.title);
 
-  await resident.pressControl(claims.withdraw.action);
-  await resident.getText(claims.withdraw.title).waitFor();
-  await resident.pressControl(claims.withdraw.action);
-  await resident.getText(claims.withdraw.withdrawn).waitFor();
+  await withdrawClaim(resident);
   await app.pressControl(claims.doubtful.confirm);
   await app.captureScreen('claims-partial', claims.partialAdvice);
+});
+
+test('dues that change during a payment', async ({ app: resident, openSecondApp }) => {
+  const { claims, common, home, payments } = resident.text;
+  await resident.openDemoBuilding('owner');
+  await resident.pressControl(home.pay);
+  await resident.pressControl(claims.pay.showQr);
+  await resident.pressControl(common.close);
+
+  const admin = await openSecondApp();
+  await admin.openDemoBuilding('admin');
+  await admin.openTab('Collections');
+  await admin.getControl(common.search, 'searchbox').fill('B-302');
+  await admin.pressControl('B-302');
+  await admin.fillField(payments.amount, '1,000');
+  await admin.pressControl(payments.record.action);
+  await expect(resident.getText(claims.pay.duesChanged.title)).toBeInViewport();
+  await resident.captureScreen('pay-dues-changed', claims.pay.duesChanged.title);
+});
+
+test('a claim that is withdrawn during its rejection', async ({ app: admin, openSecondApp }) => {
+  const { claims, common, home } = admin.text;
+  const resident = await openSecondApp();
+  await resident.openDemoBuilding('owner');
+  await resident.pressControl(home.pay);
+  await resident.pressControl(claims.pay.submit);
+  await resident.getText(claims.pay.submitted).waitFor();
+
+  await admin.openDemoBuilding('admin');
+  await admin.pressControl(home.claimsToConfirm);
+  await admin.pressControl(common.selectAll);
+  await admin.pressControl(claims.reject.action);
+  await admin.pressControl(claims.reject.reasons.notReceived);
+
+  await withdrawClaim(resident);
+  await admin.pressControl(claims.reject.title_other);
+  await admin.captureScreen('claims-reject-partial', claims.reject.partialAdvice);
 });
 
 test('a building without a UPI ID', async ({ app }) => {
