@@ -22,6 +22,8 @@ export interface MeterScreenModel {
   closedReason: 'noMeters' | 'posted' | null;
   flats: CaretakerFlat[];
   nextFlat: CaretakerFlat | undefined;
+  /** Every metered flat has a reading, and the month is still open for corrections. */
+  isComplete: boolean;
   progressText: string | undefined;
   readFraction: number;
   selectMonth: (month: Month) => void;
@@ -51,6 +53,7 @@ export function useMeterScreen(): MeterScreenModel {
     closedReason,
     flats,
     nextFlat: findNextUnreadFlat(flats, month),
+    isComplete: flats.length > 0 && flats.every(flat => hasReading(flat, month)),
     progressText: flats.length > 0 ? formatMeterProgress(flats, month) : undefined,
     readFraction: flats.filter(flat => hasReading(flat, month)).length / Math.max(flats.length, 1),
     selectMonth,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CaretakerFlat } from '../../../shared/infrastructure/api/generated';
@@ -13,6 +14,7 @@ import { CaretakerHeader } from '../components/CaretakerHeader';
 import { FlatGrid } from '../components/FlatGrid';
 import { FlatsBoundary } from '../components/FlatsBoundary';
 import { LargeButton } from '../components/LargeButton';
+import { MeterCompleteBanner } from '../components/MeterCompleteBanner';
 import { PictureMessage } from '../components/PictureMessage';
 import { useMeterScreen, type MeterScreenModel } from '../hooks/useMeterScreen';
 
@@ -34,12 +36,13 @@ function MonthProgress({ model }: { model: MeterScreenModel }): ReactElement {
         </Text>
       )}
       <ProgressBar label={model.monthLabel} fraction={model.readFraction} />
+      {model.isComplete && <MeterCompleteBanner />}
     </>
   );
 }
 
 export function MeterScreen(): ReactElement {
-  const { t } = useTranslation('caretaker');
+  const { t } = useTranslation(['caretaker', 'common']);
   const navigation = useNavigation();
   const model = useMeterScreen();
   const { month, nextFlat, closedReason } = model;
@@ -52,12 +55,16 @@ export function MeterScreen(): ReactElement {
     <Screen
       header={<CaretakerHeader title={t('home.meter')} count={model.progressText} />}
       footer={
-        nextFlat && (
+        nextFlat ? (
           <LargeButton
             label={t('meter.next', { flatLabel: nextFlat.label })}
             icon={ArrowRight}
             onPress={() => openFlat(nextFlat)}
           />
+        ) : (
+          model.isComplete && (
+            <LargeButton label={t('common:done')} icon={Check} onPress={navigation.goBack} />
+          )
         )
       }
     >

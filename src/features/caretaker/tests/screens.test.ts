@@ -31,6 +31,15 @@ async function enterReading(digits: string) {
   await pressControl('Save');
 }
 
+async function readEveryMeter() {
+  await openTile(/Meter/);
+  await pressControl('Next: A-101');
+  for (const flatLabel of ['A-101', 'A-102', 'B-101']) {
+    await screen.findByRole('heading', { name: flatLabel });
+    await enterReading('428');
+  }
+}
+
 function waitForRequests({ api, query }: TestAdmin, expectedRequests: object[]) {
   return waitFor(async () =>
     expect((await api.listRequests({ query })).data.items).toMatchObject(expectedRequests),
@@ -122,6 +131,20 @@ describe('Meter', () => {
 
     expect(await screen.findByText('January 2027')).toBeOnTheScreen();
     expect(screen.getByText('3 / 3')).toBeOnTheScreen();
+  });
+
+  it('says that every meter is read after the last reading', async () => {
+    await readEveryMeter();
+
+    expect(await screen.findByText('All meters are read')).toBeOnTheScreen();
+  });
+
+  it('returns to Home from a completed month', async () => {
+    await readEveryMeter();
+
+    await pressControl('Done');
+
+    expect(await screen.findByText(/^Namaste/)).toBeOnTheScreen();
   });
 
   it('saves a reading below the previous one only after a confirmation', async () => {

@@ -89,6 +89,7 @@ export const caretaker = {
       'Last time it was {{previousReading}}. You typed {{reading}}. Look at the meter once more.',
     confirm: 'It is correct',
     correct: 'Change it',
+    complete: 'All meters are read',
     closedTitle: 'No readings to take',
     closedReasons: {
       noMeters: 'This building has no water meters.',

@@ -87,6 +87,7 @@ export const caretaker = {
     checkAgain: 'पिछली बार {{previousReading}} थी। आपने {{reading}} लिखा है। मीटर एक बार फिर देखें।',
     confirm: 'सही है',
     correct: 'बदलें',
+    complete: 'सभी रीडिंग हो गईं',
     closedTitle: 'कोई रीडिंग नहीं लेनी है',
     closedReasons: {
       noMeters: 'इस बिल्डिंग में पानी के मीटर नहीं हैं।',

@@ -87,6 +87,7 @@ export const caretaker = {
     checkAgain: 'గతసారి {{previousReading}}. మీరు {{reading}} నొక్కారు. మీటర్ ఇంకోసారి చూడండి.',
     confirm: 'సరిగ్గానే ఉంది',
     correct: 'మార్చండి',
+    complete: 'అన్ని రీడింగ్‌లు అయ్యాయి',
     closedTitle: 'రీడింగ్ తీయనక్కర్లేదు',
     closedReasons: {
       noMeters: 'ఈ బిల్డింగ్‌లో నీటి మీటర్లు లేవు.',
