@@ -56,6 +56,7 @@ describe('My water', () => {
     await pressControl('My water');
 
     expect(await screen.findByText('Overdue')).toBeOnTheScreen();
+    expect(screen.getByText('10 Feb 2027')).toBeOnTheScreen();
   });
 
   it('marks a reversed bill as cancelled', async () => {
