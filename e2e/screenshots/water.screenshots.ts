@@ -13,6 +13,23 @@ import type { PreviewPage } from '../support/PreviewPage';
 
 const OWNER_PHONE = '9000000998';
 const WATER_MONTH_URL = '**/api/water?*';
+const DAY_AFTER_DUE_DATE = '2027-02-11T09:00:00+05:30';
+
+async function replaceMeter(app: PreviewPage) {
+  const { water } = app.text;
+  const baseline = await app.page.getByRole('textbox').first().inputValue();
+  await app.pressControl(water.edit.replaced, 'switch');
+  await app.fillField(water.edit.oldMeterFinal, baseline);
+  await app.fillField(water.edit.newMeterFirst, '0');
+}
+
+async function addMissingReading(app: PreviewPage) {
+  const { common, water } = app.text;
+  await app.pressControl(water.readings.add);
+  await app.fillField(water.edit.reading, '1050');
+  await app.pressControl(common.save);
+  await waitForToastToClose(app, water.edit.saved);
+}
 
 async function captureReadingFixes(app: PreviewPage) {
   const { common, water } = app.text;
@@ -26,17 +43,11 @@ async function captureReadingFixes(app: PreviewPage) {
   await app.pressControl(water.readings.fix);
   await app.pressControl(common.save);
   await app.captureScreen('water-reading-lower', water.edit.tooLow);
-  const baseline = await app.page.getByRole('textbox').first().inputValue();
-  await app.pressControl(water.edit.replaced, 'switch');
-  await app.fillField(water.edit.oldMeterFinal, baseline);
-  await app.fillField(water.edit.newMeterFirst, '0');
+  await replaceMeter(app);
   await app.captureScreen('water-reading-replaced', water.edit.newMeterFirst);
   await app.pressControl(common.save);
 
-  await app.pressControl(water.readings.add);
-  await app.fillField(water.edit.reading, '1050');
-  await app.pressControl(common.save);
-  await waitForToastToClose(app, water.edit.saved);
+  await addMissingReading(app);
 }
 
 async function captureReversal(app: PreviewPage) {
@@ -105,6 +116,29 @@ test('water billing', async ({ app, context, openSecondApp }) => {
   await lowerDecemberReading(tenantApp);
   await app.pressControl(water.preview.title);
   await app.captureScreen('water-preview-blocked', water.preview.fixReadings);
+});
+
+test('an overdue water share', async ({ app, context, server, openSecondApp }) => {
+  const { common, water } = app.text;
+  const adminApp = await openSecondApp();
+  await adminApp.openDemoBuilding('admin');
+  await openMenuItem(adminApp, 'WaterBilling');
+  await adminApp.pressControl(water.readings.fix);
+  await replaceMeter(adminApp);
+  await adminApp.pressControl(common.save);
+  await addMissingReading(adminApp);
+  await adminApp.pressControl(water.preview.title);
+  await adminApp.pressControl(water.preview.post);
+  await adminApp.getText(water.preview.posted).waitFor();
+
+  await context.request.post(`${server.url}/dev/clock`, {
+    data: { now: DAY_AFTER_DUE_DATE },
+    failOnStatusCode: true,
+  });
+  await context.clock.setSystemTime(DAY_AFTER_DUE_DATE);
+  await app.openDemoBuilding('tenant');
+  await openMenuItem(app, 'MyWater');
+  await app.captureScreen('water-mine-overdue', water.mine.overdue);
 });
 
 test.describe('a new building', () => {
