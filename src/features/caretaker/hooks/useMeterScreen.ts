@@ -45,6 +45,8 @@ export function useMeterScreen(): MeterScreenModel {
     months.find(candidate => candidate === selectedMonth) ?? getDefaultReadingMonth(view);
   const closedReason = findClosedReason(view, month);
   const flats = closedReason ? [] : listMeteredFlats(view.flats, month);
+  const readFraction =
+    flats.filter(flat => hasReading(flat, month)).length / Math.max(flats.length, 1);
 
   return {
     month,
@@ -53,9 +55,9 @@ export function useMeterScreen(): MeterScreenModel {
     closedReason,
     flats,
     nextFlat: findNextUnreadFlat(flats, month),
-    isComplete: flats.length > 0 && flats.every(flat => hasReading(flat, month)),
+    isComplete: readFraction === 1,
     progressText: flats.length > 0 ? formatMeterProgress(flats, month) : undefined,
-    readFraction: flats.filter(flat => hasReading(flat, month)).length / Math.max(flats.length, 1),
+    readFraction,
     selectMonth,
   };
 }
